@@ -1,0 +1,689 @@
+"""Create tables."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "companies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(collation="tr-TR-x-icu"), nullable=False),
+        sa.Column("allow_negative_stock", sa.Boolean(), nullable=False),
+        sa.Column("default_vat_rate", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_companies")),
+    )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("email", sa.String(), nullable=False),
+        sa.Column("code_hash", sa.String(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("email", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("email", sa.String(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "accounts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(collation="tr-TR-x-icu"), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "customer",
+                "supplier",
+                "subcontractor",
+                name="accountkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("tax_no", sa.String(), nullable=True),
+        sa.Column("phone", sa.String(), nullable=True),
+        sa.Column("balance", sa.Numeric(precision=38, scale=2), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "fold_search(coalesce(name, '') || ' ' || coalesce(tax_no, ''))", persisted=True
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_accounts_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_accounts")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_accounts_company_id_id")),
+    )
+    op.create_index(
+        op.f("ix_accounts_company_id_name_id"),
+        "accounts",
+        ["company_id", "name", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "document_counters",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "prefix",
+            sa.Enum(
+                "SP",
+                "IE",
+                "SA",
+                "MK",
+                "FS",
+                "SF",
+                "TR",
+                "SY",
+                "TH",
+                "OD",
+                "BK",
+                name="documentprefix",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("year", sa.Integer(), nullable=False),
+        sa.Column("last_number", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_document_counters_company_id")
+        ),
+        sa.PrimaryKeyConstraint("company_id", "prefix", "year", name=op.f("pk_document_counters")),
+    )
+    op.create_table(
+        "idempotency_records",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.String(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=True),
+        sa.Column("request_path", sa.String(), nullable=False),
+        sa.Column("request_hash", sa.String(), nullable=False),
+        sa.Column("response_status", sa.Integer(), nullable=True),
+        sa.Column("response_body", sa.String(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_idempotency_records_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_idempotency_records_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "key", name=op.f("pk_idempotency_records")),
+    )
+    op.create_index(
+        op.f("ix_idempotency_records_created_at"),
+        "idempotency_records",
+        ["created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "machines",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("code", sa.Text(collation="tr-TR-x-icu"), nullable=False),
+        sa.Column("name", sa.Text(collation="tr-TR-x-icu"), nullable=False),
+        sa.Column("model", sa.String(), nullable=True),
+        sa.Column("location", sa.Text(collation="tr-TR-x-icu"), nullable=True),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("has_open_fault", sa.Boolean(), nullable=False),
+        sa.Column(
+            "code_key", sa.Text(), sa.Computed("fold_code(code)", persisted=True), nullable=False
+        ),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "fold_search(coalesce(code, '') || ' ' || coalesce(name, '') || ' ' || coalesce(model, '') || ' ' || coalesce(location, ''))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_machines_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_machines")),
+        sa.UniqueConstraint("company_id", "code_key", name=op.f("uq_machines_company_id_code_key")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_machines_company_id_id")),
+    )
+    op.create_table(
+        "members",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(collation="tr-TR-x-icu"), nullable=False),
+        sa.Column("email", sa.String(), nullable=True),
+        sa.Column("modules", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("is_admin", sa.Boolean(), nullable=False),
+        sa.Column("can_approve", sa.Boolean(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_members_company_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_members_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_members")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_members_company_id_id")),
+        sa.UniqueConstraint("user_id", "company_id", name=op.f("uq_members_user_id_company_id")),
+    )
+    op.create_table(
+        "photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_attached", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_photos_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
+    )
+    op.create_table(
+        "products",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("code", sa.Text(collation="tr-TR-x-icu"), nullable=False),
+        sa.Column("name", sa.Text(collation="tr-TR-x-icu"), nullable=False),
+        sa.Column(
+            "unit",
+            sa.Enum("pcs", "kg", "m", "l", name="unit", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "type",
+            sa.Enum("raw", "semi", "finished", name="producttype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("category", sa.Text(collation="tr-TR-x-icu"), nullable=True),
+        sa.Column("critical_level", sa.Numeric(precision=38, scale=3), nullable=True),
+        sa.Column("sales_price", sa.Numeric(precision=38, scale=2), nullable=True),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column(
+            "code_key", sa.Text(), sa.Computed("fold_code(code)", persisted=True), nullable=False
+        ),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "fold_search(coalesce(code, '') || ' ' || coalesce(name, ''))", persisted=True
+            ),
+            nullable=False,
+        ),
+        sa.Column("total_qty", sa.Numeric(precision=38, scale=3), nullable=False),
+        sa.Column("at_subcontractor_qty", sa.Numeric(precision=38, scale=3), nullable=False),
+        sa.Column("average_cost", sa.Numeric(precision=48, scale=10), nullable=True),
+        sa.Column("is_critical", sa.Boolean(), nullable=False),
+        sa.Column("is_alert_sent", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_products_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
+        sa.UniqueConstraint("company_id", "code_key", name=op.f("uq_products_company_id_code_key")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_products_company_id_id")),
+    )
+    op.create_index(
+        op.f("ix_products_company_id_name_id"),
+        "products",
+        ["company_id", "name", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_products_critical_first",
+        "products",
+        ["company_id", sa.literal_column("(NOT is_critical)"), "name", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+    )
+    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "warehouses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(collation="tr-TR-x-icu"), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("fold_search(coalesce(name, ''))", persisted=True),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_warehouses_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_warehouses")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_warehouses_company_id_id")),
+        sa.UniqueConstraint(
+            "company_id", "search_text", name=op.f("uq_warehouses_company_id_search_text")
+        ),
+    )
+    op.create_table(
+        "ledger_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=38, scale=2), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "purchase",
+                "subcontract_fee",
+                "sale",
+                "money_in",
+                "money_out",
+                "opening_balance",
+                "manual",
+                name="ledgerentrytype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("note", sa.String(), nullable=True),
+        sa.Column(
+            "ref_type",
+            sa.Enum(
+                "product",
+                "stock_document",
+                "purchase",
+                "subcontract",
+                "work_order",
+                "operation_card",
+                "production_entry",
+                "order",
+                "sales_receipt",
+                "account",
+                "payment",
+                "machine",
+                "maintenance_record",
+                name="reftype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("ref_id", sa.Uuid(), nullable=False),
+        sa.Column("ref_no", sa.String(), nullable=False),
+        sa.Column("source_id", sa.Uuid(), nullable=False),
+        sa.Column("reverses_id", sa.Uuid(), nullable=True),
+        sa.Column("is_reversal", sa.Boolean(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.CheckConstraint("amount <> 0", name=op.f("ck_ledger_entries_non_zero_amount")),
+        sa.ForeignKeyConstraint(
+            ["company_id", "account_id"],
+            ["accounts.company_id", "accounts.id"],
+            name=op.f("fk_ledger_entries_company_id_account_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "member_id"],
+            ["members.company_id", "members.id"],
+            name=op.f("fk_ledger_entries_company_id_member_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "reverses_id"],
+            ["ledger_entries.company_id", "ledger_entries.id"],
+            name=op.f("fk_ledger_entries_company_id_reverses_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_ledger_entries_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_entries")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_ledger_entries_company_id_id")),
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_account_id_date_created_at_id"),
+        "ledger_entries",
+        ["account_id", "date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_source_id"), "ledger_entries", ["source_id"], unique=False
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("body", sa.String(), nullable=False),
+        sa.Column(
+            "ref_type",
+            sa.Enum(
+                "product",
+                "stock_document",
+                "purchase",
+                "subcontract",
+                "work_order",
+                "operation_card",
+                "production_entry",
+                "order",
+                "sales_receipt",
+                "account",
+                "payment",
+                "machine",
+                "maintenance_record",
+                name="reftype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("ref_id", sa.Uuid(), nullable=False),
+        sa.Column("read", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "member_id"],
+            ["members.company_id", "members.id"],
+            name=op.f("fk_notifications_company_id_member_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_notifications_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_member_id_created_at_id"),
+        "notifications",
+        ["member_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["member_id"],
+        unique=False,
+        postgresql_where=sa.text("NOT read"),
+    )
+    op.create_table(
+        "persons",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(collation="tr-TR-x-icu"), nullable=False),
+        sa.Column("role", sa.String(), nullable=True),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "fold_search(coalesce(name, '') || ' ' || coalesce(role, ''))", persisted=True
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "member_id"],
+            ["members.company_id", "members.id"],
+            name=op.f("fk_persons_company_id_member_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_persons_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_persons")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_persons_company_id_id")),
+        sa.UniqueConstraint("member_id", name=op.f("uq_persons_member_id")),
+    )
+    op.create_index(
+        op.f("ix_persons_company_id_name_id"), "persons", ["company_id", "name", "id"], unique=False
+    )
+    op.create_table(
+        "recipe_lines",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("component_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("qty_per_unit", sa.Numeric(precision=38, scale=6), nullable=False),
+        sa.Column("step_seq", sa.Integer(), nullable=False),
+        sa.CheckConstraint("qty_per_unit > 0", name=op.f("ck_recipe_lines_positive_qty")),
+        sa.ForeignKeyConstraint(
+            ["company_id", "component_id"],
+            ["products.company_id", "products.id"],
+            name=op.f("fk_recipe_lines_company_id_component_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "product_id"],
+            ["products.company_id", "products.id"],
+            name=op.f("fk_recipe_lines_company_id_product_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_recipe_lines_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_recipe_lines")),
+        sa.UniqueConstraint(
+            "product_id", "component_id", name=op.f("uq_recipe_lines_product_id_component_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_recipe_lines_company_id_component_id"),
+        "recipe_lines",
+        ["company_id", "component_id"],
+        unique=False,
+    )
+    op.create_table(
+        "recipe_steps",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("seq", sa.Integer(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("machine_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id", "machine_id"],
+            ["machines.company_id", "machines.id"],
+            name=op.f("fk_recipe_steps_company_id_machine_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "product_id"],
+            ["products.company_id", "products.id"],
+            name=op.f("fk_recipe_steps_company_id_product_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_recipe_steps_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_recipe_steps")),
+        sa.UniqueConstraint("product_id", "seq", name=op.f("uq_recipe_steps_product_id_seq")),
+    )
+    op.create_table(
+        "stock_balances",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("warehouse_id", sa.Uuid(), nullable=False),
+        sa.Column("qty", sa.Numeric(precision=38, scale=3), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "product_id"],
+            ["products.company_id", "products.id"],
+            name=op.f("fk_stock_balances_company_id_product_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "warehouse_id"],
+            ["warehouses.company_id", "warehouses.id"],
+            name=op.f("fk_stock_balances_company_id_warehouse_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_stock_balances_company_id")
+        ),
+        sa.PrimaryKeyConstraint("product_id", "warehouse_id", name=op.f("pk_stock_balances")),
+    )
+    op.create_index(
+        op.f("ix_stock_balances_warehouse_id"), "stock_balances", ["warehouse_id"], unique=False
+    )
+    op.create_table(
+        "stock_documents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("no", sa.String(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "transfer",
+                "adjust",
+                "count",
+                name="stockdocumenttype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("warehouse_id", sa.Uuid(), nullable=False),
+        sa.Column("to_warehouse_id", sa.Uuid(), nullable=True),
+        sa.Column("reason", sa.String(), nullable=True),
+        sa.Column("reversal_reason", sa.String(), nullable=True),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "member_id"],
+            ["members.company_id", "members.id"],
+            name=op.f("fk_stock_documents_company_id_member_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "to_warehouse_id"],
+            ["warehouses.company_id", "warehouses.id"],
+            name=op.f("fk_stock_documents_company_id_to_warehouse_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "warehouse_id"],
+            ["warehouses.company_id", "warehouses.id"],
+            name=op.f("fk_stock_documents_company_id_warehouse_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_stock_documents_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stock_documents")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_stock_documents_company_id_id")),
+        sa.UniqueConstraint("company_id", "no", name=op.f("uq_stock_documents_company_id_no")),
+    )
+    op.create_index(
+        op.f("ix_stock_documents_company_id_type_created_at_id"),
+        "stock_documents",
+        ["company_id", "type", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "stock_movements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("warehouse_id", sa.Uuid(), nullable=False),
+        sa.Column("qty", sa.Numeric(precision=38, scale=3), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "purchase_in",
+                "production_in",
+                "consumption_out",
+                "sale_out",
+                "sub_out",
+                "sub_in",
+                "transfer",
+                "adjust",
+                name="movementtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("unit_cost", sa.Numeric(precision=48, scale=10), nullable=True),
+        sa.Column(
+            "ref_type",
+            sa.Enum(
+                "product",
+                "stock_document",
+                "purchase",
+                "subcontract",
+                "work_order",
+                "operation_card",
+                "production_entry",
+                "order",
+                "sales_receipt",
+                "account",
+                "payment",
+                "machine",
+                "maintenance_record",
+                name="reftype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("ref_id", sa.Uuid(), nullable=False),
+        sa.Column("ref_no", sa.String(), nullable=False),
+        sa.Column("source_id", sa.Uuid(), nullable=False),
+        sa.Column("reverses_id", sa.Uuid(), nullable=True),
+        sa.Column("is_reversal", sa.Boolean(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.CheckConstraint("qty <> 0", name=op.f("ck_stock_movements_non_zero_qty")),
+        sa.ForeignKeyConstraint(
+            ["company_id", "member_id"],
+            ["members.company_id", "members.id"],
+            name=op.f("fk_stock_movements_company_id_member_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "product_id"],
+            ["products.company_id", "products.id"],
+            name=op.f("fk_stock_movements_company_id_product_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "reverses_id"],
+            ["stock_movements.company_id", "stock_movements.id"],
+            name=op.f("fk_stock_movements_company_id_reverses_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "warehouse_id"],
+            ["warehouses.company_id", "warehouses.id"],
+            name=op.f("fk_stock_movements_company_id_warehouse_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_stock_movements_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stock_movements")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_stock_movements_company_id_id")),
+    )
+    op.create_index(
+        op.f("ix_stock_movements_company_id_created_at_id"),
+        "stock_movements",
+        ["company_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_stock_movements_product_id_created_at_id"),
+        "stock_movements",
+        ["product_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_stock_movements_source_id"), "stock_movements", ["source_id"], unique=False
+    )

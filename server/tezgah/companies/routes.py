@@ -1,0 +1,26 @@
+from typing import Any
+
+from flask_smorest import Blueprint
+
+from tezgah.companies import services
+from tezgah.companies.schemas import CompanyCreationSchema, CompanySchema, ProfileSchema
+from tezgah.core.access import require_user
+from tezgah.core.context import get_user_session
+from tezgah.core.identity import Company
+
+blueprint = Blueprint("companies", __name__)
+
+
+@blueprint.post("/companies")
+@require_user
+@blueprint.arguments(CompanyCreationSchema)
+@blueprint.response(201, CompanySchema)
+def create_company(values: dict[str, Any]) -> Company:
+    return services.create_company(**values)
+
+
+@blueprint.get("/me")
+@require_user
+@blueprint.response(200, ProfileSchema)
+def get_profile() -> dict[str, Any]:
+    return services.get_profile(get_user_session().user)

@@ -1,0 +1,53 @@
+"""Resolves a bearer token to its session and membership, from the database on every call."""
+
+from uuid import UUID
+
+from flask_jwt_extended import decode_token
+from flask_jwt_extended.exceptions import JWTExtendedException
+from jwt import PyJWTError
+from sqlalchemy import select
+from sqlalchemy.orm import joinedload
+
+from tezgah.core.context import set_member, set_user_session
+from tezgah.core.errors import AuthenticationError, ForbiddenError, InvalidInputError
+from tezgah.core.identity import Member, UserSession
+from tezgah.extensions import db
+
+_SESSION_WITH_MEMBERS = (
+    select(UserSession, Member)
+    .outerjoin(Member, (Member.user_id == UserSession.user_id) & Member.active)
+    .options(joinedload(Member.company))
+    .execution_options(all_companies=True)
+)
+
+
+def authenticate_user(token: str) -> list[Member]:
+    """Make the token's session the current one, and return its user's active memberships."""
+    try:
+        user_session_id = UUID(decode_token(token)["sub"])
+    except (PyJWTError, JWTExtendedException) as error:
+        raise AuthenticationError(
+            "invalid_token", "bearer token is missing, malformed or expired"
+        ) from error
+    rows = db.session.execute(_SESSION_WITH_MEMBERS.where(UserSession.id == user_session_id)).all()
+    if not rows:
+        raise AuthenticationError("invalid_token", "bearer token has been revoked")
+    set_user_session(rows[0].UserSession)
+    return [row.Member for row in rows if row.Member]
+
+
+def authenticate_member(token: str, company_id: str | None) -> Member:
+    """Make the user's membership of company_id, or else their only one, the current member."""
+    members = [
+        member
+        for member in authenticate_user(token)
+        if not company_id or str(member.company_id) == company_id.lower()
+    ]
+    if not members:
+        raise ForbiddenError("not_a_member", "user has no active membership of the company")
+    if len(members) > 1:
+        raise InvalidInputError(
+            "company_required", f"X-Company-Id is required with {len(members)} active memberships"
+        )
+    set_member(members[0])
+    return members[0]

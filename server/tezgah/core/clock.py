@@ -1,0 +1,32 @@
+"""Timestamps are UTC; business dates are those of Europe/Istanbul."""
+
+from datetime import UTC, date, datetime, time, timedelta
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import ColumnElement, SQLColumnExpression
+
+BUSINESS_TIME_ZONE = ZoneInfo("Europe/Istanbul")
+
+
+def get_current_time() -> datetime:
+    return datetime.now(UTC)
+
+
+def get_business_date() -> date:
+    return datetime.now(BUSINESS_TIME_ZONE).date()
+
+
+def get_day_start(day: date) -> datetime:
+    return datetime.combine(day, time.min, BUSINESS_TIME_ZONE)
+
+
+def match_date_range(
+    timestamp: SQLColumnExpression[datetime], from_date: date | None, to_date: date | None
+) -> list[ColumnElement[bool]]:
+    """Return the conditions for timestamp to lie in the business dates, both inclusive."""
+    conditions = []
+    if from_date:
+        conditions.append(timestamp >= get_day_start(from_date))
+    if to_date:
+        conditions.append(timestamp < get_day_start(to_date + timedelta(days=1)))
+    return conditions

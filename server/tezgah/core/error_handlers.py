@@ -1,0 +1,62 @@
+"""Renders every error as {code, message, details}."""
+
+from collections.abc import Iterator
+from typing import Any
+
+from flask import Flask, Response, jsonify
+from werkzeug.exceptions import HTTPException
+
+from tezgah.core.errors import ApiError, InvalidInputError
+
+HTTP_ERROR_CODES = {
+    404: "not_found",
+    405: "method_not_allowed",
+    413: "request_too_large",
+    429: "rate_limited",
+    500: "internal_error",
+}
+
+
+def register_error_handlers(app: Flask) -> None:
+    app.register_error_handler(ApiError, _render_api_error)
+    app.register_error_handler(HTTPException, _render_http_error)
+
+
+def _render_api_error(error: ApiError) -> tuple[Response, int]:
+    return jsonify(code=error.code, message=error.message, details=error.details), error.status
+
+
+def _render_http_error(error: HTTPException) -> tuple[Response, int]:
+    status = error.code or 500
+    messages_by_location = getattr(error, "data", {}).get("messages")
+    if status == 422 and messages_by_location:
+        return _render_api_error(_build_validation_error(messages_by_location))
+    code = HTTP_ERROR_CODES.get(status, "bad_request")
+    return jsonify(code=code, message=error.description, details={}), status
+
+
+def _build_validation_error(messages_by_location: dict[str, Any]) -> InvalidInputError:
+    messages = {
+        path: message
+        for location_messages in messages_by_location.values()
+        for path, message in _flatten_messages(location_messages, ())
+    }
+    return InvalidInputError(
+        "validation_failed",
+        "; ".join(f"{path}: {message}" for path, message in messages.items()),
+        fields={path: _get_field_code(message) for path, message in messages.items()},
+    )
+
+
+def _flatten_messages(messages: Any, path: tuple[str, ...]) -> Iterator[tuple[str, str]]:
+    if isinstance(messages, dict):
+        for key, nested_messages in messages.items():
+            yield from _flatten_messages(nested_messages, (*path, str(key)))
+    else:
+        yield ".".join(path), messages[0]
+
+
+def _get_field_code(message: str) -> str:
+    """Our validators write "<code>: <explanation>"; marshmallow's own messages have no code."""
+    code, _, explanation = message.partition(": ")
+    return code if explanation and code.isidentifier() else "invalid"

@@ -1,0 +1,41 @@
+from collections.abc import Sequence
+from pathlib import Path
+from uuid import UUID
+
+from flask import current_app
+from sqlalchemy import update
+
+from tezgah.core.errors import InvalidInputError
+from tezgah.core.records import add_record, check_all_found
+from tezgah.core.threads import run_in_thread
+from tezgah.extensions import db
+from tezgah.media.images import convert_to_jpeg
+from tezgah.media.models import Photo
+
+MAX_PHOTO_COUNT = 10
+
+
+def store_photo(content: bytes) -> Photo:
+    jpeg = run_in_thread(lambda: convert_to_jpeg(content))
+    photo = add_record(Photo())
+    path = get_photo_path(photo)
+    path.parent.mkdir(parents=True, exist_ok=True)
+    path.write_bytes(jpeg)
+    return photo
+
+
+def get_photo_path(photo: Photo) -> Path:
+    return Path(current_app.config["MEDIA_DIRECTORY"], str(photo.company_id), f"{photo.id}.jpg")
+
+
+def attach_photos(photo_keys: Sequence[UUID]) -> list[UUID]:
+    """Mark a record's complete list of photos as kept, and return it without repeats."""
+    unique_keys = list(dict.fromkeys(photo_keys))
+    if len(unique_keys) > MAX_PHOTO_COUNT:
+        raise InvalidInputError(
+            "too_many_photos", f"expected at most {MAX_PHOTO_COUNT} photos", field="photoKeys"
+        )
+    if unique_keys:
+        statement = update(Photo).where(Photo.id.in_(unique_keys)).values(is_attached=True)
+        check_all_found(Photo, unique_keys, db.session.scalars(statement.returning(Photo.id)).all())
+    return unique_keys

@@ -1,0 +1,123 @@
+from collections.abc import Collection, Sequence
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import exists, or_, select
+
+from tezgah.core.errors import ConflictError, InvalidInputError
+from tezgah.core.events import Resource
+from tezgah.core.pagination import Page, PageRequest, paginate
+from tezgah.core.records import (
+    add_record,
+    check_all_found,
+    get_record,
+    get_records,
+    translate_violation,
+    update_record,
+)
+from tezgah.core.search import match_search
+from tezgah.core.transaction import mark_changed
+from tezgah.extensions import db
+from tezgah.products.critical_level import refresh_critical_flag, send_critical_alerts
+from tezgah.products.models import Product, ProductType
+
+
+def list_products(
+    page: PageRequest,
+    search: str | None = None,
+    active: bool | None = None,
+    category: str | None = None,
+    types: Sequence[ProductType] = (),
+) -> Page[Product]:
+    statement = select(Product).where(match_search(search, Product.search_text))
+    if active is not None:
+        statement = statement.where(Product.active == active)
+    if category:
+        statement = statement.where(Product.category == category)
+    if types:
+        statement = statement.where(Product.type.in_(types))
+    return paginate(statement, page, [Product.name, Product.id])
+
+
+def list_categories() -> Sequence[str | None]:
+    statement = select(Product.category).where(Product.category.is_not(None)).distinct()
+    return db.session.scalars(statement.order_by(Product.category)).all()
+
+
+def get_active_products(
+    product_ids: Sequence[UUID],
+    field: str = "lines.{index}.productId",
+    already_selected_ids: Collection[UUID] = (),
+) -> dict[UUID, Product]:
+    """Return the products that a document names; only already_selected_ids may be inactive."""
+    products = get_records(Product, product_ids)
+    for index, product_id in enumerate(product_ids):
+        if not products[product_id].active and product_id not in already_selected_ids:
+            raise InvalidInputError(
+                "product_inactive",
+                f"product {product_id} is inactive",
+                field=field.format(index=index),
+            )
+    return products
+
+
+def lock_products(product_ids: Collection[UUID]) -> dict[UUID, Product]:
+    """Lock products until commit, in id order so that concurrent postings cannot deadlock."""
+    statement = (
+        select(Product)
+        .where(Product.id.in_(product_ids))
+        .order_by(Product.id)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    products = {product.id: product for product in db.session.scalars(statement)}
+    check_all_found(Product, product_ids, products)
+    return products
+
+
+def create_product(**values: Any) -> Product:
+    product = Product(**values)
+    with translate_violation(_build_duplicate_error(product.code)):
+        add_record(product)
+    refresh_critical_flag(product)
+    mark_changed(Resource.PRODUCTS, Resource.STOCK)
+    return product
+
+
+def update_product(product_id: UUID, **values: Any) -> Product:
+    product = get_record(Product, product_id)
+    # FOR UPDATE also waits for documents that are about to reference the product.
+    db.session.refresh(product, with_for_update=True)
+    if values.get("unit", product.unit) != product.unit and is_product_in_use(product_id):
+        raise ConflictError("unit_locked", f"product {product_id} is in use", field="unit")
+    previous_level = product.critical_level
+    with translate_violation(_build_duplicate_error(values.get("code"))):
+        update_record(product, values)
+    refresh_critical_flag(product)
+    if product.critical_level != previous_level:
+        send_critical_alerts([product])
+    mark_changed(Resource.PRODUCTS, Resource.STOCK)
+    return product
+
+
+def delete_product(product_id: UUID) -> None:
+    db.session.delete(get_record(Product, product_id))
+    with translate_violation(ConflictError("product_in_use", f"product {product_id} is in use")):
+        db.session.flush()
+    mark_changed(Resource.PRODUCTS, Resource.STOCK)
+
+
+def is_product_in_use(product_id: UUID) -> bool:
+    """Whether any row references the product, its own recipe aside, which is deleted with it."""
+    product = db.session.get_one(Product, product_id)
+    references = [
+        exists().where(key.parent == product_id, table.c.company_id == product.company_id)
+        for table in db.metadata.tables.values()
+        for key in table.foreign_keys
+        if key.target_fullname == "products.id" and key.ondelete != "CASCADE"
+    ]
+    return bool(db.session.scalar(select(or_(*references))))
+
+
+def _build_duplicate_error(code: str | None) -> ConflictError:
+    return ConflictError("duplicate_code", f"product code {code!r} is in use", field="code")

@@ -1,0 +1,80 @@
+"""Transfers and adjustments."""
+
+from dataclasses import replace
+from typing import Any
+from uuid import UUID
+
+from tezgah.core.context import get_member
+from tezgah.core.errors import ConflictError
+from tezgah.core.numbering import DocumentPrefix, allocate_document_number
+from tezgah.core.records import add_record, get_record, lock_record
+from tezgah.core.references import DocumentReference, RefType
+from tezgah.stock.models import MovementType, StockDocument, StockDocumentType
+from tezgah.stock.posting import (
+    StockChange,
+    build_reversal,
+    list_original_movements,
+    post_stock_movements,
+)
+from tezgah.warehouses.models import Warehouse
+from tezgah.warehouses.services import get_active_warehouse
+
+
+def post_stock_document(
+    type: StockDocumentType,
+    warehouse_id: UUID,
+    lines: list[dict[str, Any]],
+    to_warehouse_id: UUID | None = None,
+    reason: str | None = None,
+) -> StockDocument:
+    """Post lines of product_id, qty and an optional unit_cost; an adjustment's qty is signed."""
+    is_transfer = type == StockDocumentType.TRANSFER
+    # Stock that an open document delivered to an inactive warehouse can still leave it.
+    warehouse = (
+        get_record(Warehouse, warehouse_id) if is_transfer else get_active_warehouse(warehouse_id)
+    )
+    to_warehouse = to_warehouse_id and get_active_warehouse(to_warehouse_id, "toWarehouseId")
+    prefix = DocumentPrefix.TRANSFER if is_transfer else DocumentPrefix.ADJUSTMENT
+    document = add_record(
+        StockDocument(
+            no=allocate_document_number(prefix),
+            type=type,
+            warehouse=warehouse,
+            to_warehouse=to_warehouse,
+            reason=reason,
+            member=get_member(),
+        )
+    )
+    changes = [change for line in lines for change in _build_changes(document, line)]
+    post_stock_movements(_get_reference(document), changes)
+    return document
+
+
+def reverse_stock_document(document_id: UUID, reason: str) -> StockDocument:
+    document = lock_record(StockDocument, document_id)
+    if document.reversal_reason:
+        raise ConflictError("already_reversed", f"document {document.no} is already reversed")
+    document.reversal_reason = reason
+    movements = list_original_movements([document.id])
+    post_stock_movements(_get_reference(document), [build_reversal(item) for item in movements])
+    return document
+
+
+def _build_changes(document: StockDocument, line: dict[str, Any]) -> list[StockChange]:
+    change = StockChange(
+        product_id=line["product_id"],
+        warehouse_id=document.warehouse_id,
+        qty=line["qty"],
+        type=MovementType.ADJUSTMENT,
+        source_id=document.id,
+    )
+    if document.to_warehouse_id is None:
+        return [replace(change, unit_cost=line.get("unit_cost") if change.qty > 0 else None)]
+    return [
+        replace(change, type=MovementType.TRANSFER, qty=-change.qty),
+        replace(change, type=MovementType.TRANSFER, warehouse_id=document.to_warehouse_id),
+    ]
+
+
+def _get_reference(document: StockDocument) -> DocumentReference:
+    return DocumentReference(RefType.STOCK_DOCUMENT, document.id, document.no)

@@ -1,0 +1,160 @@
+"""The only code that writes stock movements and balances.
+
+Every posting takes its locks in one order: document, number, products, account.
+"""
+
+from collections import defaultdict
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from decimal import Decimal
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+
+from tezgah.core.context import get_member
+from tezgah.core.errors import InvalidInputError
+from tezgah.core.events import Resource
+from tezgah.core.fields import format_plain_decimal
+from tezgah.core.records import flush_in_bulk, get_records
+from tezgah.core.references import DocumentReference
+from tezgah.core.transaction import mark_changed
+from tezgah.extensions import db
+from tezgah.products.critical_level import refresh_critical_flag, send_critical_alerts
+from tezgah.products.models import Product
+from tezgah.products.services import lock_products
+from tezgah.stock.costing import compute_average_cost
+from tezgah.stock.models import MovementType, StockBalance, StockMovement
+from tezgah.warehouses.models import Warehouse
+
+BalanceKey = tuple[UUID, UUID]  # (product_id, warehouse_id)
+
+DERIVED_PRODUCT_COLUMNS = ("total_qty", "average_cost", "is_critical", "is_alert_sent")
+
+
+@dataclass(frozen=True, kw_only=True)
+class StockChange:
+    """A movement to post. qty is signed; without unit_cost it moves at the average cost."""
+
+    product_id: UUID
+    warehouse_id: UUID
+    qty: Decimal
+    type: MovementType
+    source_id: UUID
+    unit_cost: Decimal | None = None
+    is_reversal: bool = False
+    reverses_id: UUID | None = None
+
+
+def post_stock_movements(reference: DocumentReference, changes: Sequence[StockChange]) -> None:
+    """Post changes, or raise insufficient_stock. Changes of zero are skipped."""
+    changes = [change for change in changes if change.qty]
+    if not changes:
+        return
+    products = lock_products({change.product_id for change in changes})
+    previous_totals = {product.id: product.total_qty for product in products.values()}
+    _update_balances(changes, products)
+
+    rows = [_apply_change(reference, change, products[change.product_id]) for change in changes]
+    changed_products = [
+        product for product in products.values() if product.total_qty != previous_totals[product.id]
+    ]
+    for product in changed_products:
+        refresh_critical_flag(product)
+    send_critical_alerts(changed_products)
+    flush_in_bulk(list(products.values()), DERIVED_PRODUCT_COLUMNS)
+    db.session.execute(insert(StockMovement).execution_options(render_nulls=True), rows)
+    mark_changed(Resource.STOCK)
+
+
+def list_original_movements(source_ids: Collection[UUID]) -> Sequence[StockMovement]:
+    """Return the movements that source_ids posted, without their reversals."""
+    return db.session.scalars(
+        select(StockMovement)
+        .where(StockMovement.source_id.in_(source_ids), ~StockMovement.is_reversal)
+        .order_by(StockMovement.created_at)
+    ).all()
+
+
+def build_reversal(movement: StockMovement, qty: Decimal | None = None) -> StockChange:
+    """Return the change that undoes the unsigned qty of movement, or all of it, at its cost."""
+    return StockChange(
+        product_id=movement.product_id,
+        warehouse_id=movement.warehouse_id,
+        qty=-(movement.qty if qty is None else qty.copy_sign(movement.qty)),
+        type=movement.type,
+        source_id=movement.source_id,
+        unit_cost=None if movement.type == MovementType.TRANSFER else movement.unit_cost,
+        is_reversal=True,
+        reverses_id=movement.id,
+    )
+
+
+def _apply_change(
+    reference: DocumentReference, change: StockChange, product: Product
+) -> dict[str, Any]:
+    """Update the product's total and average cost, and return the movement's row."""
+    unit_cost = product.average_cost if change.unit_cost is None else change.unit_cost
+    product.average_cost = compute_average_cost(
+        product.total_qty, product.average_cost, change.qty, change.unit_cost
+    )
+    product.total_qty += change.qty
+    return {
+        **vars(change),
+        "unit_cost": unit_cost,
+        "ref_type": reference.type,
+        "ref_id": reference.id,
+        "ref_no": reference.no,
+        "member_id": get_member().id,
+    }
+
+
+def _update_balances(changes: Sequence[StockChange], products: dict[UUID, Product]) -> None:
+    net_qtys: dict[BalanceKey, Decimal] = defaultdict(Decimal)
+    for change in changes:
+        net_qtys[change.product_id, change.warehouse_id] += change.qty
+
+    statement = insert(StockBalance)
+    balances = db.session.execute(
+        statement.on_conflict_do_update(
+            constraint="pk_stock_balances", set_={"qty": StockBalance.qty + statement.excluded.qty}
+        ).returning(StockBalance.product_id, StockBalance.warehouse_id, StockBalance.qty),
+        [
+            {"product_id": product_id, "warehouse_id": warehouse_id, "qty": qty}
+            for (product_id, warehouse_id), qty in sorted(net_qtys.items())
+        ],
+    )
+    negative_qtys = {
+        (product_id, warehouse_id): qty
+        for product_id, warehouse_id, qty in balances
+        if qty < 0 and net_qtys[product_id, warehouse_id] < 0
+    }
+    if negative_qtys and not get_member().company.allow_negative_stock:
+        raise _build_shortfall_error(negative_qtys, net_qtys, products)
+
+
+def _build_shortfall_error(
+    negative_qtys: dict[BalanceKey, Decimal],
+    net_qtys: dict[BalanceKey, Decimal],
+    products: dict[UUID, Product],
+) -> InvalidInputError:
+    warehouses = get_records(Warehouse, {warehouse_id for _, warehouse_id in negative_qtys})
+    shortfalls = [
+        {
+            "productId": product_id,
+            "productName": products[product_id].name,
+            "unit": products[product_id].unit,
+            "warehouseId": warehouse_id,
+            "warehouseName": warehouses[warehouse_id].name,
+            "requiredQty": format_plain_decimal(-net_qtys[product_id, warehouse_id]),
+            "availableQty": format_plain_decimal(qty - net_qtys[product_id, warehouse_id]),
+        }
+        for (product_id, warehouse_id), qty in negative_qtys.items()
+    ]
+    message = "; ".join(
+        "product {productId} in warehouse {warehouseId}: "
+        "required {requiredQty}, available {availableQty}".format(**shortfall)
+        for shortfall in shortfalls
+    )
+    return InvalidInputError("insufficient_stock", message, shortfalls=shortfalls)

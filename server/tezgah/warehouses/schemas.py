@@ -1,0 +1,17 @@
+from marshmallow import fields
+
+from tezgah.core.fields import Text
+from tezgah.core.schemas import ApiSchema, SearchQuerySchema, build_page_schema
+
+
+class WarehouseSchema(ApiSchema):
+    id = fields.UUID(dump_only=True)
+    name = Text(required=True)
+    active = fields.Boolean()
+
+
+class WarehouseQuerySchema(SearchQuerySchema):
+    active = fields.Boolean()
+
+
+WarehousePageSchema = build_page_schema(WarehouseSchema)
