@@ -1,0 +1,5 @@
+import { client } from './client';
+
+export function checkHealth() {
+  return client.get('/health');
+}

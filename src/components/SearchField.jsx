@@ -1,0 +1,35 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { MAX_NAME_LENGTH } from '../config/limits';
+import { TextBox } from './forms/TextBox';
+import { IconButton } from './IconButton';
+
+/** search is the result of useSearch. */
+export function SearchField({ search, placeholder }) {
+  const { t } = useTranslation();
+  return (
+    <TextBox
+      role="searchbox"
+      label={placeholder}
+      placeholder={placeholder}
+      icon={Search}
+      isSubtle
+      value={search.text}
+      onChangeText={search.setText}
+      maxLength={MAX_NAME_LENGTH}
+      returnKeyType="search"
+      autoCapitalize="none"
+      autoCorrect={false}
+      trailing={
+        Boolean(search.text) && (
+          <IconButton
+            icon={X}
+            label={t('common.clear')}
+            onPress={() => search.setText('')}
+          />
+        )
+      }
+    />
+  );
+}

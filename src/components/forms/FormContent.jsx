@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../Button';
+import { Footer } from '../Footer';
+import { ScrollContent } from '../ScrollContent';
+import { DiscardGuard } from './DiscardGuard';
+
+/**
+ * The body of a form screen: scrolling fields, the submit button and the discard
+ * question. save is the form's useSave, whose submit is the default onSubmit.
+ */
+export function FormContent({
+  form,
+  save,
+  submitLabel,
+  onSubmit = save.submit,
+  extraButton,
+  children,
+}) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ScrollContent>{children}</ScrollContent>
+      <Footer>
+        {extraButton}
+        <Button
+          fill
+          label={submitLabel ?? t('common.save')}
+          isLoading={save.isPending}
+          onPress={onSubmit}
+        />
+      </Footer>
+      <DiscardGuard control={form.control} />
+    </>
+  );
+}

@@ -1,0 +1,94 @@
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import DropDownPicker from 'react-native-dropdown-picker';
+import { colors, radii, sizes, typography } from '../../theme';
+import { controlStyles } from './controlStyles';
+import { Field } from './Field';
+
+const ICON_COMPONENTS = {
+  ArrowDownIconComponent: () => <ChevronDown size={20} color={colors.text} />,
+  ArrowUpIconComponent: () => <ChevronUp size={20} color={colors.text} />,
+  TickIconComponent: () => <Check size={20} color={colors.info} />,
+};
+
+/** One of a short list of { value, label } options, in a dropdown. The form holds the value. */
+export function SelectField({
+  control,
+  name,
+  label,
+  hint,
+  options,
+  placeholder,
+  isRequired = true,
+  disabled,
+  validate,
+}) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const rules = {
+    required: isRequired && t('errors.choice_required'),
+    validate,
+  };
+  const { field, fieldState } = useController({ control, name, rules });
+  const text = options.find(option => option.value === field.value)?.label;
+  return (
+    <Field
+      label={label}
+      isOptional={!isRequired}
+      hint={hint}
+      error={fieldState.error}
+    >
+      <DropDownPicker
+        items={options}
+        value={field.value ?? null}
+        setValue={getValue => field.onChange(getValue(field.value))}
+        open={isOpen}
+        setOpen={setIsOpen}
+        disabled={disabled}
+        showArrowIcon={!disabled}
+        placeholder={placeholder ?? t('common.select')}
+        translation={{ NOTHING_TO_SHOW: t('states.noResultsTitle') }}
+        listMode="SCROLLVIEW"
+        dropDownDirection="BOTTOM"
+        scrollViewProps={{ nestedScrollEnabled: true }}
+        props={{
+          accessibilityRole: 'button',
+          'aria-label': text ? `${label}: ${text}` : label,
+          'aria-expanded': isOpen,
+        }}
+        itemProps={{ accessibilityRole: 'button' }}
+        style={[
+          controlStyles.box,
+          styles.box,
+          fieldState.invalid && controlStyles.invalidBox,
+          disabled && controlStyles.disabledBox,
+        ]}
+        textStyle={styles.text}
+        placeholderStyle={styles.placeholder}
+        dropDownContainerStyle={styles.list}
+        listItemContainerStyle={styles.item}
+        {...ICON_COMPONENTS}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { paddingHorizontal: 14 },
+  text: { ...typography.body, color: colors.text },
+  placeholder: { color: colors.textSecondary },
+  // In the layout flow: Android does not deliver touches outside a parent's bounds.
+  list: {
+    position: 'relative',
+    top: 0,
+    borderColor: colors.inputBorder,
+    borderRadius: radii.field,
+    borderTopWidth: 0,
+  },
+  item: { height: 'auto', minHeight: sizes.touchTarget, paddingHorizontal: 14 },
+});

@@ -1,0 +1,45 @@
+import Cog from 'lucide-react-native/icons/cog';
+import { useTranslation } from 'react-i18next';
+import { useMachineLookup } from '../../hooks/useLookups';
+import { joinParts } from '../../utils/format';
+import { PickerField } from '../forms/PickerField';
+import { ListRow } from '../ListRow';
+import { SearchSheet } from './SearchSheet';
+
+/** A form field that holds a machine. */
+export function MachineField(props) {
+  const { t } = useTranslation();
+  return (
+    <PickerField
+      name="machine"
+      label={t('pickers.machine')}
+      icon={Cog}
+      getText={machine => joinParts(machine.code, machine.name)}
+      renderPicker={picker => <MachinePicker {...picker} />}
+      {...props}
+    />
+  );
+}
+
+function MachinePicker({ title, onSelect, onClose }) {
+  const { t } = useTranslation();
+  return (
+    <SearchSheet
+      title={title}
+      useLookup={useMachineLookup}
+      emptyState={{
+        icon: Cog,
+        title: t('pickers.noMachines'),
+        hint: t('pickers.noMachinesHint'),
+      }}
+      onClose={onClose}
+      renderItem={machine => (
+        <ListRow
+          title={machine.name}
+          subtitle={machine.code}
+          onPress={() => onSelect(machine)}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,87 @@
+import Package from 'lucide-react-native/icons/package';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useAccess } from '../../hooks/useAccess';
+import { useCreateProduct, useProductLookup } from '../../hooks/useLookups';
+import { joinParts } from '../../utils/format';
+import { PickerField } from '../forms/PickerField';
+import { ProductIdentityFields } from '../forms/ProductIdentityFields';
+import { ListRow } from '../ListRow';
+import { QuantityText } from '../QuantityText';
+import { ConfirmSheet } from '../sheets/ConfirmSheet';
+import { SearchSheet } from './SearchSheet';
+
+/** A form field that holds a product; params filter the lookup, such as { type: ['semi'] }. */
+export function ProductField({ params, ...props }) {
+  return (
+    <PickerField
+      icon={Package}
+      renderPicker={picker => <ProductPicker params={params} {...picker} />}
+      {...props}
+    />
+  );
+}
+
+export function ProductPicker({ title, params, onSelect, onClose }) {
+  const { t } = useTranslation();
+  const { hasModule } = useAccess();
+  const [newName, setNewName] = useState(null);
+
+  if (newName !== null) {
+    return (
+      <NewProductSheet
+        name={newName}
+        type={params?.type?.[0]}
+        onCreate={onSelect}
+        onClose={() => setNewName(null)}
+      />
+    );
+  }
+  return (
+    <SearchSheet
+      title={title ?? t('pickers.product')}
+      placeholder={t('pickers.productSearch')}
+      useLookup={useProductLookup}
+      params={params}
+      emptyState={{
+        icon: Package,
+        title: t('pickers.noProducts'),
+        hint: t('pickers.noProductsHint'),
+      }}
+      createAction={
+        hasModule('products') && {
+          label: t('pickers.newProduct'),
+          onPress: setNewName,
+        }
+      }
+      onClose={onClose}
+      renderItem={product => (
+        <ListRow
+          title={product.name}
+          subtitle={joinParts(product.code, t(`productTypes.${product.type}`))}
+          trailing={<QuantityText qty={product.totalQty} unit={product.unit} />}
+          onPress={() => onSelect(product)}
+        />
+      )}
+    />
+  );
+}
+
+function NewProductSheet({ name, type = 'raw', onCreate, onClose }) {
+  const { t } = useTranslation();
+  const form = useForm({
+    defaultValues: { code: '', name, unit: 'pcs', type },
+  });
+  const save = useCreateProduct({ form, onSuccess: onCreate });
+  return (
+    <ConfirmSheet
+      title={t('pickers.newProduct')}
+      confirmLabel={t('common.save')}
+      save={save}
+      onClose={onClose}
+    >
+      <ProductIdentityFields form={form} />
+    </ConfirmSheet>
+  );
+}

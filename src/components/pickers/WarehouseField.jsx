@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { useWarehouseLookup } from '../../hooks/useLookups';
+import { SelectField } from '../forms/SelectField';
+import { QueryContent } from '../QueryContent';
+
+/**
+ * Renders children(warehouses) once the active warehouses are loaded, so that
+ * a form can take getDefaultWarehouseId as a default value.
+ */
+export function WithWarehouses({ children }) {
+  return <QueryContent query={useWarehouseLookup()}>{children}</QueryContent>;
+}
+
+/** Returns the id of the only warehouse, or null when the user has to choose. */
+export function getDefaultWarehouseId(warehouses) {
+  return warehouses.length === 1 ? warehouses[0].id : null;
+}
+
+/** A form field that holds a warehouse's id. */
+export function WarehouseField({ warehouses, ...props }) {
+  const { t } = useTranslation();
+  return (
+    <SelectField
+      name="warehouseId"
+      label={t('pickers.warehouse')}
+      options={warehouses.map(({ id, name }) => ({ value: id, label: name }))}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { EffectList } from '../EffectList';
+import { ShortfallNotice } from '../Notice';
+import { Sheet } from './Sheet';
+
+/**
+ * Asks before an action, stating its effects (see EffectList). children are
+ * extra fields. save is the action's useSave, whose submit is the default onConfirm.
+ */
+export function ConfirmSheet({
+  title,
+  message,
+  effects = [],
+  confirmLabel,
+  isDestructive,
+  save,
+  onConfirm = save.submit,
+  onClose,
+  children,
+}) {
+  const { t } = useTranslation();
+  const close = () => !save?.isPending && onClose();
+  return (
+    <Sheet
+      title={title}
+      onClose={close}
+      footer={
+        <>
+          <Button
+            fill
+            variant="secondary"
+            label={t('common.dismiss')}
+            onPress={close}
+          />
+          <Button
+            fill
+            variant={isDestructive ? 'danger' : 'primary'}
+            label={confirmLabel}
+            isLoading={save?.isPending}
+            onPress={onConfirm}
+          />
+        </>
+      }
+    >
+      {Boolean(message) && <AppText color="textSecondary">{message}</AppText>}
+      {children}
+      {effects.length > 0 && <EffectList effects={effects} />}
+      <ShortfallNotice error={save?.error} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,145 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { t } from 'i18next';
+import { nanoid } from 'nanoid/non-secure';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { ApiError } from '../api/client';
+import { useConnectionStore } from '../store/connectionStore';
+import { describeError } from '../utils/errors';
+import { applyFieldErrors, validateForm } from '../utils/forms';
+import {
+  hideErrorToast,
+  showErrorToast,
+  showSuccessToast,
+} from '../utils/toast';
+
+/**
+ * Sends a change. Returns { submit, isPending, error, result, reset }.
+ *
+ * @param sendRequest (values, config) => Promise; config carries the idempotency key.
+ * @param options.form A react-hook-form: submit() validates it and sends its
+ *   values, and field errors appear in it. Without it, call submit(values).
+ * @param options.getQueryKey (result) => the key of a query that result replaces.
+ * @param options.isDeletion Skips refetching the open screen, whose record is gone.
+ */
+export function useSave(sendRequest, options = {}) {
+  const { form, onSuccess, onError, successMessage, getQueryKey, isDeletion } =
+    options;
+  const queryClient = useQueryClient();
+  const sendOnce = useIdempotentSender(sendRequest);
+  const isSending = useRef(false);
+  const hasFailed = useRef(false);
+
+  const mutation = useMutation({
+    mutationFn: sendOnce,
+    onSuccess: ({ result, isFirstAttempt }) => {
+      form?.reset(form.getValues());
+      if (getQueryKey) {
+        queryClient.setQueryData(getQueryKey(result), result);
+      }
+      queryClient.invalidateQueries({
+        refetchType: isDeletion ? 'none' : 'active',
+      });
+      if (isFirstAttempt) {
+        showErrorToast({ title: t('errors.idempotency_key_reused') });
+      } else if (successMessage) {
+        showSuccessToast(successMessage);
+      }
+    },
+    onError: (error, values) => {
+      hasFailed.current = true;
+      if (form) {
+        applyFieldErrors(form, error);
+      }
+      if (error.status === 409) {
+        queryClient.invalidateQueries();
+      }
+      showSaveError(error, Boolean(form), () => retry.current(values));
+      onError?.(error);
+    },
+    onSettled: () => {
+      isSending.current = false;
+    },
+  });
+
+  function send(values) {
+    if (isSending.current) {
+      return;
+    }
+    if (hasFailed.current) {
+      hideErrorToast();
+    }
+    isSending.current = true;
+    hasFailed.current = false;
+    mutation.mutate(values);
+  }
+
+  const submit = form ? () => validateForm(form, send) : send;
+  const retry = useRef(submit);
+  useEffect(() => {
+    retry.current = submit;
+  });
+
+  // A retry button must not outlive the form that it would send.
+  useEffect(
+    () => () => {
+      if (hasFailed.current) {
+        hideErrorToast();
+      }
+    },
+    [],
+  );
+
+  // After the render that follows the save, the form is no longer dirty, so
+  // onSuccess can navigate without the question about discarding changes.
+  const notifySuccess = useEffectEvent(result => onSuccess?.(result));
+  useEffect(() => {
+    if (mutation.data) {
+      notifySuccess(mutation.data.result);
+    }
+  }, [mutation.data]);
+
+  return {
+    submit,
+    isPending: mutation.isPending,
+    error: mutation.error,
+    result: mutation.data?.result,
+    reset: mutation.reset,
+  };
+}
+
+/** Keeps one idempotency key until a request succeeds, even if the values change. */
+function useIdempotentSender(sendRequest) {
+  const key = useRef(null);
+
+  return async function sendOnce(values) {
+    if (!useConnectionStore.getState().hasNetwork) {
+      throw new ApiError({ code: 'offline', message: 'hasNetwork is false' });
+    }
+    key.current ??= nanoid(32);
+    try {
+      const config = { headers: { 'Idempotency-Key': key.current } };
+      const result = await sendRequest(values, config);
+      key.current = null;
+      return { result };
+    } catch (error) {
+      if (error.code !== 'idempotency_key_reused') {
+        throw error;
+      }
+      key.current = null;
+      // Without a response, the key was used on another record.
+      return error.details.response
+        ? { result: error.details.response, isFirstAttempt: true }
+        : sendOnce(values);
+    }
+  };
+}
+
+function showSaveError(error, hasForm, onRetry) {
+  const { title, description } = describeError(error);
+  const formHint = hasForm && error.isRetryable ? t('common.formKept') : null;
+  showErrorToast({
+    title,
+    description: description ?? formHint,
+    onRetry: error.isRetryable && error.code !== 'offline' ? onRetry : null,
+  });
+}

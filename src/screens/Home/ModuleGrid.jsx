@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { MODULES } from '../../config/modules';
+import { useAccess } from '../../hooks/useAccess';
+import { colors, radii, spacing } from '../../theme';
+
+const TILE_MARGIN = 5;
+
+export function ModuleGrid() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { hasModule } = useAccess();
+  const modules = MODULES.filter(module => hasModule(module.name));
+  return (
+    <View style={styles.grid}>
+      {modules.map(({ name, route, icon: Icon, color }) => (
+        <View key={name} style={styles.cell}>
+          <Card onPress={() => navigation.navigate(route)} style={styles.tile}>
+            <View style={[styles.icon, { backgroundColor: colors[color] }]}>
+              <Icon size={20} color={colors.onBrand} />
+            </View>
+            <AppText variant="label" align="center">
+              {t(`modules.${name}`)}
+            </AppText>
+          </Card>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -TILE_MARGIN },
+  cell: { width: '33.33%', padding: TILE_MARGIN },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.md,
+  },
+  icon: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+});
