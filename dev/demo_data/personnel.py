@@ -1,0 +1,9 @@
+from demo_data.workshop import Workshop
+
+
+def simulate_day(workshop: Workshop) -> None:
+    pass
+
+
+def set_up(workshop: Workshop) -> None:
+    pass

@@ -1,0 +1,5 @@
+from demo_data.workshop import Workshop
+
+
+def simulate_day(workshop: Workshop) -> None:
+    pass

@@ -1,0 +1,80 @@
+import { expect } from '@playwright/test';
+import testLogins from '../../dev/testLogins.json';
+import { signIn } from '../support/api';
+import { openApp } from '../support/app';
+
+const VIEWPORTS = [
+  { width: 360, height: 740 },
+  { width: 390, height: 844 },
+];
+const LAYOUT_DELAY_MS = 300;
+const SIGN_IN_TIMEOUT_MS = 60000;
+const DATA_REQUESTS = /\/api\/(?!me$|health$|socket\.io)/;
+
+const demoClients = new Map();
+
+/** Opens the app as a test login of the demo company, and returns its API client. */
+export async function openDemo(page, loginKey = 'admin') {
+  const { email } = testLogins.find(login => login.key === loginKey);
+  // Two workers that sign in at once replace each other's code.
+  await expect(async () => {
+    demoClients.set(email, demoClients.get(email) ?? (await signIn(email)));
+  }).toPass({ timeout: SIGN_IN_TIMEOUT_MS });
+  await openApp(page, demoClients.get(email));
+  return demoClients.get(email);
+}
+
+/** Shows the route on top of Home. */
+export async function openRoute(page, name, params) {
+  await page.waitForFunction(() => window.navigationRef?.isReady());
+  await page.evaluate(
+    route =>
+      window.navigationRef.resetRoot({
+        index: 1,
+        routes: [{ name: 'Home' }, route],
+      }),
+    { name, params },
+  );
+}
+
+/** Saves the screen at both phone sizes, as screenshots/<width>/<name>.png. */
+export async function capture(page, name, { isLoading = false } = {}) {
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  if (!isLoading) {
+    await expect(page.getByRole('progressbar')).toHaveCount(0);
+  }
+  for (const viewport of VIEWPORTS) {
+    await page.setViewportSize(viewport);
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
+    await page.screenshot({
+      path: `screenshots/${viewport.width}/${name}.png`,
+    });
+  }
+}
+
+export async function captureRoute(page, name, route, params) {
+  await openRoute(page, route, params);
+  await capture(page, name);
+}
+
+/** Captures a route that is not cached yet: loading, failed, loaded and offline. */
+export async function captureStates(page, name, route, params) {
+  const failure = { status: 500, json: { code: 'internal_error' } };
+  let releaseRequests;
+  const release = new Promise(resolve => {
+    releaseRequests = resolve;
+  });
+  await page.route(DATA_REQUESTS, request =>
+    release.then(() => request.fulfill(failure)),
+  );
+  await openRoute(page, route, params);
+  await capture(page, `${name}-loading`, { isLoading: true });
+  releaseRequests();
+  await capture(page, `${name}-error`);
+  await page.unrouteAll({ behavior: 'wait' });
+
+  await captureRoute(page, name, route, params);
+  await page.context().setOffline(true);
+  await capture(page, `${name}-offline`);
+  await page.context().setOffline(false);
+}

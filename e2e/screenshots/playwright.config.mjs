@@ -1,0 +1,11 @@
+import { defineConfig } from '@playwright/test';
+import baseConfig from '../../playwright.config.mjs';
+
+export default defineConfig(baseConfig, {
+  testDir: '.',
+  testMatch: '*.screens.js',
+  globalSetup: '../support/startStack.mjs',
+  outputDir: '../../test-results',
+  metadata: { needsDemoData: true },
+  timeout: 180000,
+});
