@@ -1,58 +1,91 @@
 """The only code that writes ledger entries and account balances."""
 
+from collections.abc import Sequence
+from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import insert, select, update
 
 from tezgah.accounts.models import Account, LedgerEntry, LedgerEntryType
 from tezgah.core.clock import get_business_date
-from tezgah.core.context import get_member
+from tezgah.core.context import get_company_id, get_member
+from tezgah.core.decimals import ZERO
 from tezgah.core.events import Resource
+from tezgah.core.records import unnest_rows
 from tezgah.core.references import DocumentReference
 from tezgah.core.transaction import mark_changed
 from tezgah.extensions import db
 
 
-def post_ledger_entry(
-    reference: DocumentReference,
-    *,
-    account_id: UUID,
-    amount: Decimal,
-    type: LedgerEntryType,
-    source_id: UUID,
-    is_reversal: bool = False,
-    note: str | None = None,
-    entry_date: date | None = None,
-) -> None:
-    """Debit (positive amount) or credit the account. An amount of zero is skipped.
+@dataclass(frozen=True, kw_only=True)
+class LedgerChange:
+    """A debit (positive amount) or credit. A reversal references the entry of source_id."""
 
-    A reversal references the entry that source_id posted. Call it after post_stock_movements,
-    since the account is the last lock of a posting.
-    """
-    if not amount:
+    reference: DocumentReference
+    account_id: UUID
+    amount: Decimal
+    type: LedgerEntryType
+    source_id: UUID
+    is_reversal: bool = False
+    note: str | None = None
+    entry_date: date | None = None
+
+    @property
+    def debit_amount(self) -> Decimal:
+        """A reversal lowers the side of its original, instead of raising the other side."""
+        return self.amount if (self.amount > 0) != self.is_reversal else ZERO
+
+
+def post_ledger_entry(reference: DocumentReference, **values: Any) -> None:
+    """Post one LedgerChange, after post_stock_movements: the account is a posting's last lock."""
+    post_ledger_entries([LedgerChange(reference=reference, **values)])
+
+
+def post_ledger_entries(changes: Sequence[LedgerChange]) -> None:
+    """Post changes, each to a different account. Amounts of zero are skipped."""
+    changes = [change for change in changes if change.amount]
+    if not changes:
         return
-    db.session.execute(
-        update(Account).where(Account.id == account_id).values(balance=Account.balance + amount)
+    accounts = db.metadata.tables[Account.__tablename__]
+    deltas = unnest_rows(
+        accounts,
+        {
+            "id": [change.account_id for change in changes],
+            "balance": [change.amount for change in changes],
+            "debit_total": [change.debit_amount for change in changes],
+        },
     )
     db.session.execute(
-        insert(LedgerEntry).values(
-            account_id=account_id,
-            amount=amount,
-            type=type,
-            date=entry_date or get_business_date(),
-            note=note,
-            ref_type=reference.type,
-            ref_id=reference.id,
-            ref_no=reference.no,
-            source_id=source_id,
-            is_reversal=is_reversal,
-            reverses_id=_find_original_entry_id(source_id) if is_reversal else None,
-            member_id=get_member().id,
+        update(accounts)
+        .where(accounts.c.id == deltas.c.id, accounts.c.company_id == get_company_id())
+        .values(
+            balance=accounts.c.balance + deltas.c.balance,
+            debit_total=accounts.c.debit_total + deltas.c.debit_total,
         )
     )
+    rows = [_build_entry_row(change) for change in changes]
+    db.session.execute(insert(LedgerEntry).execution_options(render_nulls=True), rows)
     mark_changed(Resource.ACCOUNTS)
+
+
+def _build_entry_row(change: LedgerChange) -> dict[str, Any]:
+    return {
+        "account_id": change.account_id,
+        "amount": change.amount,
+        "type": change.type,
+        "date": change.entry_date or get_business_date(),
+        "note": change.note,
+        "ref_type": change.reference.type,
+        "ref_id": change.reference.id,
+        "ref_no": change.reference.no,
+        "source_id": change.source_id,
+        "is_reversal": change.is_reversal,
+        "reverses_id": _find_original_entry_id(change.source_id) if change.is_reversal else None,
+        "member_id": get_member().id,
+    }
 
 
 def _find_original_entry_id(source_id: UUID) -> UUID | None:

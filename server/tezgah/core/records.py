@@ -6,7 +6,7 @@ from typing import Any, TypeVar
 from uuid import UUID
 
 from psycopg2.errors import ExclusionViolation, ForeignKeyViolation, UniqueViolation
-from sqlalchemy import cast, func, select, update
+from sqlalchemy import Table, TableValuedAlias, cast, func, select, update
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm.attributes import set_committed_value
@@ -78,11 +78,9 @@ def flush_in_bulk(records: Sequence[CompanyRecord], column_names: Sequence[str])
         return
     table = db.metadata.tables[records[0].__tablename__]
     names = ["id", *column_names]
-    arrays = [
-        cast([getattr(record, name) for record in records], ARRAY(table.c[name].type))
-        for name in names
-    ]
-    rows = func.unnest(*arrays).table_valued(*names).render_derived(name="changed")
+    rows = unnest_rows(
+        table, {name: [getattr(record, name) for record in records] for name in names}
+    )
     db.session.connection().execute(
         update(table)
         .where(table.c.id == rows.c.id, table.c.company_id == get_company_id())
@@ -91,6 +89,14 @@ def flush_in_bulk(records: Sequence[CompanyRecord], column_names: Sequence[str])
     for record in records:
         for name in column_names:
             set_committed_value(record, name, getattr(record, name))
+
+
+def unnest_rows(table: Table, values_by_column: Mapping[str, Sequence[Any]]) -> TableValuedAlias:
+    """Return a FROM clause of the given columns of table, with the same SQL for any row count."""
+    arrays = [
+        cast(list(values), ARRAY(table.c[name].type)) for name, values in values_by_column.items()
+    ]
+    return func.unnest(*arrays).table_valued(*values_by_column).render_derived(name="changed")
 
 
 @contextmanager

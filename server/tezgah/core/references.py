@@ -27,7 +27,7 @@ class DocumentReference:
 
     type: RefType
     id: UUID
-    no: str
+    no: str | None
 
 
 def build_qr_value(ref_type: RefType, ref_id: UUID) -> str:

@@ -2,9 +2,9 @@
 
 from typing import Any
 
-from marshmallow import Schema, fields, post_load, validate
+from marshmallow import Schema, ValidationError, fields, post_load, validate, validates_schema
 
-from tezgah.core.fields import MAX_NOTE_LENGTH, Date, Text
+from tezgah.core.fields import MAX_DATE, MAX_NOTE_LENGTH, MIN_DATE, Date, Text
 from tezgah.core.pagination import PageRequest
 
 DEFAULT_PAGE_SIZE = 50
@@ -53,6 +53,11 @@ class SearchQuerySchema(PageQuerySchema):
 class DateRangeQuerySchema(ApiSchema):
     from_date = Date(data_key="from")
     to_date = Date(data_key="to")
+
+    @validates_schema
+    def validate_date_order(self, values: dict[str, Any], **kwargs: Any) -> None:
+        if values.get("from_date", MIN_DATE) > values.get("to_date", MAX_DATE):
+            raise ValidationError("invalid_date_range: expected a date from 'from' on", "to")
 
 
 def build_page_schema(item_schema: type[Schema]) -> type[Schema]:
