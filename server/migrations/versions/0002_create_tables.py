@@ -54,7 +54,6 @@ def upgrade() -> None:
         ),
         sa.Column("tax_no", sa.String(), nullable=True),
         sa.Column("phone", sa.String(), nullable=True),
-        sa.Column("balance", sa.Numeric(precision=38, scale=2), nullable=False),
         sa.Column(
             "search_text",
             sa.Text(),
@@ -63,6 +62,8 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("balance", sa.Numeric(precision=38, scale=2), nullable=False),
+        sa.Column("debit_total", sa.Numeric(precision=38, scale=2), nullable=False),
         sa.ForeignKeyConstraint(
             ["company_id"], ["companies.id"], name=op.f("fk_accounts_company_id")
         ),
@@ -331,7 +332,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("ref_id", sa.Uuid(), nullable=False),
-        sa.Column("ref_no", sa.String(), nullable=False),
+        sa.Column("ref_no", sa.String(), nullable=True),
         sa.Column("source_id", sa.Uuid(), nullable=False),
         sa.Column("reverses_id", sa.Uuid(), nullable=True),
         sa.Column("is_reversal", sa.Boolean(), nullable=False),
@@ -363,6 +364,7 @@ def upgrade() -> None:
         "ledger_entries",
         ["account_id", "date", "created_at", "id"],
         unique=False,
+        postgresql_include=["amount"],
     )
     op.create_index(
         op.f("ix_ledger_entries_source_id"), "ledger_entries", ["source_id"], unique=False
@@ -421,6 +423,57 @@ def upgrade() -> None:
         ["member_id"],
         unique=False,
         postgresql_where=sa.text("NOT read"),
+    )
+    op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("no", sa.String(), nullable=True),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "purchase",
+                "subcontract_fee",
+                "sale",
+                "money_in",
+                "money_out",
+                "opening_balance",
+                "manual",
+                name="ledgerentrytype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=38, scale=2), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("note", sa.String(), nullable=True),
+        sa.Column("reversal_reason", sa.String(), nullable=True),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "account_id"],
+            ["accounts.company_id", "accounts.id"],
+            name=op.f("fk_payments_company_id_account_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "member_id"],
+            ["members.company_id", "members.id"],
+            name=op.f("fk_payments_company_id_member_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_payments_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+        sa.UniqueConstraint("company_id", "no", name=op.f("uq_payments_company_id_no")),
+    )
+    op.create_index(
+        "uq_payments_opening_balance",
+        "payments",
+        ["account_id"],
+        unique=True,
+        postgresql_where=sa.text("type = 'opening_balance' AND reversal_reason IS NULL"),
     )
     op.create_table(
         "persons",
