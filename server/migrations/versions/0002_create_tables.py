@@ -251,6 +251,30 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "shift_templates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(collation="tr-TR-x-icu"), nullable=False),
+        sa.Column("start", sa.Time(), nullable=False),
+        sa.Column("end", sa.Time(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("fold_search(coalesce(name, ''))", persisted=True),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_shift_templates_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shift_templates")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_shift_templates_company_id_id")),
+        sa.UniqueConstraint(
+            "company_id", "search_text", name=op.f("uq_shift_templates_company_id_search_text")
+        ),
+    )
+    op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -368,6 +392,96 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_ledger_entries_source_id"), "ledger_entries", ["source_id"], unique=False
+    )
+    op.create_table(
+        "maintenance_records",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("no", sa.String(), nullable=False),
+        sa.Column("machine_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("planned", "fault", name="maintenancekind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "in_progress",
+                "resolved",
+                "cancelled",
+                name="maintenancestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("description", sa.String(), nullable=True),
+        sa.Column("photo_keys", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column("repeat_days", sa.Integer(), nullable=True),
+        sa.Column("is_due_notified", sa.Boolean(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resolved_by_id", sa.Uuid(), nullable=True),
+        sa.Column("resolution", sa.String(), nullable=True),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "fold_search(coalesce(no, '') || ' ' || coalesce(description, '') || ' ' || coalesce(resolution, ''))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "machine_id"],
+            ["machines.company_id", "machines.id"],
+            name=op.f("fk_maintenance_records_company_id_machine_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "member_id"],
+            ["members.company_id", "members.id"],
+            name=op.f("fk_maintenance_records_company_id_member_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "resolved_by_id"],
+            ["members.company_id", "members.id"],
+            name=op.f("fk_maintenance_records_company_id_resolved_by_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_maintenance_records_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_maintenance_records")),
+        sa.UniqueConstraint("company_id", "no", name=op.f("uq_maintenance_records_company_id_no")),
+    )
+    op.create_index(
+        op.f("ix_maintenance_records_company_id_kind_created_at_id"),
+        "maintenance_records",
+        ["company_id", "kind", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_maintenance_records_company_id_status_machine_id"),
+        "maintenance_records",
+        ["company_id", "status", "machine_id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_maintenance_records_due",
+        "maintenance_records",
+        ["due_date"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open' AND NOT is_due_notified"),
+    )
+    op.create_index(
+        op.f("ix_maintenance_records_machine_id_created_at_id"),
+        "maintenance_records",
+        ["machine_id", "created_at", "id"],
+        unique=False,
     )
     op.create_table(
         "notifications",
@@ -739,4 +853,62 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_stock_movements_source_id"), "stock_movements", ["source_id"], unique=False
+    )
+    op.create_table(
+        "shift_assignments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("template_id", sa.Uuid(), nullable=False),
+        sa.Column("machine_id", sa.Uuid(), nullable=True),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        postgresql.ExcludeConstraint(
+            (sa.column("person_id"), "="),
+            (sa.text("tstzrange(starts_at, ends_at)"), "&&"),
+            using="gist",
+            name="ex_shift_assignments_overlap",
+        ),
+        sa.CheckConstraint(
+            "starts_at < ends_at", name=op.f("ck_shift_assignments_positive_duration")
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "machine_id"],
+            ["machines.company_id", "machines.id"],
+            name=op.f("fk_shift_assignments_company_id_machine_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "person_id"],
+            ["persons.company_id", "persons.id"],
+            name=op.f("fk_shift_assignments_company_id_person_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "template_id"],
+            ["shift_templates.company_id", "shift_templates.id"],
+            name=op.f("fk_shift_assignments_company_id_template_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_shift_assignments_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shift_assignments")),
+    )
+    op.create_index(
+        op.f("ix_shift_assignments_company_id_date"),
+        "shift_assignments",
+        ["company_id", "date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_shift_assignments_machine_id_date"),
+        "shift_assignments",
+        ["machine_id", "date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_shift_assignments_person_id_date"),
+        "shift_assignments",
+        ["person_id", "date"],
+        unique=False,
     )

@@ -1,3 +1,5 @@
+from enum import StrEnum
+
 from sqlalchemy import UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -8,6 +10,16 @@ from tezgah.core.models import (
     company_key,
     search_column,
 )
+from tezgah.core.references import RefType, build_qr_value
+
+
+class MachineStatus(StrEnum):
+    """Never stored: tezgah.maintenance.machine_states derives it."""
+
+    RUNNING = "running"
+    IDLE = "idle"
+    MAINTENANCE = "maintenance"
+    FAULT = "fault"
 
 
 class Machine(CompanyRecord):
@@ -23,3 +35,7 @@ class Machine(CompanyRecord):
     has_open_fault: Mapped[bool] = mapped_column(default=False)
     code_key: Mapped[str] = code_key_column()
     search_text: Mapped[str] = search_column("code", "name", "model", "location")
+
+    @property
+    def qr_value(self) -> str:
+        return build_qr_value(RefType.MACHINE, self.id)
