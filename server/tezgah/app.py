@@ -3,10 +3,12 @@
 from pathlib import Path
 from typing import Any
 
+from celery.schedules import crontab
 from flask import Flask
 
 from tezgah.accounts.routes import blueprint as accounts_blueprint
 from tezgah.auth.routes import blueprint as auth_blueprint
+from tezgah.auth.tasks import delete_expired_records
 from tezgah.companies.routes import blueprint as companies_blueprint
 from tezgah.config import load_config
 from tezgah.core.error_handlers import register_error_handlers
@@ -19,6 +21,7 @@ from tezgah.extensions import db, jwt, limiter, mail, migrate
 from tezgah.health.routes import blueprint as health_blueprint
 from tezgah.home.routes import blueprint as home_blueprint
 from tezgah.imports.routes import blueprint as imports_blueprint
+from tezgah.live_updates.sockets import init_socket_server
 from tezgah.machines.routes import blueprint as machines_blueprint
 from tezgah.maintenance.routes import blueprint as maintenance_blueprint
 from tezgah.media.routes import blueprint as media_blueprint
@@ -69,7 +72,9 @@ BLUEPRINTS = [
     warehouses_blueprint,
 ]
 
-BEAT_SCHEDULE: dict[str, dict[str, Any]] = {}
+BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
+    "delete-expired-records": {"task": delete_expired_records.name, "schedule": crontab(minute=0)},
+}
 
 
 def create_app() -> Flask:
@@ -83,6 +88,7 @@ def create_app() -> Flask:
     mail.init_app(app)
     init_celery(app, BEAT_SCHEDULE)
     init_event_publisher(app)
+    init_socket_server(app)
 
     api = create_api(app)
     for blueprint in BLUEPRINTS:

@@ -16,6 +16,7 @@ def upgrade() -> None:
         sa.Column("name", sa.Text(collation="tr-TR-x-icu"), nullable=False),
         sa.Column("allow_negative_stock", sa.Boolean(), nullable=False),
         sa.Column("default_vat_rate", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_companies")),
     )
     op.create_table(
@@ -132,6 +133,41 @@ def upgrade() -> None:
         "idempotency_records",
         ["created_at"],
         unique=False,
+    )
+    op.create_table(
+        "invites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("email", sa.String(), nullable=False),
+        sa.Column("modules", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("is_admin", sa.Boolean(), nullable=False),
+        sa.Column("can_approve", sa.Boolean(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "accepted", "revoked", name="invitestatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_invites_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
+    )
+    op.create_index(
+        op.f("ix_invites_company_id_created_at_id"),
+        "invites",
+        ["company_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_invites_email"), "invites", ["email"], unique=False)
+    op.create_index(
+        "uq_invites_pending",
+        "invites",
+        ["company_id", "email"],
+        unique=True,
+        postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_table(
         "machines",

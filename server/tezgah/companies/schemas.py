@@ -1,6 +1,7 @@
 from marshmallow import fields
 
-from tezgah.core.fields import Percentage, Text
+from tezgah.core.fields import Choice, Percentage, Text
+from tezgah.core.identity import InviteStatus
 from tezgah.core.schemas import ApiSchema
 
 
@@ -34,6 +35,19 @@ class MembershipSchema(MemberSchema):
     company = fields.Nested(CompanySchema)
 
 
+class InviteSchema(ApiSchema):
+    id = fields.UUID()
+    company_id = fields.UUID()
+    company_name = fields.String(attribute="company.name")
+    email = fields.String()
+    modules = fields.List(fields.String())
+    is_admin = fields.Boolean()
+    can_approve = fields.Boolean()
+    status = Choice(InviteStatus)
+    created_at = fields.DateTime()
+
+
 class ProfileSchema(ApiSchema):
     email = fields.String()
     members = fields.Nested(MembershipSchema, many=True)
+    invites = fields.Nested(InviteSchema, many=True)

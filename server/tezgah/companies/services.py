@@ -3,9 +3,11 @@ from typing import Any
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
-from tezgah.core.context import get_user_session, set_company_id, set_member
-from tezgah.core.identity import Company, Member, User
+from tezgah.core.context import get_company_id, get_user_session, set_company_id, set_member
+from tezgah.core.events import Resource
+from tezgah.core.identity import Company, Invite, InviteStatus, Member, User
 from tezgah.core.records import add_record
+from tezgah.core.transaction import mark_changed
 from tezgah.extensions import db
 from tezgah.personnel.models import Person
 from tezgah.warehouses.services import create_warehouse
@@ -18,14 +20,30 @@ def create_company(name: str, warehouse_name: str, member_name: str | None) -> C
     db.session.add(company)
     db.session.flush()
     set_company_id(company.id)
-    member = add_member(user, member_name or user.email.partition("@")[0], is_admin=True)
+    member = add_member(user, member_name, is_admin=True)
     set_member(member)
     create_warehouse(name=warehouse_name)
     return company
 
 
-def add_member(user: User, name: str, **permissions: Any) -> Member:
+def lock_company() -> Company:
+    """Lock the current company until commit. Every change of its members takes this lock."""
+    return db.session.get_one(
+        Company, get_company_id(), with_for_update={"key_share": True}, populate_existing=True
+    )
+
+
+def update_company(**values: Any) -> Company:
+    company = lock_company()
+    for name, value in values.items():
+        setattr(company, name, value)
+    mark_changed(Resource.COMPANY)
+    return company
+
+
+def add_member(user: User, name: str | None, **permissions: Any) -> Member:
     """Add user to the current company, with the Person that production entries name."""
+    name = name or user.email.partition("@")[0]
     member = add_record(Member(user_id=user.id, email=user.email, name=name, **permissions))
     add_record(Person(name=name, member_id=member.id))
     return member
@@ -39,4 +57,11 @@ def get_profile(user: User) -> dict[str, Any]:
         .order_by(Member.created_at)
         .execution_options(all_companies=True)
     ).all()
-    return {"email": user.email, "members": members}
+    invites = db.session.scalars(
+        select(Invite)
+        .where(Invite.email == user.email, Invite.status == InviteStatus.PENDING)
+        .options(joinedload(Invite.company))
+        .order_by(Invite.created_at)
+        .execution_options(all_companies=True)
+    ).all()
+    return {"email": user.email, "members": members, "invites": invites}

@@ -3,6 +3,7 @@
 from collections import defaultdict
 from collections.abc import Collection
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
 from flask import Flask, current_app
@@ -62,29 +63,53 @@ def get_socket_room(member_id: UUID, user_session_id: UUID) -> str:
     return f"{member_id}:{user_session_id}"
 
 
-def list_recipient_rooms(resources: Collection[Resource]) -> dict[tuple[Resource, ...], list[str]]:
-    """Group the current company's socket rooms by the resources that they may hear of.
+def get_user_room(user_id: UUID) -> str:
+    """The room of all of a user's sockets. It outlives a membership, so it carries no data."""
+    return f"user:{user_id}"
 
-    Recipients are read from the database each time, so a revoked permission applies at once.
+
+def list_member_rooms() -> dict[Member, list[str]]:
+    """Return the current company's active members, each with the rooms of their valid sessions.
+
+    They are read from the database each time, so a revoked permission applies at once.
     """
-    recipients = db.session.execute(
-        select(Member, UserSession.id)
-        .join(UserSession, UserSession.user_id == Member.user_id)
-        .where(Member.active, UserSession.expires_at > get_current_time())
+    is_valid_session = (UserSession.user_id == Member.user_id) & (
+        UserSession.expires_at > get_current_time()
     )
-    rooms = defaultdict(list)
-    for member, user_session_id in recipients:
+    rows = db.session.execute(
+        select(Member, UserSession.id).outerjoin(UserSession, is_valid_session).where(Member.active)
+    )
+    rooms_by_member: dict[Member, list[str]] = {}
+    for member, user_session_id in rows:
+        rooms = rooms_by_member.setdefault(member, [])
+        if user_session_id:
+            rooms.append(get_socket_room(member.id, user_session_id))
+    return rooms_by_member
+
+
+def list_recipient_rooms(resources: Collection[Resource]) -> dict[tuple[Resource, ...], list[str]]:
+    """Group the current company's socket rooms by the resources that they may hear of."""
+    rooms_by_resources = defaultdict(list)
+    for member, rooms in list_member_rooms().items():
         readable = tuple(resource for resource in sorted(resources) if _can_read(member, resource))
         if readable:
-            rooms[readable].append(get_socket_room(member.id, user_session_id))
-    return rooms
+            rooms_by_resources[readable].extend(rooms)
+    return rooms_by_resources
 
 
 def publish_changes(rooms_by_resources: dict[tuple[Resource, ...], list[str]]) -> None:
     for resources, rooms in rooms_by_resources.items():
-        current_app.extensions["event_publisher"].emit(
-            "changed", {"resources": list(resources)}, room=rooms
-        )
+        publish_event("changed", {"resources": list(resources)}, rooms)
+
+
+def publish_profile_change(user_id: UUID) -> None:
+    publish_event("profileChanged", {}, [get_user_room(user_id)])
+
+
+def publish_event(name: str, payload: dict[str, Any], rooms: list[str]) -> None:
+    # Socket.IO reads an empty room list as a broadcast.
+    if rooms:
+        current_app.extensions["event_publisher"].emit(name, payload, room=rooms)
 
 
 def _can_read(member: Member, resource: Resource) -> bool:

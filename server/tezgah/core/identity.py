@@ -1,10 +1,11 @@
-"""Who is calling: users, their sessions, companies and memberships."""
+"""Who is calling: users, their sessions, companies, memberships and invites."""
 
 from datetime import datetime
 from decimal import Decimal
+from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Text, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, Text, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -16,6 +17,7 @@ from tezgah.core.models import (
     CompanyRecord,
     Record,
     company_key,
+    enum_type,
 )
 from tezgah.core.modules import Module
 
@@ -43,6 +45,7 @@ class Company(Record):
     name: Mapped[str] = mapped_column(TURKISH_TEXT)
     allow_negative_stock: Mapped[bool] = mapped_column(default=False)
     default_vat_rate: Mapped[Decimal] = mapped_column(PERCENTAGE, default=ZERO)
+    closed_at: Mapped[datetime | None] = mapped_column(TIMESTAMP)
 
 
 class Member(CompanyRecord):
@@ -68,3 +71,35 @@ class Member(CompanyRecord):
     @property
     def is_approver(self) -> bool:
         return self.is_admin or (self.can_approve and self.has_module(Module.PRODUCTION))
+
+
+class InviteStatus(StrEnum):
+    PENDING = "pending"
+    ACCEPTED = "accepted"
+    REVOKED = "revoked"
+
+
+class Invite(CompanyRecord):
+    """The permissions that the owner of an e-mail address receives on joining."""
+
+    __tablename__ = "invites"
+    __table_args__ = (
+        Index(
+            "uq_invites_pending",
+            "company_id",
+            "email",
+            unique=True,
+            postgresql_where=text("status = 'pending'"),
+        ),
+        Index(None, "company_id", "created_at", "id"),
+    )
+
+    email: Mapped[str] = mapped_column(index=True)
+    modules: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
+    is_admin: Mapped[bool] = mapped_column(default=False)
+    can_approve: Mapped[bool] = mapped_column(default=False)
+    status: Mapped[InviteStatus] = mapped_column(
+        enum_type(InviteStatus), default=InviteStatus.PENDING
+    )
+
+    company: Mapped[Company] = relationship()

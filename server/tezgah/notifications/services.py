@@ -1,15 +1,21 @@
 from collections.abc import Callable
 from dataclasses import dataclass
-from uuid import UUID
+from functools import partial
+from typing import Any
+from uuid import UUID, uuid4
 
-from sqlalchemy import insert, select
+from sqlalchemy import insert
 
-from tezgah.core.events import Resource
+from tezgah.core.context import get_company_id
+from tezgah.core.events import Resource, list_member_rooms, publish_event
 from tezgah.core.identity import Member
 from tezgah.core.references import RefType
-from tezgah.core.transaction import mark_changed
+from tezgah.core.transaction import mark_changed, run_after_commit
 from tezgah.extensions import db
 from tezgah.notifications.models import Notification
+
+# An import can raise thousands of alerts at once; the rest reach only the inbox.
+MAX_PUSH_MESSAGE_COUNT = 3
 
 
 @dataclass(frozen=True)
@@ -27,12 +33,29 @@ def notify_members(is_recipient: Callable[[Member], bool], *contents: Notificati
     if not contents:
         return
     with db.session.no_autoflush:
-        members = db.session.scalars(select(Member).where(Member.active)).all()
-        rows = [
-            {"member_id": member.id, **vars(content)}
-            for member in filter(is_recipient, members)
-            for content in contents
-        ]
+        rows: list[dict[str, Any]] = []
+        for member, rooms in list_member_rooms().items():
+            if is_recipient(member):
+                member_rows = [_build_row(member, content) for content in contents]
+                rows.extend(member_rows)
+                for row in member_rows[:MAX_PUSH_MESSAGE_COUNT]:
+                    _push_after_commit(row, rooms)
         if rows:
             db.session.execute(insert(Notification), rows)
             mark_changed(Resource.NOTIFICATIONS)
+
+
+def _build_row(member: Member, content: NotificationContent) -> dict[str, Any]:
+    return {"id": uuid4(), "member_id": member.id, **vars(content)}
+
+
+def _push_after_commit(row: dict[str, Any], rooms: list[str]) -> None:
+    message = {
+        "id": str(row["id"]),
+        "companyId": str(get_company_id()),
+        "title": row["title"],
+        "body": row["body"],
+        "refType": row["ref_type"],
+        "refId": str(row["ref_id"]),
+    }
+    run_after_commit(partial(publish_event, "notification", message, rooms))

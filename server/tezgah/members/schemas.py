@@ -1,0 +1,41 @@
+from marshmallow import fields
+
+from tezgah.companies.schemas import InviteSchema, MemberSchema
+from tezgah.core.fields import Choice, Email, Text
+from tezgah.core.identity import InviteStatus
+from tezgah.core.modules import Module
+from tezgah.core.schemas import ApiSchema, PageQuerySchema, SearchQuerySchema, build_page_schema
+
+
+class PermissionsSchema(ApiSchema):
+    modules = fields.List(Choice(Module))
+    is_admin = fields.Boolean()
+    can_approve = fields.Boolean()
+
+
+class MemberUpdateSchema(PermissionsSchema):
+    active = fields.Boolean()
+
+
+class MemberQuerySchema(SearchQuerySchema):
+    active = fields.Boolean()
+
+
+class MemberNameSchema(ApiSchema):
+    name = Text(required=True)
+
+
+class InviteCreationSchema(PermissionsSchema):
+    email = Email(required=True)
+
+
+class InviteAcceptanceSchema(ApiSchema):
+    name = Text(load_default=None)
+
+
+class InviteQuerySchema(PageQuerySchema):
+    status = Choice(InviteStatus)
+
+
+MemberPageSchema = build_page_schema(MemberSchema)
+InvitePageSchema = build_page_schema(InviteSchema)
