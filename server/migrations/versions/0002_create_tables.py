@@ -345,6 +345,75 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "customer_orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("no", sa.String(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("note", sa.String(), nullable=True),
+        sa.Column("is_closed_short", sa.Boolean(), nullable=False),
+        sa.Column("close_reason", sa.String(), nullable=True),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("fold_search(coalesce(no, ''))", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "in_production",
+                "partially_shipped",
+                "completed",
+                "cancelled",
+                name="orderstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("total", sa.Numeric(precision=38, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "account_id"],
+            ["accounts.company_id", "accounts.id"],
+            name=op.f("fk_customer_orders_company_id_account_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_customer_orders_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_customer_orders")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_customer_orders_company_id_id")),
+        sa.UniqueConstraint("company_id", "no", name=op.f("uq_customer_orders_company_id_no")),
+    )
+    op.create_index(
+        op.f("ix_customer_orders_account_id_created_at_id"),
+        "customer_orders",
+        ["account_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_customer_orders_company_id_created_at_id"),
+        "customer_orders",
+        ["company_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_customer_orders_company_id_status_created_at_id"),
+        "customer_orders",
+        ["company_id", "status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_customer_orders_pending",
+        "customer_orders",
+        ["company_id", "due_date", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('open', 'in_production', 'partially_shipped')"),
+    )
+    op.create_table(
         "ledger_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -891,6 +960,135 @@ def upgrade() -> None:
         op.f("ix_stock_movements_source_id"), "stock_movements", ["source_id"], unique=False
     )
     op.create_table(
+        "order_lines",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("qty", sa.Numeric(precision=38, scale=3), nullable=False),
+        sa.Column("unit_price", sa.Numeric(precision=38, scale=2), nullable=False),
+        sa.Column("shipped_qty", sa.Numeric(precision=38, scale=3), nullable=False),
+        sa.Column("planned_qty", sa.Numeric(precision=38, scale=3), nullable=False),
+        sa.Column("produced_qty", sa.Numeric(precision=38, scale=3), nullable=False),
+        sa.Column("has_live_work_order", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "qty > 0 AND shipped_qty BETWEEN 0 AND qty",
+            name=op.f("ck_order_lines_valid_quantities"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "order_id"],
+            ["customer_orders.company_id", "customer_orders.id"],
+            name=op.f("fk_order_lines_company_id_order_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "product_id"],
+            ["products.company_id", "products.id"],
+            name=op.f("fk_order_lines_company_id_product_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_order_lines_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_order_lines")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_order_lines_company_id_id")),
+    )
+    op.create_index(op.f("ix_order_lines_order_id"), "order_lines", ["order_id"], unique=False)
+    op.create_index(op.f("ix_order_lines_product_id"), "order_lines", ["product_id"], unique=False)
+    op.create_table(
+        "sales_receipts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("no", sa.String(), nullable=True),
+        sa.Column("date", sa.Date(), nullable=True),
+        sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "posted",
+                "partially_reversed",
+                "reversed",
+                "reversal",
+                name="receiptstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("warehouse_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("vat_rate", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("total", sa.Numeric(precision=38, scale=2), nullable=False),
+        sa.Column("grand_total", sa.Numeric(precision=38, scale=2), nullable=False),
+        sa.Column("reverses_id", sa.Uuid(), nullable=True),
+        sa.Column("reason", sa.String(), nullable=True),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("fold_search(coalesce(no, ''))", persisted=True),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "account_id"],
+            ["accounts.company_id", "accounts.id"],
+            name=op.f("fk_sales_receipts_company_id_account_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "member_id"],
+            ["members.company_id", "members.id"],
+            name=op.f("fk_sales_receipts_company_id_member_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "order_id"],
+            ["customer_orders.company_id", "customer_orders.id"],
+            name=op.f("fk_sales_receipts_company_id_order_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "reverses_id"],
+            ["sales_receipts.company_id", "sales_receipts.id"],
+            name=op.f("fk_sales_receipts_company_id_reverses_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "warehouse_id"],
+            ["warehouses.company_id", "warehouses.id"],
+            name=op.f("fk_sales_receipts_company_id_warehouse_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_sales_receipts_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sales_receipts")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_sales_receipts_company_id_id")),
+        sa.UniqueConstraint("company_id", "no", name=op.f("uq_sales_receipts_company_id_no")),
+    )
+    op.create_index(
+        op.f("ix_sales_receipts_account_id_issued_at_id"),
+        "sales_receipts",
+        ["account_id", "issued_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_sales_receipts_company_id_issued_at_id"),
+        "sales_receipts",
+        ["company_id", "issued_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_sales_receipts_company_id_status_issued_at_id"),
+        "sales_receipts",
+        ["company_id", "status", "issued_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_sales_receipts_order_id"), "sales_receipts", ["order_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_sales_receipts_reverses_id"), "sales_receipts", ["reverses_id"], unique=False
+    )
+    op.create_table(
         "shift_assignments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -947,4 +1145,69 @@ def upgrade() -> None:
         "shift_assignments",
         ["person_id", "date"],
         unique=False,
+    )
+    op.create_table(
+        "sales_receipt_lines",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("receipt_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("order_line_id", sa.Uuid(), nullable=True),
+        sa.Column("qty", sa.Numeric(precision=38, scale=3), nullable=False),
+        sa.Column("unit_price", sa.Numeric(precision=38, scale=2), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=38, scale=2), nullable=False),
+        sa.Column("reversed_qty", sa.Numeric(precision=38, scale=3), nullable=False),
+        sa.Column("date", sa.Date(), nullable=True),
+        sa.Column("cost_amount", sa.Numeric(precision=48, scale=10), nullable=True),
+        sa.CheckConstraint(
+            "qty <> 0 AND reversed_qty BETWEEN 0 AND greatest(qty, 0)",
+            name=op.f("ck_sales_receipt_lines_valid_quantities"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "order_line_id"],
+            ["order_lines.company_id", "order_lines.id"],
+            name=op.f("fk_sales_receipt_lines_company_id_order_line_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "product_id"],
+            ["products.company_id", "products.id"],
+            name=op.f("fk_sales_receipt_lines_company_id_product_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "receipt_id"],
+            ["sales_receipts.company_id", "sales_receipts.id"],
+            name=op.f("fk_sales_receipt_lines_company_id_receipt_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_sales_receipt_lines_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sales_receipt_lines")),
+    )
+    op.create_index(
+        op.f("ix_sales_receipt_lines_order_line_id"),
+        "sales_receipt_lines",
+        ["order_line_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_sales_receipt_lines_product_id"),
+        "sales_receipt_lines",
+        ["product_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_sales_receipt_lines_receipt_id"),
+        "sales_receipt_lines",
+        ["receipt_id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_sales_receipt_lines_report",
+        "sales_receipt_lines",
+        ["company_id", "date"],
+        unique=False,
+        postgresql_include=["product_id", "receipt_id", "qty", "amount", "cost_amount"],
+        postgresql_where=sa.text("date IS NOT NULL"),
     )
