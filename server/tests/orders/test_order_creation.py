@@ -1,14 +1,11 @@
-import pytest
+from datetime import UTC, datetime
 
-from tests.support.api import create_member
+import time_machine
+
+from tests.support.api import create_company, create_member
 from tests.support.concurrency import run_concurrently
 from tests.support.database import count_statements, execute_sql
 from tests.support.orders import build_line, create_cabinet, create_customer, create_order
-
-
-@pytest.fixture
-def cabinet(api):
-    return create_cabinet(api)
 
 
 def get_sequence(order):
@@ -55,6 +52,13 @@ def test_new_order_notifies_only_members_with_orders_module(app, api, cabinet):
         app, "SELECT member_id::text FROM notifications WHERE ref_id = :id", id=order["id"]
     )
     assert {member_id for (member_id,) in rows} == {api.member_id, orders_api.member_id}
+
+
+@time_machine.travel(datetime(2026, 12, 31, 21, 30, tzinfo=UTC))
+def test_number_has_the_year_in_istanbul(app):
+    api = create_company(app)
+
+    assert create_order(api, build_line(create_cabinet(api), "1"))["no"] == "SP-2027-0001"
 
 
 def test_concurrent_first_orders_are_numbered_without_gaps(api, cabinet):

@@ -77,7 +77,7 @@ class SalesReceipt(CompanyRecord):
     warehouse: Mapped[Warehouse] = many_to_one("SalesReceipt.warehouse_id", "Warehouse")
     member: Mapped[Member] = many_to_one("SalesReceipt.member_id", "Member")
     order: Mapped[CustomerOrder | None] = many_to_one(
-        "SalesReceipt.order_id", "CustomerOrder", lazy="select", viewonly=True
+        "SalesReceipt.order_id", "CustomerOrder", lazy="select"
     )
     original: Mapped["SalesReceipt | None"] = many_to_one(
         "SalesReceipt.reverses_id",

@@ -1,0 +1,58 @@
+from datetime import date
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import contains_eager, joinedload, selectinload
+
+from tezgah.accounts.models import Account
+from tezgah.core.clock import match_date_range
+from tezgah.core.decimals import ZERO
+from tezgah.core.pagination import Page, PageRequest, paginate
+from tezgah.core.records import get_record
+from tezgah.core.search import match_search
+from tezgah.extensions import db
+from tezgah.sales.models import ReceiptStatus, SalesReceipt
+from tezgah.stock.models import StockBalance
+
+
+def list_receipts(
+    page: PageRequest,
+    search: str | None = None,
+    status: ReceiptStatus | None = None,
+    account_id: UUID | None = None,
+    order_id: UUID | None = None,
+    from_date: date | None = None,
+    to_date: date | None = None,
+) -> Page[SalesReceipt]:
+    statement = (
+        select(SalesReceipt)
+        .join(SalesReceipt.account)
+        .options(contains_eager(SalesReceipt.account), selectinload(SalesReceipt.lines))
+        .where(
+            match_search(search, SalesReceipt.search_text, Account.search_text),
+            *match_date_range(SalesReceipt.issued_at, from_date, to_date),
+        )
+    )
+    if status:
+        statement = statement.where(SalesReceipt.status == status)
+    if account_id:
+        statement = statement.where(SalesReceipt.account_id == account_id)
+    if order_id:
+        statement = statement.where(SalesReceipt.order_id == order_id)
+    return paginate(statement, page, [SalesReceipt.issued_at, SalesReceipt.id], descending=True)
+
+
+def get_receipt(receipt_id: UUID) -> SalesReceipt:
+    return get_record(
+        SalesReceipt,
+        receipt_id,
+        joinedload(SalesReceipt.order),
+        selectinload(SalesReceipt.lines),
+        selectinload(SalesReceipt.reversals).selectinload(SalesReceipt.lines),
+    )
+
+
+def get_available_qty(product_id: UUID, warehouse_id: UUID) -> Decimal:
+    statement = select(StockBalance.qty).filter_by(product_id=product_id, warehouse_id=warehouse_id)
+    return db.session.scalar(statement) or ZERO
