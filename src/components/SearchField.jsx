@@ -4,9 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { MAX_NAME_LENGTH } from '../config/limits';
 import { TextBox } from './forms/TextBox';
 import { IconButton } from './IconButton';
+import { ScanButton } from './scan/ScanButton';
 
-/** search is the result of useSearch. */
-export function SearchField({ search, placeholder }) {
+/**
+ * search is the result of useSearch. With canScan, a scanned code opens its
+ * record; onScan, refTypes and validateScan are as in ScanButton.
+ */
+export function SearchField({
+  search,
+  placeholder,
+  onScan,
+  canScan = Boolean(onScan),
+  refTypes,
+  validateScan,
+}) {
   const { t } = useTranslation();
   return (
     <TextBox
@@ -22,12 +33,20 @@ export function SearchField({ search, placeholder }) {
       autoCapitalize="none"
       autoCorrect={false}
       trailing={
-        Boolean(search.text) && (
+        search.text ? (
           <IconButton
             icon={X}
             label={t('common.clear')}
             onPress={() => search.setText('')}
           />
+        ) : (
+          canScan && (
+            <ScanButton
+              refTypes={refTypes}
+              validateScan={validateScan}
+              onScan={onScan}
+            />
+          )
         )
       }
     />

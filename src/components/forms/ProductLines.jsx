@@ -5,13 +5,15 @@ import { get, useFieldArray, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MAX_LINE_COUNT } from '../../config/limits';
-import { spacing } from '../../theme';
+import { colors, radii, sizes, spacing } from '../../theme';
+import { buildProductScanProps } from '../../utils/scan';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Layout';
 import { ProductPicker } from '../pickers/ProductPicker';
+import { ScanButton } from '../scan/ScanButton';
 import { Section } from '../Section';
 import { FieldError } from './Field';
 
@@ -64,12 +66,20 @@ export function ProductLines({
       ))}
       <ErrorAt control={control} name={name} />
       {canAdd && fields.length < MAX_LINE_COUNT && (
-        <Button
-          variant="secondary"
-          icon={Plus}
-          label={addLabel ?? t('common.addProduct')}
-          onPress={() => setIsPicking(true)}
-        />
+        <Row gap="sm">
+          <Button
+            fill
+            variant="secondary"
+            icon={Plus}
+            label={addLabel ?? t('common.addProduct')}
+            onPress={() => setIsPicking(true)}
+          />
+          <ScanButton
+            label={t('scan.addLine')}
+            style={styles.scanButton}
+            {...buildProductScanProps(pickerParams, addLine)}
+          />
+        </Row>
       )}
       {isPicking && (
         <ProductPicker
@@ -108,4 +118,14 @@ function ErrorAt({ control, name }) {
   return <FieldError error={error?.root ?? error} />;
 }
 
-const styles = StyleSheet.create({ removeButton: { margin: -spacing.md } });
+const styles = StyleSheet.create({
+  removeButton: { margin: -spacing.md },
+  scanButton: {
+    width: sizes.control,
+    height: sizes.control,
+    borderWidth: 1,
+    borderColor: colors.brand,
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+  },
+});

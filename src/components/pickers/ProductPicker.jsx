@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccess } from '../../hooks/useAccess';
 import { useCreateProduct, useProductLookup } from '../../hooks/useLookups';
 import { joinParts } from '../../utils/format';
+import { buildProductScanProps } from '../../utils/scan';
 import { PickerField } from '../forms/PickerField';
 import { ProductIdentityFields } from '../forms/ProductIdentityFields';
 import { ListRow } from '../ListRow';
@@ -44,6 +45,7 @@ export function ProductPicker({ title, params, onSelect, onClose }) {
       placeholder={t('pickers.productSearch')}
       useLookup={useProductLookup}
       params={params}
+      scanProps={buildProductScanProps(params, onSelect)}
       emptyState={{
         icon: Package,
         title: t('pickers.noProducts'),

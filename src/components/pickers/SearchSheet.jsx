@@ -9,6 +9,7 @@ import { Sheet } from '../sheets/Sheet';
  *
  * @param props.useLookup A hook of useLookups, called with params and the search.
  * @param props.createAction { label, onPress(searchText) }, for a missing record.
+ * @param props.scanProps Props of SearchField that select a record by its QR code.
  */
 export function SearchSheet({ title, onClose, ...props }) {
   return (
@@ -25,6 +26,7 @@ function SearchResults({
   renderItem,
   emptyState,
   createAction,
+  scanProps,
 }) {
   const { t } = useTranslation();
   const search = useSearch();
@@ -37,6 +39,7 @@ function SearchResults({
         <SearchField
           search={search}
           placeholder={placeholder ?? t('common.search')}
+          {...scanProps}
         />
       }
       isFiltered={Boolean(search.term)}
