@@ -414,6 +414,50 @@ def upgrade() -> None:
         postgresql_where=sa.text("status IN ('open', 'in_production', 'partially_shipped')"),
     )
     op.create_table(
+        "deliveries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("no", sa.String(), nullable=False),
+        sa.Column(
+            "parent_type",
+            sa.Enum(
+                "purchase", "sub_out", "sub_in", name="deliverytype", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("parent_id", sa.Uuid(), nullable=False),
+        sa.Column("warehouse_id", sa.Uuid(), nullable=False),
+        sa.Column("is_unprocessed", sa.Boolean(), nullable=False),
+        sa.Column("dispatch_note_no", sa.String(), nullable=True),
+        sa.Column("photo_keys", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=38, scale=2), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "member_id"],
+            ["members.company_id", "members.id"],
+            name=op.f("fk_deliveries_company_id_member_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "warehouse_id"],
+            ["warehouses.company_id", "warehouses.id"],
+            name=op.f("fk_deliveries_company_id_warehouse_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_deliveries_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deliveries")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_deliveries_company_id_id")),
+        sa.UniqueConstraint("company_id", "no", name=op.f("uq_deliveries_company_id_no")),
+    )
+    op.create_index(
+        op.f("ix_deliveries_company_id_parent_type_created_at"),
+        "deliveries",
+        ["company_id", "parent_type", "created_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_deliveries_parent_id"), "deliveries", ["parent_id"], unique=False)
+    op.create_table(
         "ledger_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -727,6 +771,77 @@ def upgrade() -> None:
         op.f("ix_persons_company_id_name_id"), "persons", ["company_id", "name", "id"], unique=False
     )
     op.create_table(
+        "purchase_orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "partial",
+                "received",
+                "cancelled",
+                name="purchasestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("line_count", sa.Integer(), nullable=False),
+        sa.Column("pending_line_count", sa.Integer(), nullable=False),
+        sa.Column("received_percent", sa.Integer(), nullable=False),
+        sa.Column("no", sa.String(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("warehouse_id", sa.Uuid(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column("note", sa.String(), nullable=True),
+        sa.Column("vat_rate", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("total", sa.Numeric(precision=38, scale=2), nullable=False),
+        sa.Column("posted_amount", sa.Numeric(precision=38, scale=2), nullable=False),
+        sa.Column("close_reason", sa.String(), nullable=True),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("fold_search(coalesce(no, ''))", persisted=True),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "account_id"],
+            ["accounts.company_id", "accounts.id"],
+            name=op.f("fk_purchase_orders_company_id_account_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "warehouse_id"],
+            ["warehouses.company_id", "warehouses.id"],
+            name=op.f("fk_purchase_orders_company_id_warehouse_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_purchase_orders_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_purchase_orders")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_purchase_orders_company_id_id")),
+        sa.UniqueConstraint("company_id", "no", name=op.f("uq_purchase_orders_company_id_no")),
+    )
+    op.create_index(
+        op.f("ix_purchase_orders_account_id_created_at_id"),
+        "purchase_orders",
+        ["account_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_purchase_orders_company_id_created_at_id"),
+        "purchase_orders",
+        ["company_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_purchase_orders_company_id_status_created_at_id"),
+        "purchase_orders",
+        ["company_id", "status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "recipe_lines",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -960,6 +1075,181 @@ def upgrade() -> None:
         op.f("ix_stock_movements_source_id"), "stock_movements", ["source_id"], unique=False
     )
     op.create_table(
+        "subcontract_orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "sent",
+                "partial_return",
+                "closed",
+                name="subcontractstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("sent_product_id", sa.Uuid(), nullable=False),
+        sa.Column("sent_qty", sa.Numeric(precision=38, scale=3), nullable=False),
+        sa.Column("return_product_id", sa.Uuid(), nullable=False),
+        sa.Column("return_warehouse_id", sa.Uuid(), nullable=False),
+        sa.Column("expected_qty", sa.Numeric(precision=38, scale=3), nullable=False),
+        sa.Column("unit_fee", sa.Numeric(precision=38, scale=2), nullable=True),
+        sa.Column("is_sent", sa.Boolean(), nullable=False),
+        sa.Column("sent_unit_cost", sa.Numeric(precision=48, scale=10), nullable=True),
+        sa.Column("returned_qty", sa.Numeric(precision=38, scale=3), nullable=False),
+        sa.Column("unprocessed_qty", sa.Numeric(precision=38, scale=3), nullable=False),
+        sa.Column("at_subcontractor_qty", sa.Numeric(precision=38, scale=3), nullable=False),
+        sa.Column("no", sa.String(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("warehouse_id", sa.Uuid(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column("note", sa.String(), nullable=True),
+        sa.Column("vat_rate", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("total", sa.Numeric(precision=38, scale=2), nullable=False),
+        sa.Column("posted_amount", sa.Numeric(precision=38, scale=2), nullable=False),
+        sa.Column("close_reason", sa.String(), nullable=True),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("fold_search(coalesce(no, ''))", persisted=True),
+            nullable=False,
+        ),
+        sa.CheckConstraint(
+            "sent_qty > 0 AND expected_qty > 0 AND returned_qty >= 0",
+            name=op.f("ck_subcontract_orders_valid_qty"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "account_id"],
+            ["accounts.company_id", "accounts.id"],
+            name=op.f("fk_subcontract_orders_company_id_account_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "return_product_id"],
+            ["products.company_id", "products.id"],
+            name=op.f("fk_subcontract_orders_company_id_return_product_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "return_warehouse_id"],
+            ["warehouses.company_id", "warehouses.id"],
+            name=op.f("fk_subcontract_orders_company_id_return_warehouse_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "sent_product_id"],
+            ["products.company_id", "products.id"],
+            name=op.f("fk_subcontract_orders_company_id_sent_product_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "warehouse_id"],
+            ["warehouses.company_id", "warehouses.id"],
+            name=op.f("fk_subcontract_orders_company_id_warehouse_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_subcontract_orders_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_subcontract_orders")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_subcontract_orders_company_id_id")),
+        sa.UniqueConstraint("company_id", "no", name=op.f("uq_subcontract_orders_company_id_no")),
+    )
+    op.create_index(
+        op.f("ix_subcontract_orders_account_id_created_at_id"),
+        "subcontract_orders",
+        ["account_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_subcontract_orders_company_id_created_at_id"),
+        "subcontract_orders",
+        ["company_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_subcontract_orders_company_id_status_created_at_id"),
+        "subcontract_orders",
+        ["company_id", "status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_subcontract_orders_return_product_id_created_at_id"),
+        "subcontract_orders",
+        ["return_product_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_subcontract_orders_sent_product_id_created_at_id"),
+        "subcontract_orders",
+        ["sent_product_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "delivery_lines",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("delivery_id", sa.Uuid(), nullable=False),
+        sa.Column("line_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("qty", sa.Numeric(precision=38, scale=3), nullable=False),
+        sa.Column("reversed_qty", sa.Numeric(precision=38, scale=3), nullable=False),
+        sa.CheckConstraint(
+            "qty > 0 AND reversed_qty BETWEEN 0 AND qty", name=op.f("ck_delivery_lines_valid_qty")
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "delivery_id"],
+            ["deliveries.company_id", "deliveries.id"],
+            name=op.f("fk_delivery_lines_company_id_delivery_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "product_id"],
+            ["products.company_id", "products.id"],
+            name=op.f("fk_delivery_lines_company_id_product_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_delivery_lines_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_delivery_lines")),
+        sa.UniqueConstraint(
+            "delivery_id", "line_id", name=op.f("uq_delivery_lines_delivery_id_line_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_delivery_lines_product_id"), "delivery_lines", ["product_id"], unique=False
+    )
+    op.create_table(
+        "delivery_reversals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("delivery_id", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.String(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=38, scale=2), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "delivery_id"],
+            ["deliveries.company_id", "deliveries.id"],
+            name=op.f("fk_delivery_reversals_company_id_delivery_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "member_id"],
+            ["members.company_id", "members.id"],
+            name=op.f("fk_delivery_reversals_company_id_member_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_delivery_reversals_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_delivery_reversals")),
+    )
+    op.create_index(
+        op.f("ix_delivery_reversals_delivery_id"),
+        "delivery_reversals",
+        ["delivery_id"],
+        unique=False,
+    )
+    op.create_table(
         "order_lines",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -995,6 +1285,44 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_order_lines_order_id"), "order_lines", ["order_id"], unique=False)
     op.create_index(op.f("ix_order_lines_product_id"), "order_lines", ["product_id"], unique=False)
+    op.create_table(
+        "purchase_lines",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("purchase_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("qty", sa.Numeric(precision=38, scale=3), nullable=False),
+        sa.Column("received_qty", sa.Numeric(precision=38, scale=3), nullable=False),
+        sa.Column("unit_price", sa.Numeric(precision=38, scale=2), nullable=False),
+        sa.CheckConstraint(
+            "qty > 0 AND received_qty BETWEEN 0 AND qty", name=op.f("ck_purchase_lines_valid_qty")
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "product_id"],
+            ["products.company_id", "products.id"],
+            name=op.f("fk_purchase_lines_company_id_product_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "purchase_id"],
+            ["purchase_orders.company_id", "purchase_orders.id"],
+            name=op.f("fk_purchase_lines_company_id_purchase_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_purchase_lines_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_purchase_lines")),
+    )
+    op.create_index(
+        op.f("ix_purchase_lines_product_id_created_at"),
+        "purchase_lines",
+        ["product_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_purchase_lines_purchase_id"), "purchase_lines", ["purchase_id"], unique=False
+    )
     op.create_table(
         "sales_receipts",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -1,3 +1,5 @@
 from flask_smorest import Blueprint
 
+from tezgah.purchasing import models  # noqa: F401
+
 blueprint = Blueprint("purchasing", __name__)
