@@ -17,6 +17,15 @@ export function revokeSession() {
 }
 
 /** @returns {Promise<Schemas['Profile']>} */
-export function getProfile(config) {
-  return client.get('/me', config);
+export function getProfile() {
+  return client.get('/me');
+}
+
+/** @returns {Promise<Schemas['Member']>} */
+export function renameMember(values) {
+  return client.patch('/me', values);
+}
+
+export function deleteUser() {
+  return client.delete('/me');
 }

@@ -6,3 +6,8 @@ import { client } from './client';
 export function createCompany(values, config) {
   return client.post('/companies', values, config);
 }
+
+/** @returns {Promise<Schemas['Company']>} */
+export function updateCompany(values) {
+  return client.patch('/company', values);
+}

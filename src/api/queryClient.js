@@ -1,18 +1,18 @@
 import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
 import { QueryClient } from '@tanstack/react-query';
+import { selectMembers, useSessionStore } from '../store/sessionStore';
+import { createBoundedStorage, getCacheScope } from './offlineCache';
 
-const CACHE_KEY_PREFIX = 'query:';
 const CACHE_MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 
-/** Identifies a membership with its permissions, so that a change discards the cache. */
-export function getCacheScope(member) {
-  const permissions = [member?.isAdmin, member?.canApprove, member?.modules];
-  return `${CACHE_KEY_PREFIX}${member?.id}:${permissions.join()}:`;
-}
-
 export function createQueryClient(cacheStorage, cacheScope) {
+  // A response can arrive after the sign-out that cleared its scope.
+  const isScopeValid = () =>
+    selectMembers(useSessionStore.getState())
+      .map(getCacheScope)
+      .includes(cacheScope);
   const persister = experimental_createQueryPersister({
-    storage: cacheStorage,
+    storage: createBoundedStorage(cacheStorage, cacheScope, isScopeValid),
     prefix: cacheScope,
     maxAge: CACHE_MAX_AGE_MS,
     refetchOnRestore: 'always',
@@ -27,13 +27,12 @@ export function createQueryClient(cacheStorage, cacheScope) {
   });
 }
 
-/** Removes the stored reads of every scope but those of members. */
-export async function pruneCache(cacheStorage, members) {
-  const scopes = members.map(getCacheScope);
-  const staleKeys = (await cacheStorage.getAllKeys()).filter(
-    key =>
-      key.startsWith(CACHE_KEY_PREFIX) &&
-      !scopes.some(scope => key.startsWith(scope)),
-  );
-  await Promise.all(staleKeys.map(key => cacheStorage.removeItem(key)));
+/** Invalidates the queries whose key starts with, or which depend on, one of resources. */
+export function invalidateResources(queryClient, resources) {
+  return queryClient.invalidateQueries({
+    predicate: ({ queryKey, meta }) =>
+      [queryKey[0], ...(meta?.dependsOn ?? [])].some(resource =>
+        resources.includes(resource),
+      ),
+  });
 }

@@ -1,12 +1,27 @@
+import { t } from 'i18next';
 import {
+  deleteUser,
   getProfile,
+  renameMember,
   requestCode,
   revokeSession,
   verifyCode,
 } from '../api/auth';
-import { createCompany } from '../api/companies';
-import { SIGNED_OUT, useSessionStore } from '../store/sessionStore';
+import { createCompany, updateCompany } from '../api/companies';
+import { acceptInvite, declineInvite } from '../api/members';
+import { getCacheScope } from '../api/offlineCache';
+import {
+  selectMember,
+  selectMembers,
+  SIGNED_OUT,
+  useSessionStore,
+} from '../store/sessionStore';
+import { showErrorToast, showSuccessToast } from '../utils/toast';
 import { useSave } from './useSave';
+
+// Profile requests are numbered, so that a late response cannot restore lost permissions.
+let requestCount = 0;
+let appliedRequestNumber = 0;
 
 export function useRequestCode(options) {
   return useSave(requestCode, options);
@@ -23,9 +38,60 @@ export function useVerifyCode(options) {
 export function useCreateCompany(options) {
   return useSave(async (values, config) => {
     const company = await createCompany(values, config);
-    const profile = await getProfile();
-    useSessionStore.setState({ profile, companyId: company.id });
+    await enterCompany(company.id);
   }, options);
+}
+
+export function useAcceptInvite(id, options) {
+  return useSave(
+    async (values, config) => {
+      const member = await acceptInvite(id, values, config);
+      await enterCompany(member.companyId);
+    },
+    { ...options, onError: refreshProfile },
+  );
+}
+
+export function useDeclineInvite(id, options) {
+  return useProfileSave((_, config) => declineInvite(id, config), options);
+}
+
+export function useRenameMember(options) {
+  return useProfileSave(renameMember, options);
+}
+
+export function useUpdateCompany(options) {
+  return useProfileSave(updateCompany, options);
+}
+
+export function useDeleteUser() {
+  return useSave(
+    async () => {
+      await deleteUser();
+      useSessionStore.setState(SIGNED_OUT);
+      showSuccessToast(t('profile.deleted'));
+    },
+    { isDeletion: true },
+  );
+}
+
+/** A useSave for a change that the profile shows. */
+export function useProfileSave(sendRequest, options) {
+  return useSave(async (values, config) => {
+    const result = await sendRequest(values, config);
+    await refreshProfile();
+    return result;
+  }, options);
+}
+
+export function switchCompany(companyId) {
+  useSessionStore.setState({ companyId });
+}
+
+/** Rejects without a profile, so that the save is retried with its idempotency key. */
+async function enterCompany(companyId) {
+  useSessionStore.setState({ profile: await getProfile(), companyId });
+  appliedRequestNumber = requestCount;
 }
 
 /** Signs out on this phone even when the server cannot be told. */
@@ -35,10 +101,36 @@ export async function signOut() {
   await Promise.allSettled([revocation]);
 }
 
+/** Resolves with whether the server answered; otherwise the stored profile stays. */
 export async function refreshProfile() {
+  const requestNumber = ++requestCount;
   const { token } = useSessionStore.getState();
-  const profile = await getProfile();
-  if (useSessionStore.getState().token === token) {
+  const [{ value: profile }] = await Promise.allSettled([getProfile()]);
+  const session = useSessionStore.getState();
+  if (
+    profile &&
+    session.token === token &&
+    requestNumber > appliedRequestNumber
+  ) {
+    appliedRequestNumber = requestNumber;
     useSessionStore.setState({ profile });
+    announceAccessChange(selectMember(session), selectMembers({ profile }));
+  }
+  return Boolean(profile);
+}
+
+/** Says why the app has left the screen that was open. */
+function announceAccessChange(previousMember, members) {
+  if (!previousMember) {
+    return;
+  }
+  const member = members.find(({ id }) => id === previousMember.id);
+  if (!member) {
+    showErrorToast({
+      title: t('auth.accessRevoked'),
+      description: previousMember.company.name,
+    });
+  } else if (getCacheScope(member) !== getCacheScope(previousMember)) {
+    showSuccessToast(t('auth.permissionsChanged'));
   }
 }

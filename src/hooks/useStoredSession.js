@@ -1,7 +1,11 @@
 import { useEffect, useState } from 'react';
-import { pruneCache } from '../api/queryClient';
+import { enqueueWrite, pruneCache } from '../api/offlineCache';
 import { useServices } from '../services/ServicesContext';
-import { useSessionStore } from '../store/sessionStore';
+import {
+  selectMembers,
+  SIGNED_OUT,
+  useSessionStore,
+} from '../store/sessionStore';
 import { refreshProfile } from './useSession';
 
 const SESSION_KEY = 'session';
@@ -16,22 +20,26 @@ export function useStoredSession() {
       setIsRestored(true),
     );
     return useSessionStore.subscribe((session, previousSession) =>
-      storeSession(services, session, previousSession),
+      enqueueWrite(() => storeSession(services, session, previousSession)),
     );
   }, [services]);
 
   return isRestored;
 }
 
-async function restoreSession({ tokenStorage, cacheStorage }) {
-  const token = await tokenStorage.getToken();
+async function restoreSession(services) {
+  const token = await services.tokenStorage.getToken();
   if (!token) {
+    // Completes a sign-out that the app's termination interrupted.
+    await storeSession(services, SIGNED_OUT, SIGNED_OUT);
     return;
   }
-  const storedSession = JSON.parse(await cacheStorage.getItem(SESSION_KEY));
+  const storedSession = JSON.parse(
+    await services.cacheStorage.getItem(SESSION_KEY),
+  );
   useSessionStore.setState({ ...storedSession, token });
   // With a stored profile the app opens at once, offline too.
-  const refresh = Promise.allSettled([refreshProfile()]);
+  const refresh = refreshProfile();
   if (!storedSession?.profile) {
     await refresh;
   }
@@ -43,9 +51,13 @@ async function storeSession(services, session, previousSession) {
   if (token !== previousSession.token) {
     await (token ? tokenStorage.setToken(token) : tokenStorage.removeToken());
   }
+  await pruneCache(
+    cacheStorage,
+    selectMembers(session),
+    selectMembers(previousSession),
+  );
   await cacheStorage.setItem(
     SESSION_KEY,
     JSON.stringify({ profile, companyId }),
   );
-  await pruneCache(cacheStorage, profile?.members ?? []);
 }

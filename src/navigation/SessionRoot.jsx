@@ -1,7 +1,9 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
-import { createQueryClient, getCacheScope } from '../api/queryClient';
+import { getCacheScope } from '../api/offlineCache';
+import { createQueryClient } from '../api/queryClient';
 import { useConnectionMonitor } from '../hooks/useConnectionMonitor';
+import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useStoredSession } from '../hooks/useStoredSession';
 import { useServices } from '../services/ServicesContext';
 import { selectMember, useSessionStore } from '../store/sessionStore';
@@ -33,5 +35,6 @@ function ScopedApp({ cacheScope }) {
 
 function BackgroundSync() {
   useConnectionMonitor();
+  useLiveUpdates();
   return null;
 }
