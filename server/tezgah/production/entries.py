@@ -1,0 +1,198 @@
+"""Production entries up to their approval: listing, submitting, withdrawing and rejecting."""
+
+from collections.abc import Collection, Sequence
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import func, select, update
+from sqlalchemy.orm import joinedload
+
+from tezgah.core.clock import get_current_time
+from tezgah.core.context import get_member
+from tezgah.core.decimals import ZERO, format_quantity
+from tezgah.core.errors import ConflictError, ForbiddenError, InvalidInputError
+from tezgah.core.pagination import Page, PageRequest, paginate
+from tezgah.core.records import add_record, check_all_found, get_record
+from tezgah.core.references import RefType
+from tezgah.extensions import db
+from tezgah.notifications.services import NotificationContent, notify_members
+from tezgah.personnel.models import Person
+from tezgah.production.cards import lock_open_card
+from tezgah.production.models import EntryStatus, ProductionEntry, ScrapReason, WorkOrder
+from tezgah.production.state import WORK_ORDER_CHILDREN, lock_work_orders, save_progress
+from tezgah.products.models import UNIT_LABELS
+
+_WITH_WORK_ORDER = joinedload(ProductionEntry.work_order).options(*WORK_ORDER_CHILDREN)
+
+
+def list_entries(
+    page: PageRequest, statuses: Sequence[EntryStatus] = (), **filters: UUID
+) -> Page[ProductionEntry]:
+    """List entries, newest first. filters are card_id, work_order_id and member_id."""
+    statement = select(ProductionEntry).filter_by(**filters).options(_WITH_WORK_ORDER)
+    if statuses:
+        statement = statement.where(ProductionEntry.status.in_(statuses))
+    sort_keys = [ProductionEntry.created_at, ProductionEntry.id]
+    return paginate(statement, page, sort_keys, descending=True)
+
+
+def count_pending_entries() -> int:
+    statement = select(func.count(ProductionEntry.id)).filter_by(status=EntryStatus.PENDING)
+    return db.session.scalar(statement) or 0
+
+
+def get_entries(entry_ids: Collection[UUID]) -> Sequence[ProductionEntry]:
+    """Return entries in submission order, with their work orders, cards and components."""
+    entries = db.session.scalars(
+        select(ProductionEntry)
+        .where(ProductionEntry.id.in_(entry_ids))
+        .options(_WITH_WORK_ORDER)
+        .order_by(ProductionEntry.created_at)
+    ).all()
+    check_all_found(ProductionEntry, entry_ids, {entry.id for entry in entries})
+    return entries
+
+
+def get_entry(entry_id: UUID) -> ProductionEntry:
+    return get_entries([entry_id])[0]
+
+
+def lock_entries(entry_ids: Collection[UUID], status: EntryStatus) -> Sequence[ProductionEntry]:
+    """Lock the entries' work orders and read the entries, each of which must have status."""
+    work_order_ids = select(ProductionEntry.work_order_id).where(ProductionEntry.id.in_(entry_ids))
+    lock_work_orders(WorkOrder.id.in_(work_order_ids))
+    entries = get_entries(entry_ids)
+    check_status(entries, status)
+    return entries
+
+
+def check_status(entries: Sequence[ProductionEntry], status: EntryStatus) -> None:
+    for entry in entries:
+        if entry.status != status:
+            raise ConflictError(
+                f"entry_not_{status}", f"entry {entry.id} has status {entry.status}, not {status}"
+            )
+
+
+def find_default_operator() -> Person | None:
+    """Return the current member's own Person, unless it is inactive."""
+    return db.session.scalar(select(Person).filter_by(member_id=get_member().id, active=True))
+
+
+def submit_entry(
+    card_id: UUID,
+    good_qty: Decimal,
+    scrap_qty: Decimal,
+    operator_id: UUID | None = None,
+    scrap_reason: ScrapReason | None = None,
+) -> ProductionEntry:
+    operator = _get_operator(operator_id)
+    card = lock_open_card(card_id)
+    work_order = card.work_order
+    entry = add_record(
+        ProductionEntry(
+            work_order=work_order,
+            card=card,
+            product_id=work_order.product_id,
+            machine=card.machine,
+            operator=operator,
+            member_id=get_member().id,
+            is_last_card=card is work_order.cards[-1],
+            good_qty=good_qty,
+            scrap_qty=scrap_qty,
+            scrap_reason=scrap_reason if scrap_qty else None,
+        )
+    )
+    card.pending_qty += good_qty
+    work_order.has_entries = True
+    save_progress(work_order)
+    notify_members(
+        lambda member: member.is_approver and member.id != entry.member_id,
+        _build_notification(entry, "Onay bekliyor", _describe_quantities(entry)),
+    )
+    return entry
+
+
+def withdraw_entry(entry_id: UUID) -> ProductionEntry:
+    [entry] = lock_entries([entry_id], EntryStatus.PENDING)
+    if entry.member_id != get_member().id:
+        raise ForbiddenError("not_entry_submitter", f"another member submitted entry {entry_id}")
+    entry.status = EntryStatus.WITHDRAWN
+    entry.card.pending_qty -= entry.good_qty
+    save_progress(entry.work_order)
+    return entry
+
+
+def reject_entry(entry_id: UUID, reason: str) -> ProductionEntry:
+    [entry] = lock_entries([entry_id], EntryStatus.PENDING)
+    record_review(entry, EntryStatus.REJECTED)
+    entry.reject_reason = reason
+    entry.card.pending_qty -= entry.good_qty
+    save_progress(entry.work_order)
+    notify_members(
+        lambda member: member.id == entry.member_id and member is not get_member(),
+        _build_notification(entry, "Kayıt reddedildi", reason),
+    )
+    return entry
+
+
+def reject_pending_entries(work_order: WorkOrder, reason: str) -> None:
+    """Reject every pending entry of the locked work order. The caller saves its progress."""
+    submitter_ids = set(
+        db.session.scalars(
+            update(ProductionEntry)
+            .filter_by(work_order_id=work_order.id, status=EntryStatus.PENDING)
+            .values(
+                status=EntryStatus.REJECTED,
+                reject_reason=reason,
+                reviewer_id=get_member().id,
+                reviewed_at=get_current_time(),
+            )
+            .returning(ProductionEntry.member_id)
+        )
+    )
+    notify_members(
+        lambda member: member.id in submitter_ids and member is not get_member(),
+        NotificationContent(
+            title=f"Kayıt reddedildi: {work_order.product.name}",
+            body=f"{work_order.no} · {reason}",
+            ref_type=RefType.WORK_ORDER,
+            ref_id=work_order.id,
+        ),
+    )
+    for card in work_order.cards:
+        card.pending_qty = ZERO
+
+
+def record_review(entry: ProductionEntry, status: EntryStatus) -> None:
+    entry.status, entry.reviewer, entry.reviewed_at = status, get_member(), get_current_time()
+
+
+def _get_operator(operator_id: UUID | None) -> Person:
+    operator = get_record(Person, operator_id) if operator_id else find_default_operator()
+    if operator is None:
+        raise InvalidInputError(
+            "required", "operatorId is missing and the member has no person", field="operatorId"
+        )
+    if not operator.active:
+        raise InvalidInputError(
+            "operator_inactive", f"person {operator_id} is inactive", field="operatorId"
+        )
+    return operator
+
+
+def _describe_quantities(entry: ProductionEntry) -> str:
+    unit = UNIT_LABELS[entry.work_order.product.unit]
+    quantities = {"sağlam": entry.good_qty, "fire": entry.scrap_qty}
+    return ", ".join(
+        f"{format_quantity(qty)} {unit} {label}" for label, qty in quantities.items() if qty
+    )
+
+
+def _build_notification(entry: ProductionEntry, event: str, detail: str) -> NotificationContent:
+    return NotificationContent(
+        title=f"{event}: {entry.work_order.product.name}",
+        body=f"{entry.work_order.no} · {entry.card.name} · {detail}",
+        ref_type=RefType.PRODUCTION_ENTRY,
+        ref_id=entry.id,
+    )
