@@ -1539,3 +1539,349 @@ def upgrade() -> None:
         postgresql_include=["product_id", "receipt_id", "qty", "amount", "cost_amount"],
         postgresql_where=sa.text("date IS NOT NULL"),
     )
+    op.create_table(
+        "work_orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("no", sa.String(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("qty", sa.Numeric(precision=38, scale=3), nullable=False),
+        sa.Column("warehouse_id", sa.Uuid(), nullable=False),
+        sa.Column("output_warehouse_id", sa.Uuid(), nullable=False),
+        sa.Column("machine_id", sa.Uuid(), nullable=True),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("order_line_id", sa.Uuid(), nullable=True),
+        sa.Column("order_no", sa.String(), nullable=True),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column("note", sa.String(), nullable=True),
+        sa.Column("close_reason", sa.String(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "planned",
+                "in_progress",
+                "done",
+                "cancelled",
+                name="workorderstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("produced_qty", sa.Numeric(precision=38, scale=3), nullable=False),
+        sa.Column("has_entries", sa.Boolean(), nullable=False),
+        sa.Column("has_postings", sa.Boolean(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "fold_search(coalesce(no, '') || ' ' || coalesce(order_no, ''))", persisted=True
+            ),
+            nullable=False,
+        ),
+        sa.CheckConstraint("qty > 0", name=op.f("ck_work_orders_positive_qty")),
+        sa.ForeignKeyConstraint(
+            ["company_id", "machine_id"],
+            ["machines.company_id", "machines.id"],
+            name=op.f("fk_work_orders_company_id_machine_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "order_id"],
+            ["customer_orders.company_id", "customer_orders.id"],
+            name=op.f("fk_work_orders_company_id_order_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "order_line_id"],
+            ["order_lines.company_id", "order_lines.id"],
+            name=op.f("fk_work_orders_company_id_order_line_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "output_warehouse_id"],
+            ["warehouses.company_id", "warehouses.id"],
+            name=op.f("fk_work_orders_company_id_output_warehouse_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "product_id"],
+            ["products.company_id", "products.id"],
+            name=op.f("fk_work_orders_company_id_product_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "warehouse_id"],
+            ["warehouses.company_id", "warehouses.id"],
+            name=op.f("fk_work_orders_company_id_warehouse_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_work_orders_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_work_orders")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_work_orders_company_id_id")),
+        sa.UniqueConstraint("company_id", "no", name=op.f("uq_work_orders_company_id_no")),
+    )
+    op.create_index(
+        op.f("ix_work_orders_company_id_created_at_id"),
+        "work_orders",
+        ["company_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_work_orders_company_id_status_created_at_id"),
+        "work_orders",
+        ["company_id", "status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_work_orders_order_id"), "work_orders", ["order_id"], unique=False)
+    op.create_index(
+        op.f("ix_work_orders_order_line_id"), "work_orders", ["order_line_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_work_orders_product_id_status"),
+        "work_orders",
+        ["product_id", "status"],
+        unique=False,
+    )
+    op.create_table(
+        "operation_cards",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("work_order_id", sa.Uuid(), nullable=False),
+        sa.Column("seq", sa.Integer(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("machine_id", sa.Uuid(), nullable=True),
+        sa.Column("target_qty", sa.Numeric(precision=38, scale=3), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("waiting", "active", "done", name="cardstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("good_qty", sa.Numeric(precision=38, scale=3), nullable=False),
+        sa.Column("scrap_qty", sa.Numeric(precision=38, scale=3), nullable=False),
+        sa.Column("pending_qty", sa.Numeric(precision=38, scale=3), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("fold_search(coalesce(name, ''))", persisted=True),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "machine_id"],
+            ["machines.company_id", "machines.id"],
+            name=op.f("fk_operation_cards_company_id_machine_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "work_order_id"],
+            ["work_orders.company_id", "work_orders.id"],
+            name=op.f("fk_operation_cards_company_id_work_order_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_operation_cards_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_operation_cards")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_operation_cards_company_id_id")),
+        sa.UniqueConstraint(
+            "work_order_id", "seq", name=op.f("uq_operation_cards_work_order_id_seq")
+        ),
+    )
+    op.create_index(
+        op.f("ix_operation_cards_company_id_status_created_at_seq_id"),
+        "operation_cards",
+        ["company_id", "status", "created_at", "seq", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_operation_cards_machine_id_status"),
+        "operation_cards",
+        ["machine_id", "status"],
+        unique=False,
+    )
+    op.create_table(
+        "work_order_components",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("work_order_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("qty_per_unit", sa.Numeric(precision=38, scale=6), nullable=False),
+        sa.Column("step_seq", sa.Integer(), nullable=False),
+        sa.Column("consumed_qty", sa.Numeric(precision=38, scale=3), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "product_id"],
+            ["products.company_id", "products.id"],
+            name=op.f("fk_work_order_components_company_id_product_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "work_order_id"],
+            ["work_orders.company_id", "work_orders.id"],
+            name=op.f("fk_work_order_components_company_id_work_order_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_work_order_components_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_work_order_components")),
+        sa.UniqueConstraint(
+            "work_order_id",
+            "product_id",
+            name=op.f("uq_work_order_components_work_order_id_product_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_work_order_components_product_id"),
+        "work_order_components",
+        ["product_id"],
+        unique=False,
+    )
+    op.create_table(
+        "production_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("work_order_id", sa.Uuid(), nullable=False),
+        sa.Column("card_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("machine_id", sa.Uuid(), nullable=True),
+        sa.Column("operator_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("business_date", sa.Date(), nullable=False),
+        sa.Column("is_last_card", sa.Boolean(), nullable=False),
+        sa.Column("good_qty", sa.Numeric(precision=38, scale=3), nullable=False),
+        sa.Column("scrap_qty", sa.Numeric(precision=38, scale=3), nullable=False),
+        sa.Column(
+            "scrap_reason",
+            sa.Enum(
+                "dimension",
+                "material",
+                "setup",
+                "other",
+                name="scrapreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("scrap_cost", sa.Numeric(precision=48, scale=10), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "rejected",
+                "withdrawn",
+                "reversed",
+                name="entrystatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reviewer_id", sa.Uuid(), nullable=True),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reject_reason", sa.String(), nullable=True),
+        sa.Column("reversal_reason", sa.String(), nullable=True),
+        sa.CheckConstraint(
+            "good_qty >= 0 AND scrap_qty >= 0 AND good_qty + scrap_qty > 0",
+            name=op.f("ck_production_entries_qty"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "card_id"],
+            ["operation_cards.company_id", "operation_cards.id"],
+            name=op.f("fk_production_entries_company_id_card_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "machine_id"],
+            ["machines.company_id", "machines.id"],
+            name=op.f("fk_production_entries_company_id_machine_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "member_id"],
+            ["members.company_id", "members.id"],
+            name=op.f("fk_production_entries_company_id_member_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "operator_id"],
+            ["persons.company_id", "persons.id"],
+            name=op.f("fk_production_entries_company_id_operator_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "product_id"],
+            ["products.company_id", "products.id"],
+            name=op.f("fk_production_entries_company_id_product_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "reviewer_id"],
+            ["members.company_id", "members.id"],
+            name=op.f("fk_production_entries_company_id_reviewer_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "work_order_id"],
+            ["work_orders.company_id", "work_orders.id"],
+            name=op.f("fk_production_entries_company_id_work_order_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_production_entries_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_production_entries")),
+    )
+    op.create_index(
+        op.f("ix_production_entries_card_id_created_at_id"),
+        "production_entries",
+        ["card_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_production_entries_company_id_created_at_id"),
+        "production_entries",
+        ["company_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_production_entries_company_id_status_created_at_id"),
+        "production_entries",
+        ["company_id", "status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_production_entries_machine_id_business_date"),
+        "production_entries",
+        ["machine_id", "business_date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_production_entries_member_id_created_at_id"),
+        "production_entries",
+        ["member_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_production_entries_operator_id"),
+        "production_entries",
+        ["operator_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_production_entries_product_id"), "production_entries", ["product_id"], unique=False
+    )
+    op.create_index(
+        "ix_production_entries_report",
+        "production_entries",
+        ["company_id", "business_date"],
+        unique=False,
+        postgresql_where=sa.text("status = 'approved'"),
+        postgresql_include=[
+            "product_id",
+            "machine_id",
+            "is_last_card",
+            "good_qty",
+            "scrap_qty",
+            "scrap_reason",
+            "scrap_cost",
+        ],
+    )
+    op.create_index(
+        op.f("ix_production_entries_work_order_id_created_at_id"),
+        "production_entries",
+        ["work_order_id", "created_at", "id"],
+        unique=False,
+    )
