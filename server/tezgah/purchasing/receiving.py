@@ -1,0 +1,82 @@
+"""Goods receipts of purchase orders, and their reversal."""
+
+from decimal import Decimal
+from typing import Any
+from uuid import UUID
+
+from tezgah.core.decimals import compute_total
+from tezgah.core.errors import InvalidInputError
+from tezgah.core.fields import format_plain_decimal
+from tezgah.core.records import check_all_found, flush_in_bulk, get_record, lock_record
+from tezgah.deliveries.models import Delivery, DeliveryType
+from tezgah.deliveries.notifications import notify_delivery
+from tezgah.deliveries.orders import check_not_closed, update_posted_amount
+from tezgah.deliveries.posting import (
+    DeliveredItem,
+    create_delivery,
+    post_delivery,
+    post_delivery_reversal,
+    resolve_reversed_qtys,
+)
+from tezgah.purchasing.models import PurchaseLine, PurchaseOrder
+from tezgah.purchasing.progress import has_received_goods, refresh_progress
+
+
+def receive_purchase(
+    purchase_id: UUID, lines: list[dict[str, Any]], **attachments: Any
+) -> PurchaseOrder:
+    """Receive lines of line_id and qty; a line's ordered_qty first raises what was ordered."""
+    order = lock_record(PurchaseOrder, purchase_id)
+    check_not_closed(order)
+    order_lines = {line.id: line for line in order.lines}
+    check_all_found(PurchaseLine, [values["line_id"] for values in lines], order_lines)
+    items = [
+        _receive_line(order_lines[values["line_id"]], values, f"lines.{index}.qty")
+        for index, values in enumerate(lines)
+        if values["qty"]
+    ]
+    amount = _save_received_qtys(order)
+    delivery = create_delivery(
+        order, DeliveryType.PURCHASE, order.warehouse, items, amount=amount, **attachments
+    )
+    post_delivery(order, delivery, items)
+    notify_delivery(order, delivery)
+    return order
+
+
+def reverse_purchase_delivery(
+    purchase_id: UUID, delivery_id: UUID, reason: str, lines: list[dict[str, Any]] | None
+) -> Delivery:
+    """A closed order stays closed, unless nothing received is left on it."""
+    order = lock_record(PurchaseOrder, purchase_id)
+    delivery = get_record(Delivery, delivery_id)
+    qtys = resolve_reversed_qtys(delivery, lines)
+    for line in order.lines:
+        line.received_qty -= qtys.get(line.id, 0)
+    if not has_received_goods(order):
+        order.close_reason = None
+    amount = _save_received_qtys(order)
+    post_delivery_reversal(order, delivery, qtys, -amount, reason)
+    return delivery
+
+
+def _receive_line(line: PurchaseLine, values: dict[str, Any], field: str) -> DeliveredItem:
+    qty = values["qty"]
+    line.qty = max(line.qty, values.get("ordered_qty", line.qty))
+    if qty > line.remaining_qty:
+        raise InvalidInputError(
+            "exceeds_remaining_qty",
+            f"qty {qty} exceeds the remaining {line.remaining_qty} of line {line.id}",
+            field=field,
+            remainingQty=format_plain_decimal(line.remaining_qty),
+        )
+    line.received_qty += qty
+    return DeliveredItem(line.id, line.product, qty, line.unit_price)
+
+
+def _save_received_qtys(order: PurchaseOrder) -> Decimal:
+    """Store the lines' quantities and what follows from them; return the amount to credit."""
+    flush_in_bulk(order.lines, ["qty", "received_qty"])
+    refresh_progress(order)
+    received_total = compute_total((line.received_qty, line.unit_price) for line in order.lines)
+    return update_posted_amount(order, received_total)
