@@ -30,6 +30,7 @@ const styles = StyleSheet.create({
   link: {
     minHeight: sizes.touchTarget,
     marginVertical: -12,
+    paddingVertical: 12,
     justifyContent: 'center',
   },
   row: { justifyContent: 'space-between' },

@@ -3,7 +3,7 @@ import { colors, spacing } from '../theme';
 import { AppText } from './AppText';
 
 // The characters that fit side by side at 360 dp in the large size.
-const LARGE_CHARACTER_COUNT = 20;
+const LARGE_CHARACTER_COUNT = 18;
 
 /** Figures side by side; each is { label, value, color } with value as text. */
 export function FigureStrip({ figures }) {

@@ -63,6 +63,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
   },
-  titles: { flex: 1, paddingVertical: spacing.xs },
+  titles: { flex: 1, paddingVertical: spacing.xs, paddingRight: spacing.sm },
   indented: { paddingLeft: spacing.md },
 });

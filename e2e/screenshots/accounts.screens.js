@@ -1,0 +1,56 @@
+import { getField, openApp, tap } from '../support/app';
+import { test } from '../support/fixtures';
+import { capture, captureRoute, captureStates, openDemo } from './capture';
+
+const LONG_NAME =
+  'Örnek Endüstriyel Otomasyon ve Elektrik Pano Sistemleri Sanayi Ticaret Ltd. Şti.';
+
+test('accounts', async ({ page }) => {
+  const api = await openDemo(page, 'sales');
+  const { items } = await api.get('/accounts?search=elektrik');
+  await captureStates(page, 'accounts-list', 'Accounts');
+  await captureStates(page, 'accounts-detail', 'AccountDetail', {
+    id: items[0].id,
+  });
+  await tap(page, 'Tarih');
+  await capture(page, 'accounts-date-range');
+  await tap(page, 'Vazgeç');
+  await tap(page, 'Diğer işlemler');
+  await capture(page, 'accounts-menu');
+  await captureRoute(page, 'accounts-form', 'AccountForm', {
+    account: { ...items[0], taxNo: '1234' },
+  });
+});
+
+test('payments with long text', async ({ page, api }) => {
+  await openApp(page, api);
+  await captureRoute(page, 'accounts-list-empty', 'Accounts');
+  const { id } = await api.post('/accounts', {
+    name: LONG_NAME,
+    kind: 'customer',
+    phone: '0212 000 00 00',
+  });
+  await api.post(`/accounts/${id}/entries`, {
+    type: 'opening_balance',
+    side: 'debit',
+    amount: '987654321.09',
+  });
+  await captureRoute(page, 'accounts-list-long', 'Accounts');
+  await captureRoute(page, 'accounts-manual-entry', 'PaymentForm', {
+    accountId: id,
+    type: 'manual',
+  });
+  await captureRoute(page, 'accounts-detail-long', 'AccountDetail', { id });
+  await tap(page, 'Tahsilat gir');
+  await getField(page, 'Tutar').fill('7.500');
+  await capture(page, 'accounts-payment-ambiguous');
+  await tap(page, '7500');
+  await capture(page, 'accounts-payment-form');
+  await tap(page, 'Kaydet');
+  await capture(page, 'accounts-payment-result');
+  await tap(page, 'Tamam');
+  await tap(page, /TH-/);
+  await capture(page, 'accounts-payment-detail');
+  await tap(page, 'Ters kayıt yap');
+  await capture(page, 'accounts-payment-reversal');
+});

@@ -1,0 +1,89 @@
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
+import { Card } from '../../components/Card';
+import { ChoiceField } from '../../components/forms/ChoiceField';
+import { FormContent } from '../../components/forms/FormContent';
+import { TextField } from '../../components/forms/TextField';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { MAX_CODE_LENGTH } from '../../config/limits';
+import { useSaveAccount, useTaxNoCheck } from '../../hooks/useAccounts';
+import { listKindOptions } from './accountKinds';
+
+const TAX_NO_CHECK_DELAY_MS = 800;
+
+export function AccountFormScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const account = route.params?.account;
+  const form = useForm({
+    defaultValues: {
+      name: account?.name ?? '',
+      kind: account?.kind ?? 'customer',
+      phone: account?.phone ?? '',
+      taxNo: account?.taxNo ?? '',
+    },
+  });
+  const save = useSaveAccount(account?.id, {
+    form,
+    successMessage: t('common.saved'),
+    onSuccess: ({ id }) =>
+      account
+        ? navigation.goBack()
+        : navigation.replace('AccountDetail', { id }),
+  });
+  const { control } = form;
+  return (
+    <Screen title={t(account ? 'accounts.edit' : 'accounts.create')}>
+      <FormContent form={form} save={save}>
+        <Card>
+          <TextField
+            control={control}
+            name="name"
+            label={t('pickers.accountName')}
+            isRequired
+            autoCapitalize="words"
+          />
+          <ChoiceField
+            control={control}
+            name="kind"
+            label={t('accounts.kind')}
+            hint={t('accounts.kindHint')}
+            options={listKindOptions()}
+          />
+        </Card>
+        <Card>
+          <TextField
+            control={control}
+            name="phone"
+            label={t('accounts.phone')}
+            maxLength={MAX_CODE_LENGTH}
+            inputMode="tel"
+          />
+          <TextField
+            control={control}
+            name="taxNo"
+            label={t('accounts.taxNo')}
+            maxLength={MAX_CODE_LENGTH}
+            inputMode="numeric"
+          />
+          <TaxNoWarning control={control} />
+        </Card>
+      </FormContent>
+    </Screen>
+  );
+}
+
+function TaxNoWarning({ control }) {
+  const { t } = useTranslation();
+  const typedTaxNo = useWatch({ control, name: 'taxNo' }).trim();
+  const [taxNo] = useDebounce(typedTaxNo, TAX_NO_CHECK_DELAY_MS);
+  const check = useTaxNoCheck(taxNo).data;
+  return check?.isValid === false && taxNo === typedTaxNo ? (
+    <Notice
+      tone="warning"
+      title={t('accounts.taxNoWarning')}
+      description={t('accounts.taxNoWarningHint')}
+    />
+  ) : null;
+}
