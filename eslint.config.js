@@ -122,7 +122,7 @@ module.exports = [
   },
   { files: TEST_FILES, languageOptions: { globals: globals.jest } },
   {
-    files: ['dev/**', 'e2e/**', '*.config.{js,mjs}'],
+    files: ['.ci/**', 'dev/**', 'e2e/**', '*.config.{js,mjs}'],
     languageOptions: { globals: { ...globals.node, ...globals.browser } },
   },
 ];

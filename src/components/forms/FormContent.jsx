@@ -7,6 +7,7 @@ import { DiscardGuard } from './DiscardGuard';
 /**
  * The body of a form screen: scrolling fields, the submit button and the discard
  * question. save is the form's useSave, whose submit is the default onSubmit.
+ * summary stays fixed above the footer, so that it is visible at the tap.
  */
 export function FormContent({
   form,
@@ -14,12 +15,14 @@ export function FormContent({
   submitLabel,
   onSubmit = save.submit,
   extraButton,
+  summary,
   children,
 }) {
   const { t } = useTranslation();
   return (
     <>
       <ScrollContent>{children}</ScrollContent>
+      {summary}
       <Footer>
         {extraButton}
         <Button
