@@ -36,3 +36,12 @@ def test_component_that_became_inactive_can_stay(api):
     api.patch(f"/products/{sheet['id']}", {"active": False})
 
     assert put_recipe(api, product, sheet, qty_per_unit="3")["lines"][0]["qtyPerUnit"] == "3"
+
+
+def test_product_with_a_recipe_cannot_become_a_raw_material(api):
+    product = create_product(api, type="finished")
+    put_recipe(api, product, create_product(api))
+
+    error = api.patch(f"/products/{product['id']}", {"type": "raw"}, status=409)
+
+    assert error["details"]["fields"] == {"type": "raw_product_recipe"}

@@ -19,7 +19,7 @@ from tezgah.core.search import match_search
 from tezgah.core.transaction import mark_changed
 from tezgah.extensions import db
 from tezgah.products.critical_level import refresh_critical_flag, send_critical_alerts
-from tezgah.products.models import Product, ProductType
+from tezgah.products.models import Product, ProductType, RecipeLine, RecipeStep
 
 
 def list_products(
@@ -90,6 +90,10 @@ def update_product(product_id: UUID, **values: Any) -> Product:
     db.session.refresh(product, with_for_update=True)
     if values.get("unit", product.unit) != product.unit and is_product_in_use(product_id):
         raise ConflictError("unit_locked", f"product {product_id} is in use", field="unit")
+    if values.get("type") == ProductType.RAW and _has_recipe(product_id):
+        raise ConflictError(
+            "raw_product_recipe", f"product {product_id} has a recipe", field="type"
+        )
     previous_level = product.critical_level
     with translate_violation(_build_duplicate_error(values.get("code"))):
         update_record(product, values)
@@ -108,15 +112,25 @@ def delete_product(product_id: UUID) -> None:
 
 
 def is_product_in_use(product_id: UUID) -> bool:
-    """Whether any row references the product, its own recipe aside, which is deleted with it."""
-    product = db.session.get_one(Product, product_id)
+    return bool(list_product_ids_in_use([product_id]))
+
+
+def list_product_ids_in_use(product_ids: Collection[UUID]) -> set[UUID]:
+    """Return those that any row references; a product's own recipe is deleted with it."""
     references = [
-        exists().where(key.parent == product_id, table.c.company_id == product.company_id)
+        exists().where(key.parent == Product.id, table.c.company_id == Product.company_id)
         for table in db.metadata.tables.values()
         for key in table.foreign_keys
         if key.target_fullname == "products.id" and key.ondelete != "CASCADE"
     ]
-    return bool(db.session.scalar(select(or_(*references))))
+    statement = select(Product.id).where(Product.id.in_(product_ids), or_(*references))
+    return set(db.session.scalars(statement))
+
+
+def _has_recipe(product_id: UUID) -> bool:
+    has_lines = exists().where(RecipeLine.product_id == product_id)
+    has_steps = exists().where(RecipeStep.product_id == product_id)
+    return bool(db.session.scalar(select(or_(has_lines, has_steps))))
 
 
 def _build_duplicate_error(code: str | None) -> ConflictError:

@@ -6,9 +6,10 @@ from uuid import UUID
 
 from tezgah.core.context import get_member
 from tezgah.core.errors import ConflictError
+from tezgah.core.events import Resource
 from tezgah.core.numbering import DocumentPrefix, allocate_document_number
 from tezgah.core.records import add_record, get_record, lock_record
-from tezgah.core.references import DocumentReference, RefType
+from tezgah.core.transaction import mark_changed
 from tezgah.stock.models import MovementType, StockDocument, StockDocumentType
 from tezgah.stock.posting import (
     StockChange,
@@ -33,9 +34,25 @@ def post_stock_document(
     warehouse = (
         get_record(Warehouse, warehouse_id) if is_transfer else get_active_warehouse(warehouse_id)
     )
-    to_warehouse = to_warehouse_id and get_active_warehouse(to_warehouse_id, "toWarehouseId")
+    to_warehouse = (
+        get_active_warehouse(to_warehouse_id, "toWarehouseId") if to_warehouse_id else None
+    )
+    document = create_stock_document(type, warehouse, reason, to_warehouse)
+    changes = [change for line in lines for change in _build_changes(document, line)]
+    post_stock_movements(document.reference, changes)
+    return document
+
+
+def create_stock_document(
+    type: StockDocumentType,
+    warehouse: Warehouse,
+    reason: str | None,
+    to_warehouse: Warehouse | None = None,
+) -> StockDocument:
+    is_transfer = type == StockDocumentType.TRANSFER
     prefix = DocumentPrefix.TRANSFER if is_transfer else DocumentPrefix.ADJUSTMENT
-    document = add_record(
+    mark_changed(Resource.STOCK)
+    return add_record(
         StockDocument(
             no=allocate_document_number(prefix),
             type=type,
@@ -43,20 +60,20 @@ def post_stock_document(
             to_warehouse=to_warehouse,
             reason=reason,
             member=get_member(),
+            count_lines=[],
         )
     )
-    changes = [change for line in lines for change in _build_changes(document, line)]
-    post_stock_movements(_get_reference(document), changes)
-    return document
 
 
 def reverse_stock_document(document_id: UUID, reason: str) -> StockDocument:
     document = lock_record(StockDocument, document_id)
     if document.reversal_reason:
         raise ConflictError("already_reversed", f"document {document.no} is already reversed")
-    document.reversal_reason = reason
     movements = list_original_movements([document.id])
-    post_stock_movements(_get_reference(document), [build_reversal(item) for item in movements])
+    if not movements:
+        raise ConflictError("no_movements", f"document {document.no} posted no movement")
+    document.reversal_reason = reason
+    post_stock_movements(document.reference, [build_reversal(item) for item in movements])
     return document
 
 
@@ -74,7 +91,3 @@ def _build_changes(document: StockDocument, line: dict[str, Any]) -> list[StockC
         replace(change, type=MovementType.TRANSFER, qty=-change.qty),
         replace(change, type=MovementType.TRANSFER, warehouse_id=document.to_warehouse_id),
     ]
-
-
-def _get_reference(document: StockDocument) -> DocumentReference:
-    return DocumentReference(RefType.STOCK_DOCUMENT, document.id, document.no)

@@ -17,7 +17,7 @@ from tezgah.core.models import (
     many_to_one,
     one_to_many,
 )
-from tezgah.core.references import RefType
+from tezgah.core.references import DocumentReference, RefType
 from tezgah.extensions import Base
 from tezgah.products.models import Product
 from tezgah.warehouses.models import Warehouse
@@ -62,6 +62,8 @@ class StockMovement(CompanyRecord):
         company_foreign_key("reverses_id", "stock_movements"),
         Index(None, "company_id", "created_at", "id"),
         Index(None, "product_id", "created_at", "id"),
+        Index(None, "warehouse_id", "created_at", "id"),
+        Index(None, "company_id", "type", "created_at", "id"),
         Index(None, "source_id"),
         CheckConstraint("qty <> 0", name="non_zero_qty"),
     )
@@ -121,6 +123,13 @@ class StockDocument(CompanyRecord):
         order_by="StockMovement.created_at",
         viewonly=True,
     )
+    count_lines: Mapped[list["StockCountLine"]] = one_to_many(
+        "StockDocument", "StockCountLine.document_id", order_by="StockCountLine.position"
+    )
+
+    @property
+    def reference(self) -> DocumentReference:
+        return DocumentReference(RefType.STOCK_DOCUMENT, self.id, self.no)
 
     @property
     def lines(self) -> list[StockMovement]:
@@ -131,3 +140,24 @@ class StockDocument(CompanyRecord):
             for movement in self.movements
             if movement.warehouse_id == warehouse_id and not movement.is_reversal
         ]
+
+
+class StockCountLine(CompanyRecord):
+    """A counted product. It is kept even when it matched the balance and posted no movement."""
+
+    __tablename__ = "stock_count_lines"
+    __table_args__ = (
+        company_foreign_key("document_id", "stock_documents"),
+        company_foreign_key("product_id", "products"),
+        UniqueConstraint("document_id", "product_id"),
+        Index(None, "product_id"),
+        CheckConstraint("counted_qty >= 0", name="non_negative_qty"),
+    )
+
+    document_id: Mapped[UUID]
+    product_id: Mapped[UUID]
+    position: Mapped[int]
+    based_on_qty: Mapped[Decimal] = mapped_column(QUANTITY)
+    counted_qty: Mapped[Decimal] = mapped_column(QUANTITY)
+
+    product: Mapped[Product] = many_to_one("StockCountLine.product_id", "Product")

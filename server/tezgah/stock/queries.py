@@ -7,7 +7,7 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import exists, or_, select
+from sqlalchemy import exists, func, or_, select
 
 from tezgah.core.clock import match_date_range
 from tezgah.core.decimals import ZERO
@@ -62,6 +62,10 @@ def list_stock(
         for product in products.items
     ]
     return Page(items, products.next_cursor)
+
+
+def count_critical_products() -> int:
+    return db.session.scalar(select(func.count(Product.id)).where(Product.is_critical)) or 0
 
 
 def list_warehouse_balances(product_ids: Collection[UUID]) -> dict[UUID, list[Any]]:

@@ -2,6 +2,7 @@ from typing import Any
 
 from marshmallow import ValidationError, fields, validate, validates_schema
 
+from tezgah.core.access import check_module
 from tezgah.core.fields import (
     MAX_NOTE_LENGTH,
     NON_NEGATIVE,
@@ -12,6 +13,7 @@ from tezgah.core.fields import (
     Quantity,
     Text,
 )
+from tezgah.core.modules import Module
 from tezgah.core.references import RefType
 from tezgah.core.schemas import (
     ApiSchema,
@@ -20,7 +22,7 @@ from tezgah.core.schemas import (
     build_page_schema,
 )
 from tezgah.products.models import Unit
-from tezgah.products.schemas import ProductSummarySchema
+from tezgah.products.schemas import ProductSchema, ProductSummarySchema
 from tezgah.stock.models import MovementType, StockDocumentType
 
 
@@ -74,6 +76,20 @@ class MovementSchema(ProductQuantitySchema):
     created_at = fields.DateTime()
 
 
+class StockSummarySchema(ApiSchema):
+    critical_count = fields.Integer()
+
+
+class ProductOverviewSchema(ApiSchema):
+    product = fields.Nested(ProductSchema)
+    at_subcontractor_qty = Quantity(attribute="product.at_subcontractor_qty")
+    average_cost = Money(
+        attribute="product.average_cost", allow_none=True, visible_to=(Module.REPORTS,)
+    )
+    warehouses = fields.Nested(WarehouseBalanceSchema, many=True)
+    recent_movements = fields.Nested(MovementSchema, many=True)
+
+
 class StockDocumentLineSchema(ApiSchema):
     product_id = fields.UUID(required=True)
     qty = Quantity(required=True, validate=NON_ZERO)
@@ -100,6 +116,8 @@ class StockDocumentCreationSchema(ApiSchema):
             raise ValidationError("required: an adjustment needs a reason", "reason")
         if values["to_warehouse_id"]:
             raise ValidationError("invalid: an adjustment has one warehouse", "toWarehouseId")
+        if any(line.get("unit_cost") is not None for line in values["lines"]):
+            check_module(Module.REPORTS)
 
     @validates_schema
     def validate_transfer(self, values: dict[str, Any], **kwargs: Any) -> None:
@@ -112,6 +130,38 @@ class StockDocumentCreationSchema(ApiSchema):
         for index, line in enumerate(values["lines"]):
             if line["qty"] < 0:
                 raise ValidationError("not_positive: expected more than 0", f"lines.{index}.qty")
+
+
+class StockCountLineSchema(ApiSchema):
+    product_id = fields.UUID(required=True)
+    counted_qty = Quantity(required=True, validate=NON_NEGATIVE)
+    based_on_qty = Quantity(required=True)
+    product = fields.Nested(ProductSummarySchema, dump_only=True)
+
+
+class StockCountCreationSchema(ApiSchema):
+    warehouse_id = fields.UUID(required=True)
+    lines = Lines(StockCountLineSchema, required=True)
+
+    @validates_schema
+    def validate_unique_products(self, values: dict[str, Any], **kwargs: Any) -> None:
+        product_ids = [line["product_id"] for line in values["lines"]]
+        for index, product_id in enumerate(product_ids):
+            if product_id in product_ids[:index]:
+                raise ValidationError(
+                    f"duplicate_product: {product_id} is counted twice", f"lines.{index}.productId"
+                )
+
+
+class StockCountSchema(ApiSchema):
+    id = fields.UUID()
+    no = fields.String()
+    warehouse_id = fields.UUID()
+    warehouse_name = fields.String()
+    reversal_reason = fields.String(allow_none=True)
+    line_count = fields.Integer()
+    difference_count = fields.Integer()
+    created_at = fields.DateTime()
 
 
 class StockDocumentSchema(ApiSchema):
@@ -127,7 +177,9 @@ class StockDocumentSchema(ApiSchema):
     user_name = fields.String(attribute="member.name")
     created_at = fields.DateTime()
     lines = fields.Nested(StockDocumentLineSchema, many=True)
+    count_lines = fields.Nested(StockCountLineSchema, many=True)
 
 
 StockItemPageSchema = build_page_schema(StockItemSchema)
 MovementPageSchema = build_page_schema(MovementSchema)
+StockCountPageSchema = build_page_schema(StockCountSchema)
