@@ -8,7 +8,29 @@ import {
 } from '../api/lookups';
 import { createProduct } from '../api/products';
 import { usePagedQuery } from './useApiQuery';
+import { getCatalogOptions, useOfflineCatalog } from './useOfflineCatalog';
 import { useSave } from './useSave';
+
+const ALL_WAREHOUSES = { limit: 200 };
+const PRODUCT_CATALOG = {
+  resource: 'products',
+  fetchPage: lookUpProducts,
+  searchKeys: ['name', 'code'],
+  filterItems: (products, { type }) =>
+    products.filter(product => !type || type.includes(product.type)),
+};
+
+/** Caches what the product and warehouse pickers need offline. */
+export function prefetchLookups(queryClient) {
+  return Promise.all([
+    queryClient.prefetchQuery(getCatalogOptions(PRODUCT_CATALOG)),
+    queryClient.prefetchInfiniteQuery({
+      queryKey: ['warehouses', 'lookup', ALL_WAREHOUSES],
+      queryFn: () => lookUpWarehouses(ALL_WAREHOUSES),
+      initialPageParam: null,
+    }),
+  ]);
+}
 
 function useLookup(resource, fetchPage, params, dependsOn) {
   const queryKey = [resource, 'lookup'];
@@ -16,11 +38,15 @@ function useLookup(resource, fetchPage, params, dependsOn) {
 }
 
 export function useProductLookup(params) {
-  return useLookup('products', lookUpProducts, params, ['stock']);
+  const query = useLookup('products', lookUpProducts, params, ['stock']);
+  return useOfflineCatalog(query, PRODUCT_CATALOG, params);
 }
 
 export function useWarehouseLookup(params) {
-  return useLookup('warehouses', lookUpWarehouses, { limit: 200, ...params });
+  return useLookup('warehouses', lookUpWarehouses, {
+    ...ALL_WAREHOUSES,
+    ...params,
+  });
 }
 
 export function useAccountLookup(params) {

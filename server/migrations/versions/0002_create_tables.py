@@ -1066,6 +1066,12 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_stock_movements_company_id_type_created_at_id"),
+        "stock_movements",
+        ["company_id", "type", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_stock_movements_product_id_created_at_id"),
         "stock_movements",
         ["product_id", "created_at", "id"],
@@ -1073,6 +1079,12 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_stock_movements_source_id"), "stock_movements", ["source_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_stock_movements_warehouse_id_created_at_id"),
+        "stock_movements",
+        ["warehouse_id", "created_at", "id"],
+        unique=False,
     )
     op.create_table(
         "subcontract_orders",
@@ -1473,6 +1485,38 @@ def upgrade() -> None:
         "shift_assignments",
         ["person_id", "date"],
         unique=False,
+    )
+    op.create_table(
+        "stock_count_lines",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("based_on_qty", sa.Numeric(precision=38, scale=3), nullable=False),
+        sa.Column("counted_qty", sa.Numeric(precision=38, scale=3), nullable=False),
+        sa.CheckConstraint("counted_qty >= 0", name=op.f("ck_stock_count_lines_non_negative_qty")),
+        sa.ForeignKeyConstraint(
+            ["company_id", "document_id"],
+            ["stock_documents.company_id", "stock_documents.id"],
+            name=op.f("fk_stock_count_lines_company_id_document_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "product_id"],
+            ["products.company_id", "products.id"],
+            name=op.f("fk_stock_count_lines_company_id_product_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_stock_count_lines_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stock_count_lines")),
+        sa.UniqueConstraint(
+            "document_id", "product_id", name=op.f("uq_stock_count_lines_document_id_product_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_stock_count_lines_product_id"), "stock_count_lines", ["product_id"], unique=False
     )
     op.create_table(
         "sales_receipt_lines",

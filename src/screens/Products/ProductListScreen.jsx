@@ -1,0 +1,159 @@
+import { useNavigation } from '@react-navigation/native';
+import Component from 'lucide-react-native/icons/component';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Layers from 'lucide-react-native/icons/layers';
+import ListTree from 'lucide-react-native/icons/list-tree';
+import Package from 'lucide-react-native/icons/package';
+import Plus from 'lucide-react-native/icons/plus';
+import Printer from 'lucide-react-native/icons/printer';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Chip, ChipRow } from '../../components/Chip';
+import { IconCircle } from '../../components/IconCircle';
+import { ListRow } from '../../components/ListRow';
+import { MenuChip } from '../../components/MenuChip';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { ShareFileButton } from '../../components/ShareFileButton';
+import { HeaderMenu } from '../../components/sheets/MenuSheet';
+import { StatusChip } from '../../components/StatusChip';
+import { useOpenRecord } from '../../hooks/useOpenRecord';
+import { useCategories, useProducts } from '../../hooks/useProducts';
+import { useSearch } from '../../hooks/useSearch';
+import { useShareFile } from '../../hooks/useShareFile';
+import { formatMoney, joinParts } from '../../utils/format';
+
+const STATUS_FILTERS = [
+  { labelKey: 'common.active', active: true },
+  { labelKey: 'common.inactive', active: false },
+  { labelKey: 'common.all', active: undefined },
+];
+
+export function ProductListScreen({ navigation }) {
+  const { t } = useTranslation();
+  const search = useSearch();
+  const [active, setActive] = useState(true);
+  const [category, setCategory] = useState();
+  const categories = useCategories();
+  const filters = { search: search.term, active, category };
+  const query = useProducts(filters);
+  return (
+    <Screen
+      title={t('modules.products')}
+      actions={<ListActions filters={filters} />}
+    >
+      <PagedList
+        query={query}
+        filters={
+          <>
+            <SearchField
+              search={search}
+              placeholder={t('pickers.productSearch')}
+              canScan
+            />
+            <ChipRow>
+              {STATUS_FILTERS.map(filter => (
+                <Chip
+                  key={filter.labelKey}
+                  label={t(filter.labelKey)}
+                  isSelected={filter.active === active}
+                  onPress={() => setActive(filter.active)}
+                />
+              ))}
+              <MenuChip
+                title={t('products.category')}
+                allLabel={t('products.allCategories')}
+                options={categories.map(value => ({ value, label: value }))}
+                value={category}
+                onChange={setCategory}
+              />
+            </ChipRow>
+          </>
+        }
+        isFiltered={Boolean(search.term || category) || active === false}
+        emptyState={{
+          icon: Package,
+          badgeIcon: Plus,
+          title: t('products.emptyTitle'),
+          hint: t('products.emptyHint'),
+        }}
+        action={{
+          label: t('pickers.newProduct'),
+          onPress: () => navigation.navigate('ProductForm'),
+        }}
+        renderItem={product => <ProductRow product={product} />}
+      />
+    </Screen>
+  );
+}
+
+function ListActions({ filters }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { share } = useShareFile();
+  return (
+    <>
+      <ShareFileButton
+        icon={FileSpreadsheet}
+        label={t('products.export')}
+        path="/exports/products"
+        params={filters}
+      />
+      <HeaderMenu
+        actions={[
+          {
+            label: t('products.import'),
+            icon: FileUp,
+            onPress: () => navigation.navigate('Import', { kind: 'products' }),
+          },
+          {
+            label: t('products.importRecipes'),
+            icon: ListTree,
+            onPress: () => navigation.navigate('Import', { kind: 'recipes' }),
+          },
+          {
+            label: t('products.printLabels'),
+            description: t('products.printLabelsHint'),
+            icon: Printer,
+            onPress: () => share('/documents/product-labels'),
+          },
+        ]}
+      />
+    </>
+  );
+}
+
+const TYPE_ICONS = {
+  raw: { icon: Layers, tone: 'neutral' },
+  semi: { icon: Component, tone: 'warning' },
+  finished: { icon: Package, tone: 'success' },
+};
+
+function ProductRow({ product }) {
+  const { t } = useTranslation();
+  const getOpenHandler = useOpenRecord();
+  return (
+    <ListRow
+      title={product.name}
+      subtitle={joinParts(
+        product.code,
+        t(`productTypes.${product.type}`),
+        product.category,
+      )}
+      leading={<IconCircle {...TYPE_ICONS[product.type]} />}
+      trailing={
+        product.active ? (
+          product.salesPrice && (
+            <AppText variant="title">{formatMoney(product.salesPrice)}</AppText>
+          )
+        ) : (
+          <StatusChip label={t('common.inactive')} />
+        )
+      }
+      onPress={getOpenHandler('product', product.id)}
+    />
+  );
+}

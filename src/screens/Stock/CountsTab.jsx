@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { CardHeader } from '../../components/DocumentCard';
+import { ListRow } from '../../components/ListRow';
+import { PagedList } from '../../components/PagedList';
+import { StatusChip } from '../../components/StatusChip';
+import { useOpenRecord } from '../../hooks/useOpenRecord';
+import { useCountDraft, useStockCounts } from '../../hooks/useStockCount';
+import { formatDay, toBusinessDate } from '../../utils/dates';
+import { joinParts } from '../../utils/format';
+import { StockTabScreen } from './StockTabScreen';
+
+export function CountsTab({ tabBar }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = useStockCounts();
+  const draft = useCountDraft().query.data;
+  const openCount = () => navigation.navigate('StockCount');
+  return (
+    <StockTabScreen tabBar={tabBar}>
+      <PagedList
+        query={query}
+        filters={
+          draft && (
+            <Card onPress={openCount}>
+              <CardHeader
+                title={draft.warehouse.name}
+                subtitle={t('stock.count.lineCount', {
+                  lineCount: draft.lines.length,
+                })}
+                status={{ label: t('stock.count.inProgress'), tone: 'warning' }}
+              />
+            </Card>
+          )
+        }
+        emptyState={{
+          icon: ListChecks,
+          title: t('stock.count.emptyTitle'),
+          hint: t('stock.count.emptyHint'),
+        }}
+        action={{
+          label: t(draft ? 'stock.count.resume' : 'stock.count.start'),
+          icon: ListChecks,
+          onPress: openCount,
+        }}
+        renderItem={count => <CountRow count={count} />}
+      />
+    </StockTabScreen>
+  );
+}
+
+function CountRow({ count }) {
+  const { t } = useTranslation();
+  const getOpenHandler = useOpenRecord();
+  return (
+    <ListRow
+      title={joinParts(count.no, count.warehouseName)}
+      subtitle={joinParts(
+        formatDay(toBusinessDate(count.createdAt)),
+        t('stock.count.lineCount', { lineCount: count.lineCount }),
+      )}
+      trailing={<StatusChip {...getCountStatus(t, count)} />}
+      onPress={getOpenHandler('stock_document', count.id)}
+    />
+  );
+}
+
+function getCountStatus(t, { reversalReason, differenceCount }) {
+  if (reversalReason) {
+    return { label: t('common.reversal'), tone: 'danger' };
+  }
+  return differenceCount > 0
+    ? {
+        label: t('stock.count.differenceCount', { differenceCount }),
+        tone: 'warning',
+      }
+    : { label: t('stock.count.noDifference'), tone: 'success' };
+}
