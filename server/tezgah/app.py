@@ -15,6 +15,7 @@ from tezgah.core.error_handlers import register_error_handlers
 from tezgah.core.events import init_event_publisher
 from tezgah.core.openapi import create_api
 from tezgah.core.tasks import init_celery
+from tezgah.delivery_actions.routes import blueprint as delivery_actions_blueprint
 from tezgah.documents.routes import blueprint as documents_blueprint
 from tezgah.exports.routes import blueprint as exports_blueprint
 from tezgah.extensions import db, jwt, limiter, mail, migrate
@@ -47,6 +48,7 @@ BLUEPRINTS = [
     accounts_blueprint,
     auth_blueprint,
     companies_blueprint,
+    delivery_actions_blueprint,
     documents_blueprint,
     exports_blueprint,
     health_blueprint,
