@@ -1,0 +1,165 @@
+"""Replaces the components of each product in the file, and appends operations that it lacks."""
+
+from collections import defaultdict
+from collections.abc import Mapping
+from dataclasses import dataclass, field
+from graphlib import CycleError, TopologicalSorter
+from itertools import pairwise
+from typing import Any
+from uuid import UUID, uuid4
+
+from sqlalchemy import delete, select
+
+from tezgah.core.events import Resource
+from tezgah.core.fields import MAX_LINE_COUNT
+from tezgah.core.records import flush_in_bulk
+from tezgah.core.transaction import mark_changed
+from tezgah.extensions import db
+from tezgah.imports.cells import fold_code
+from tezgah.imports.outcome import Outcome
+from tezgah.imports.products import find_products
+from tezgah.imports.records import insert_in_bulk
+from tezgah.imports.table import Entry, Table
+from tezgah.products.models import UNIT_LABELS, Product, ProductType, RecipeLine, RecipeStep
+
+_CODE_FIELDS = ("product_code", "component_code")
+
+# The step_seq of each stored line, by product id and then component id.
+StoredLines = Mapping[UUID, dict[UUID, int]]
+
+
+@dataclass
+class RecipeDraft:
+    product: Product
+    first_entry: Entry
+    step_seqs: dict[str, int]  # By folded name.
+    step_count: int
+    new_steps: list[dict[str, Any]] = field(default_factory=list)
+    lines: list[dict[str, Any]] = field(default_factory=list)
+    entries: dict[UUID, Entry] = field(default_factory=dict)  # By component id.
+
+
+def import_recipes(table: Table, is_dry_run: bool) -> Outcome:
+    stored_lines: dict[UUID, dict[UUID, int]] = defaultdict(dict)
+    for product_id, component_id, step_seq in db.session.execute(
+        select(RecipeLine.product_id, RecipeLine.component_id, RecipeLine.step_seq)
+    ):
+        stored_lines[product_id][component_id] = step_seq
+    drafts = _build_drafts(table, stored_lines, should_lock=not is_dry_run)
+    graph = {**stored_lines, **{key: draft.entries for key, draft in drafts.items() if draft.lines}}
+    _check_cycles(table, drafts, graph)
+    raw_drafts = [draft for draft in drafts.values() if draft.product.type == ProductType.RAW]
+    for draft in raw_drafts:
+        table.add_warning(draft.first_entry, "product_code", "type_changes")
+
+    updated_count = sum(
+        bool(stored_lines[product_id]) or draft.step_count > len(draft.new_steps)
+        for product_id, draft in drafts.items()
+    )
+    outcome = Outcome(len(drafts) - updated_count, updated_count)
+    if is_dry_run or table.errors:
+        return outcome
+
+    component_ids = {component_id for components in graph.values() for component_id in components}
+    raw_products = [draft.product for draft in raw_drafts]
+    for product in raw_products:
+        is_component = product.id in component_ids
+        product.type = ProductType.SEMI_FINISHED if is_component else ProductType.FINISHED
+    flush_in_bulk(raw_products, ["type"])
+    replaced_ids = [product_id for product_id, draft in drafts.items() if draft.lines]
+    db.session.execute(delete(RecipeLine).where(RecipeLine.product_id.in_(replaced_ids)))
+    insert_in_bulk(RecipeLine, [line for draft in drafts.values() for line in draft.lines])
+    insert_in_bulk(RecipeStep, [step for draft in drafts.values() for step in draft.new_steps])
+    mark_changed(Resource.PRODUCTS)
+    return outcome
+
+
+def _build_drafts(
+    table: Table, stored_lines: StoredLines, should_lock: bool
+) -> dict[UUID, RecipeDraft]:
+    codes = {entry.values.get(name, "") for entry in table.entries for name in _CODE_FIELDS}
+    products = find_products({fold_code(code) for code in codes}, should_lock)
+    stored_steps = defaultdict(list)
+    for step in db.session.execute(select(RecipeStep.product_id, RecipeStep.name, RecipeStep.seq)):
+        stored_steps[step.product_id].append(step)
+
+    drafts: dict[UUID, RecipeDraft] = {}
+    for entry in table.entries:
+        product, component = (_find_product(table, entry, name, products) for name in _CODE_FIELDS)
+        if product is None:
+            continue
+        if product.id not in drafts:
+            steps = stored_steps[product.id]
+            step_seqs = {fold_code(step.name): step.seq for step in steps}
+            drafts[product.id] = RecipeDraft(product, entry, step_seqs, len(steps))
+        step_seq = _add_step(table, drafts[product.id], entry)
+        if step_seq is None or "qty_per_unit" in entry.values:
+            table.require_value(entry, "component_code")
+        if component:
+            stored_step_seq = stored_lines[product.id].get(component.id)
+            if not component.active and stored_step_seq is None:
+                table.add_error(entry, "component_code", "product_inactive")
+            _add_line(table, drafts[product.id], entry, component, step_seq or stored_step_seq or 1)
+    return drafts
+
+
+def _find_product(
+    table: Table, entry: Entry, field_name: str, products: Mapping[str, Product]
+) -> Product | None:
+    code = entry.values.get(field_name, "")
+    product = products.get(fold_code(code))
+    if code and product is None:
+        table.add_error(entry, field_name, "unknown_product")
+    return product
+
+
+def _add_step(table: Table, draft: RecipeDraft, entry: Entry) -> int | None:
+    """Return the seq of the operation that entry names, which is appended if it is new."""
+    name = entry.values.get("step_name")
+    if name is None:
+        return None
+    if fold_code(name) not in draft.step_seqs:
+        draft.step_count += 1
+        draft.step_seqs[fold_code(name)] = draft.step_count
+        draft.new_steps.append(
+            {"id": uuid4(), "product_id": draft.product.id, "seq": draft.step_count, "name": name}
+        )
+        if draft.step_count == MAX_LINE_COUNT + 1:
+            table.add_error(entry, "step_name", "too_many_lines", MAX_LINE_COUNT)
+    return draft.step_seqs[fold_code(name)]
+
+
+def _add_line(
+    table: Table, draft: RecipeDraft, entry: Entry, component: Product, step_seq: int
+) -> None:
+    table.require_value(entry, "qty_per_unit")
+    if entry.values.get("unit", component.unit) != component.unit:
+        table.add_error(entry, "unit", "unit_mismatch", UNIT_LABELS[component.unit])
+    first_entry = draft.entries.setdefault(component.id, entry)
+    if first_entry is not entry:
+        table.add_error(entry, "component_code", "repeated", first_entry.row.number)
+        return
+    if len(draft.lines) == MAX_LINE_COUNT:
+        table.add_error(entry, "component_code", "too_many_lines", MAX_LINE_COUNT)
+    draft.lines.append(
+        {
+            "id": uuid4(),
+            "product_id": draft.product.id,
+            "component_id": component.id,
+            "position": len(draft.lines),
+            "qty_per_unit": entry.values.get("qty_per_unit"),
+            "step_seq": step_seq,
+        }
+    )
+
+
+def _check_cycles(
+    table: Table, drafts: Mapping[UUID, RecipeDraft], graph: Mapping[UUID, Mapping[UUID, Any]]
+) -> None:
+    """Report the rows that take part in one cycle of graph, the recipes after the import."""
+    try:
+        TopologicalSorter(graph).prepare()
+    except CycleError as error:
+        for component_id, product_id in pairwise(error.args[1]):
+            if product_id in drafts and component_id in drafts[product_id].entries:
+                table.add_error(drafts[product_id].entries[component_id], "component_code", "cycle")
