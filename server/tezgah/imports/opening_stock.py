@@ -53,7 +53,7 @@ def plan_opening_stock(
     table: Table, entries: Mapping[UUID, Entry], warehouse_id: UUID | None, is_dry_run: bool
 ) -> OpeningStock | None:
     """Return the lines to post for entries, which are keyed by product id; None for no line."""
-    if not any(entry.values.get("qty") for entry in entries.values()):
+    if not any("qty" in entry.values for entry in entries.values()):
         return None
     if is_dry_run and not get_member().has_module(Module.STOCK):
         table.errors.append(Issue("stock_module_required", field="qty"))

@@ -124,14 +124,21 @@ def read_table(
     if mapping is None:
         mapping = recognize_columns(header, columns)
     table = Table(sheet.name, header, mapping)
+    total_numbers = {row.number for row in rows if _is_total_row(row)}
+    check_row_count(len(rows) - len(total_numbers))
     for row in rows:
-        label = next(iter(row.cells.values())).text
-        if _TOTAL_LABEL.fullmatch(fold_label(label)):
+        if row.number in total_numbers:
             table.warnings.append(Issue("total_row", row.number))
+        elif max(row.cells) >= header.width:
+            # An unquoted delimiter, as in 13,75, has shifted the cells.
+            table.errors.append(Issue("extra_cells", row.number))
         else:
             table.entries.append(_parse_row(table, row, columns, separator))
-    check_row_count(len(table.entries))
     return table
+
+
+def _is_total_row(row: Row) -> bool:
+    return bool(_TOTAL_LABEL.fullmatch(fold_label(row.cells[min(row.cells)].text)))
 
 
 def _is_data_row(row: Row, header: Row) -> bool:
@@ -143,10 +150,6 @@ def _parse_row(
     table: Table, row: Row, columns: Sequence[Column], separator: DecimalSeparator | None
 ) -> Entry:
     entry = Entry(row)
-    if max(row.cells) >= table.header.width:
-        # An unquoted delimiter, as in 13,75, has shifted the cells.
-        table.errors.append(Issue("extra_cells", row.number))
-        return entry
     for column in columns:
         cell = row.cells.get(table.mapping.get(column.field, -1))
         if cell is None:
