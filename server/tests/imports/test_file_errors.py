@@ -31,7 +31,12 @@ HEADER = "Stok Kodu;Stok Adı;Birim;Miktar\n"
 def test_bad_cell_is_named_with_its_row_and_column(api, line, column, code, value):
     (error,) = upload_file(api, "products", f"Başlık\n\n{HEADER}{line}", dry_run=True)["errors"]
 
-    assert (error["row"], error["column"], error["code"], error["value"]) == (4, column, code, value)
+    assert (error["row"], error["column"], error["code"], error["value"]) == (
+        4,
+        column,
+        code,
+        value,
+    )
 
 
 def test_repeated_code_names_its_first_row(api):
@@ -95,7 +100,7 @@ def test_unusable_file_is_refused(api, content, code):
 def test_file_over_10_mb_is_refused(api):
     content = b"A" * (10 * 1024 * 1024 + 1)
 
-    assert upload_file(api, "products", content, status=413)["code"] == "request_too_large"
+    assert upload_file(api, "products", content, status=413)["code"] == "import_too_large"
 
 
 def build_archive(worksheet_xml):

@@ -40,7 +40,9 @@ def replace_header(line):
 
 
 def replace_column(index, *values):
-    rows = [[*row[:index], value, *row[index + 1 :]] for row, value in zip(ROWS, values, strict=True)]
+    rows = [
+        [*row[:index], value, *row[index + 1 :]] for row, value in zip(ROWS, values, strict=True)
+    ]
     return build_csv([HEADER, *rows])
 
 

@@ -147,7 +147,9 @@ def test_warehouse_must_be_chosen_among_several(api):
 
 
 def test_warehouse_of_another_company_is_unknown(api, other_api):
-    error = upload_file(api, "products", SHEET_METAL, warehouseId=other_api.warehouse_id, status=404)
+    error = upload_file(
+        api, "products", SHEET_METAL, warehouseId=other_api.warehouse_id, status=404
+    )
 
     assert error["code"] == "not_found"
 

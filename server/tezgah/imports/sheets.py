@@ -55,7 +55,7 @@ HeadScorer = Callable[[list[Row]], tuple[int, ...]]
 def read_sheet(content: bytes, score_head: HeadScorer) -> Sheet:
     """Read the worksheet, or use the delimiter, whose first rows get the highest score_head."""
     if len(content) > MAX_FILE_BYTES:
-        raise TooLargeError("request_too_large", f"file exceeds {MAX_FILE_BYTES} bytes")
+        raise TooLargeError("import_too_large", f"file exceeds {MAX_FILE_BYTES} bytes")
     if content.startswith(_ZIP_SIGNATURE):
         return _read_workbook(content, score_head)
     return _read_csv(content, score_head)

@@ -1,0 +1,36 @@
+import { getText, openApp, tap } from './support/app';
+import { chooseFile, takeDownload } from './support/device';
+import { expect, test } from './support/fixtures';
+import { buildCsvFile } from './support/imports';
+
+test.beforeEach(async ({ page, api }) => {
+  await openApp(page, api);
+  await tap(page, /^Ürünler/);
+  await tap(page, /içe aktar|İçe aktar/);
+});
+
+test('a new company imports its products and sees their stock', async ({
+  page,
+}) => {
+  const file = buildCsvFile('stok.csv', [
+    'Stok Kodu;Stok Adı;Birim;Eldeki',
+    'HM-001;DKP Sac;Kilo;1.234,5',
+    'HM-002;Cıvata M8;AD;800',
+  ]);
+  await chooseFile(page, 'Dosya seç', file);
+  await tap(page, 'Eldeki: Alınmayacak');
+  await tap(page, 'Açılış stoğu', 'radio');
+  await expect(getText(page, 'Açılış stoğu · Ana Depo')).toBeVisible();
+  await tap(page, 'İçe aktar');
+  await tap(page, 'Stoğu gör');
+
+  await expect(
+    page.getByRole('button', { name: /DKP Sac.*1\.234,5/ }),
+  ).toBeVisible();
+});
+
+test('the template is shared under its Turkish name', async ({ page }) => {
+  const { name } = await takeDownload(page, () => tap(page, 'Şablon'));
+
+  expect(name).toBe('Ürünler Şablonu.xlsx');
+});
