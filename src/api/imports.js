@@ -11,13 +11,8 @@ const IMPORT_TIMEOUT_MS = 120000;
  * @returns {Promise<Schemas['ImportReport']>}
  */
 export function importFile(kind, formData, config) {
-  return client.post(`/imports/${kind}`, formData, {
+  return client.postForm(`/imports/${kind}`, formData, {
     ...config,
-    headers: { ...config.headers, 'Content-Type': 'multipart/form-data' },
     timeout: IMPORT_TIMEOUT_MS,
   });
-}
-
-export function getTemplatePath(kind) {
-  return `/imports/${kind}/template`;
 }

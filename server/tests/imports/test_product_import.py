@@ -166,6 +166,12 @@ def test_opening_stock_needs_the_stock_module(api):
     assert error["details"]["modules"] == ["stock"]
 
 
+def test_cost_needs_the_reports_module(api):
+    errors = list_issues(create_member(api, "products", "stock"), "products", SHEET_METAL)
+
+    assert errors == [(None, None, "reports_module_required")]
+
+
 def test_products_without_quantities_need_no_stock_module(api):
     upload_file(create_member(api, "products"), "products", SHEET_METAL, mapping="code,name,unit")
 

@@ -80,3 +80,9 @@ def test_cycle_through_a_stored_recipe_is_an_error(api):
     upload_file(api, "recipes", BODY_RECIPE)
 
     assert list_issues(api, "recipes", f"{HEADER}SAC;YM;1") == [(2, "B", "cycle")]
+
+
+def test_product_import_cannot_make_a_product_with_a_recipe_raw(api):
+    upload_file(api, "recipes", BODY_RECIPE)
+
+    assert list_issues(api, "products", "Kod;Tür\nYM;Hammadde") == [(2, "B", "has_recipe")]

@@ -113,8 +113,9 @@ def _read_amount(table: Table, entry: Entry) -> Decimal:
     """Return the row's balance, positive when the account owes the company."""
     values = entry.values
     balance = values.get("balance")
+    amount: Decimal
     if values.get("debit") or values.get("credit"):
-        amount: Decimal = values.get("debit", ZERO) - values.get("credit", ZERO)
+        amount = values.get("debit", ZERO) - values.get("credit", ZERO)
         if balance and abs(balance.amount) != abs(amount):
             table.add_error(entry, "balance", "balance_mismatch", format_money(abs(amount)))
         return amount

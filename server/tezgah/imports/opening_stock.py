@@ -59,6 +59,9 @@ def plan_opening_stock(
         table.errors.append(Issue("stock_module_required", field="qty"))
         return None
     check_module(Module.STOCK)
+    has_cost = any("unit_cost" in entry.values for entry in entries.values())
+    if has_cost and not get_member().has_module(Module.REPORTS):
+        table.errors.append(Issue("reports_module_required", field="unit_cost"))
     warehouse = get_active_warehouse(warehouse_id) if warehouse_id else _find_only_warehouse()
     if warehouse is None:
         table.errors.append(Issue("warehouse_required", field="qty"))
@@ -115,4 +118,4 @@ def _list_histories(product_ids: Collection[UUID], warehouse_id: UUID) -> dict[U
         )
         .group_by(StockMovement.product_id)
     )
-    return {product_id: StockHistory(*values) for product_id, *values in rows}
+    return {row[0]: StockHistory(*row[1:]) for row in rows}

@@ -4,7 +4,7 @@ from collections.abc import Collection
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import select, union
 
 from tezgah.core.decimals import ZERO
 from tezgah.core.errors import ConflictError
@@ -18,7 +18,7 @@ from tezgah.imports.outcome import Outcome
 from tezgah.imports.records import assign_values, insert_in_bulk
 from tezgah.imports.table import Entry, Table
 from tezgah.products.critical_level import refresh_critical_flag, send_critical_alerts
-from tezgah.products.models import UNIT_LABELS, Product, ProductType
+from tezgah.products.models import UNIT_LABELS, Product, ProductType, RecipeLine, RecipeStep
 from tezgah.products.services import list_product_ids_in_use
 from tezgah.stock.documents import post_stock_document
 from tezgah.stock.models import StockDocumentType
@@ -39,6 +39,7 @@ def import_products(table: Table, is_dry_run: bool, warehouse_id: UUID | None = 
         table.require_value(entry, "name")
         table.require_value(entry, "unit")
     _check_unit_changes(table, updates)
+    _check_type_changes(table, updates)
     entries_by_id = new_entries | {product.id: entry for product, entry in updates}
     opening = plan_opening_stock(table, entries_by_id, warehouse_id, is_dry_run)
 
@@ -81,6 +82,22 @@ def _check_unit_changes(table: Table, updates: list[tuple[Product, Entry]]) -> N
     for product, entry in changes:
         if product.id in ids_in_use:
             table.add_error(entry, "unit", "unit_locked", UNIT_LABELS[product.unit])
+
+
+def _check_type_changes(table: Table, updates: list[tuple[Product, Entry]]) -> None:
+    new_raw_entries = {
+        product.id: entry
+        for product, entry in updates
+        if entry.values.get("type") == ProductType.RAW != product.type
+    }
+    ids_with_recipe = union(
+        *(
+            select(model.product_id).where(model.product_id.in_(list(new_raw_entries)))
+            for model in (RecipeLine, RecipeStep)
+        )
+    )
+    for product_id in db.session.scalars(ids_with_recipe):
+        table.add_error(new_raw_entries[product_id], "type", "has_recipe")
 
 
 def _build_row(product_id: UUID, entry: Entry) -> dict[str, Any]:

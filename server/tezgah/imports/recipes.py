@@ -46,7 +46,8 @@ def import_recipes(table: Table, is_dry_run: bool) -> Outcome:
     ):
         stored_lines[product_id][component_id] = step_seq
     drafts = _build_drafts(table, stored_lines, should_lock=not is_dry_run)
-    graph = {**stored_lines, **{key: draft.entries for key, draft in drafts.items() if draft.lines}}
+    new_components = {key: draft.entries for key, draft in drafts.items() if draft.lines}
+    graph: dict[UUID, Mapping[UUID, Any]] = {**stored_lines, **new_components}
     _check_cycles(table, drafts, graph)
     raw_drafts = [draft for draft in drafts.values() if draft.product.type == ProductType.RAW]
     for draft in raw_drafts:
@@ -66,8 +67,7 @@ def import_recipes(table: Table, is_dry_run: bool) -> Outcome:
         is_component = product.id in component_ids
         product.type = ProductType.SEMI_FINISHED if is_component else ProductType.FINISHED
     flush_in_bulk(raw_products, ["type"])
-    replaced_ids = [product_id for product_id, draft in drafts.items() if draft.lines]
-    db.session.execute(delete(RecipeLine).where(RecipeLine.product_id.in_(replaced_ids)))
+    db.session.execute(delete(RecipeLine).where(RecipeLine.product_id.in_(list(new_components))))
     insert_in_bulk(RecipeLine, [line for draft in drafts.values() for line in draft.lines])
     insert_in_bulk(RecipeStep, [step for draft in drafts.values() for step in draft.new_steps])
     mark_changed(Resource.PRODUCTS)

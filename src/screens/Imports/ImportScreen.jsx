@@ -1,7 +1,6 @@
 import Download from 'lucide-react-native/icons/download';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useTranslation } from 'react-i18next';
-import { getTemplatePath } from '../../api/imports';
 import { Button } from '../../components/Button';
 import { Footer } from '../../components/Footer';
 import { Screen } from '../../components/Screen';
@@ -80,7 +79,7 @@ function ImportButtons({ kind, flow }) {
           icon={Download}
           label={t('imports.template')}
           isLoading={template.isPending}
-          onPress={() => template.share(getTemplatePath(kind))}
+          onPress={() => template.share(`/imports/${kind}/template`)}
         />
         <Button
           fill
