@@ -2,6 +2,10 @@
 
 from uuid import uuid4
 
+from tests.support.api import read_json
+from tests.support.master_data import create_product
+from tests.support.production import create_assembly, create_work_order
+
 
 def create_machine(api, *, expected_status=None, **values):
     body = {"code": f"AB-{uuid4().hex[:8]}", "name": "Abkant Pres"} | values
@@ -31,4 +35,14 @@ def resolve_record(api, record, *, status=None, **values):
 
 
 def list_records(api, **filters):
-    return api.get("/maintenance-records", **filters)["items"]
+    return read_json(api.send("GET", "/maintenance-records", query_string=filters))["items"]
+
+
+def queue_card(api, machine):
+    """Return the only card of a new work order of 10 on machine."""
+    product = create_assembly(api, (create_product(api), "2"))
+    return create_work_order(api, product, machineId=machine["id"])["cards"][0]
+
+
+def start_card(api, card, *, status=None):
+    return api.post(f"/operation-cards/{card['id']}/start", status=status)

@@ -54,7 +54,7 @@ class ShiftAssignmentSchema(ApiSchema):
     starts_at = fields.DateTime(dump_only=True)
     ends_at = fields.DateTime(dump_only=True)
     person_name = fields.String(attribute="person.name", dump_only=True)
-    template_name = fields.String(attribute="template.name", dump_only=True)
+    template = fields.Nested(ShiftTemplateSchema, dump_only=True)
     machine = fields.Nested(MachineLookupSchema, dump_only=True, allow_none=True)
 
 
