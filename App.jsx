@@ -1,4 +1,5 @@
 import { useLayoutEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -6,6 +7,7 @@ import { client } from './src/api/client';
 import { ToastHost } from './src/components/ToastHost';
 import './src/i18n';
 import { SessionRoot } from './src/navigation/SessionRoot';
+import { CrashScreen } from './src/screens/Crash/CrashScreen';
 import { ServicesContext } from './src/services/ServicesContext';
 import { colors } from './src/theme';
 
@@ -20,7 +22,12 @@ export function App({ services }) {
       <GestureHandlerRootView style={styles.root}>
         <SafeAreaProvider>
           <StatusBar barStyle="light-content" />
-          <SessionRoot />
+          <ErrorBoundary
+            FallbackComponent={CrashScreen}
+            onError={error => services.crashReports.recordError(error)}
+          >
+            <SessionRoot />
+          </ErrorBoundary>
           <ToastHost />
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -1,3 +1,6 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    ['transform-inline-environment-variables', { include: ['TEZGAH_API_URL'] }],
+  ],
 };

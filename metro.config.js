@@ -1,11 +1,27 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const path = require('node:path');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const UNWATCHED_DIRECTORIES = [
+  'server',
+  '.data',
+  'screenshots',
+  'test-results',
+];
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+function matchDirectory(name) {
+  const directory = path.join(__dirname, name, path.sep);
+  return new RegExp(`^${directory.replace(/[^\w/]/g, '\\$&')}`);
+}
+
+const defaultConfig = getDefaultConfig(__dirname);
+
+module.exports = mergeConfig(defaultConfig, {
+  // Babel inlines the address, so a cached module is valid only for the same one.
+  cacheVersion: process.env.TEZGAH_API_URL ?? '',
+  resolver: {
+    blockList: [
+      defaultConfig.resolver.blockList,
+      ...UNWATCHED_DIRECTORIES.map(matchDirectory),
+    ].flat(),
+  },
+});

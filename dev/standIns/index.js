@@ -2,6 +2,7 @@ import { backButton, network } from './browserEvents';
 import { DateTimePicker } from './DateTimePicker';
 import { files, photos } from './files';
 import { notifications } from './notifications';
+import { pushService } from './pushService';
 import { scanner } from './scanner';
 import { cacheStorage, tokenStorage } from './storage';
 
@@ -15,6 +16,7 @@ export const standInServices = {
   network,
   notifications,
   photos,
+  pushService,
   scanner,
   tokenStorage,
 };

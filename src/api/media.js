@@ -10,7 +10,7 @@ const DOWNLOAD_TIMEOUT_MS = 120000;
 
 /** @returns {Promise<Schemas['Photo']>} */
 export function uploadPhoto(formData) {
-  return client.postForm('/media', formData, { timeout: UPLOAD_TIMEOUT_MS });
+  return client.post('/media', formData, { timeout: UPLOAD_TIMEOUT_MS });
 }
 
 /** Resolves with the photo as a data URL, since an image URL would not carry the token. */

@@ -11,7 +11,7 @@ import { colors } from '../theme';
 import { getInitialPickerValue } from '../utils/pickerValues';
 
 const PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
-const MONDAY = 2;
+const MONDAY = 1;
 
 /** The platform's picker, open while mounted. mode is "date" or "time"; value is text in its pattern. */
 export function DateTimePicker(props) {
