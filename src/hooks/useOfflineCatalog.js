@@ -28,7 +28,9 @@ export function getCatalogOptions({ resource, fetchPage }) {
 /** Returns the paged query, or offline and without its own data, the catalog's matches. */
 export function useOfflineCatalog(query, catalog, params) {
   const isOnline = useConnectionStore(selectIsOnline);
-  const isNeeded = !isOnline && (!query.data || query.isPlaceholderData);
+  const lacksData =
+    !query.data || query.isPlaceholderData || query.isFetchNextPageError;
+  const isNeeded = !isOnline && lacksData;
   const { data: items } = useApiQuery({
     ...getCatalogOptions(catalog),
     enabled: isNeeded,

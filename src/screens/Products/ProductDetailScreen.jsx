@@ -26,6 +26,9 @@ import { MovementRow } from '../Stock/MovementRow';
 import { ProductQrSheet } from './ProductQr';
 import { RecipeSection } from './RecipeSection';
 
+// The characters that fit beside the QR code at 360 dp in the largest size.
+const MAX_FIGURE_LENGTH = 8;
+
 /** Shared by the products, stock and production modules; each sees only its own parts. */
 export function ProductDetailScreen({ route }) {
   const { t } = useTranslation();
@@ -132,7 +135,7 @@ function TotalStockCard({ product }) {
         <Column fill gap="xs" align="flex-start">
           <AppText variant="caption">{t('products.totalStock')}</AppText>
           <QuantityText
-            variant={totalQty.length > 9 ? 'display' : 'figure'}
+            variant={totalQty.length > MAX_FIGURE_LENGTH ? 'display' : 'figure'}
             qty={totalQty}
             unit={unit}
             color={isCritical ? 'danger' : 'text'}

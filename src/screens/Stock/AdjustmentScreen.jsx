@@ -36,7 +36,8 @@ export function AdjustmentScreen({ route }) {
   );
 }
 
-function createLine(product, direction = 'in') {
+/** The first line has no default direction, so that a loss is never posted as a gain. */
+function createLine(product, direction = null) {
   return { product, direction, qty: null, unitCost: null };
 }
 

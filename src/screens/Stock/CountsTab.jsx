@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { CardHeader } from '../../components/DocumentCard';
 import { ListRow } from '../../components/ListRow';
@@ -56,12 +57,16 @@ function CountRow({ count }) {
   const getOpenHandler = useOpenRecord();
   return (
     <ListRow
-      title={joinParts(count.no, count.warehouseName)}
-      subtitle={joinParts(
-        formatDay(toBusinessDate(count.createdAt)),
-        t('stock.count.lineCount', { lineCount: count.lineCount }),
-      )}
-      trailing={<StatusChip {...getCountStatus(t, count)} />}
+      title={count.warehouseName}
+      subtitle={joinParts(count.no, formatDay(toBusinessDate(count.createdAt)))}
+      trailing={
+        <>
+          <StatusChip {...getCountStatus(t, count)} />
+          <AppText variant="caption">
+            {t('stock.count.productCount', { lineCount: count.lineCount })}
+          </AppText>
+        </>
+      }
       onPress={getOpenHandler('stock_document', count.id)}
     />
   );

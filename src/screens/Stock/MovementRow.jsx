@@ -15,6 +15,10 @@ import { formatTimestamp } from '../../utils/dates';
 import { toBig } from '../../utils/decimals';
 import { joinParts } from '../../utils/format';
 
+const ICON_SIZE = 40;
+// At 360 dp, a longer quantity and the icon would leave no room for the title.
+const MAX_QTY_LENGTH_BESIDE_ICON = 8;
+
 /** A movement that opens its document, or else with showsProduct, its product. */
 export function MovementRow({ movement, showsProduct }) {
   const { t } = useTranslation();
@@ -24,6 +28,7 @@ export function MovementRow({ movement, showsProduct }) {
     t(`stock.movementTypes.${movement.type}`),
     movement.isReversal && t('common.reversal'),
   );
+  const hasIcon = movement.qty.length <= MAX_QTY_LENGTH_BESIDE_ICON;
   const openProduct = showsProduct
     ? getOpenHandler('product', movement.productId)
     : undefined;
@@ -31,18 +36,29 @@ export function MovementRow({ movement, showsProduct }) {
     <ListRow
       title={showsProduct ? movement.productName : typeLabel}
       subtitle={joinParts(showsProduct && typeLabel, movement.warehouseName)}
-      leading={<IconCircle {...getMovementIcon(movement, isIncrease)} />}
+      leading={
+        hasIcon && (
+          <IconCircle
+            size={ICON_SIZE}
+            {...getMovementIcon(movement, isIncrease)}
+          />
+        )
+      }
       trailing={
         <QuantityText
           qty={movement.qty}
           unit={movement.unit}
           signed
+          variant={hasIcon ? 'heading' : 'title'}
           color={isIncrease ? 'success' : 'text'}
         />
       }
       onPress={getOpenHandler(movement.refType, movement.refId) ?? openProduct}
     >
-      <AppText variant="caption" style={styles.reference}>
+      <AppText
+        variant="caption"
+        style={[styles.reference, hasIcon && styles.indented]}
+      >
         {joinParts(movement.refNo, formatTimestamp(movement.createdAt))}
       </AppText>
     </ListRow>
@@ -64,9 +80,8 @@ function getMovementIcon({ type, isReversal }, isIncrease) {
     : { icon: ArrowUpRight, tone: 'warning' };
 }
 
-const ICON_SIZE = 40;
-
 const styles = StyleSheet.create({
   // The third line of the row, which also runs under the quantity.
-  reference: { marginLeft: ICON_SIZE + spacing.md, marginTop: -spacing.sm },
+  reference: { marginTop: -spacing.sm },
+  indented: { marginLeft: ICON_SIZE + spacing.md },
 });

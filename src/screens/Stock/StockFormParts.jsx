@@ -30,7 +30,7 @@ export function LineQuantityField({ control, path, product }) {
       {Boolean(item && warehouseId && line) && (
         <Availability
           qty={getWarehouseQty(item, warehouseId)}
-          change={getSignedQty(line)}
+          change={line.direction ? getSignedQty(line) : '0'}
           unit={product.unit}
         />
       )}
@@ -63,7 +63,7 @@ export function FormEffects({ control, warehouses }) {
     warehouseName: getName(warehouseId),
     toWarehouseName: getName(toWarehouseId),
     lines: lines
-      .filter(line => toBig(line.qty).gt(0))
+      .filter(line => line.direction && toBig(line.qty).gt(0))
       .map(line => ({
         ...line,
         qty: isTransfer ? line.qty : getSignedQty(line),

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
@@ -90,6 +91,9 @@ function EntryForm({ line, onSave, onRemove, onClose }) {
   // The form keeps the balance that it opened with, whatever is posted meanwhile.
   const form = useForm({ defaultValues: line });
   const { product, basedOnQty } = form.getValues();
+  useEffect(() => {
+    form.setFocus('countedQty');
+  }, [form]);
   return (
     <Column>
       <CardHeader

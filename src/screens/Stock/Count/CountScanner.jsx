@@ -17,10 +17,16 @@ export function CountScanner({ draft, saveDraft, onClose }) {
   const [isPicking, setIsPicking] = useState(false);
   const [lastLine] = draft.lines;
 
-  // A label that drifts into view must not replace the quantity being typed.
+  // A label that comes into view must not replace the quantity being typed.
+  function validateScan(result) {
+    return product && product.id !== result.refId
+      ? t('stock.count.entryOpen', { name: result.product.name })
+      : undefined;
+  }
+
   function selectProduct({ id, code, name, unit }) {
     setIsPicking(false);
-    setProduct(current => current ?? { id, code, name, unit });
+    setProduct({ id, code, name, unit });
   }
 
   return (
@@ -28,6 +34,7 @@ export function CountScanner({ draft, saveDraft, onClose }) {
       <ScannerOverlay
         refTypes={['product']}
         isContinuous
+        validateScan={validateScan}
         onScan={result => selectProduct(result.product)}
         onClose={onClose}
       >
