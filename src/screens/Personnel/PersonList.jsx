@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { IconCircle } from '../../components/IconCircle';
+import { ListRow } from '../../components/ListRow';
+import { PagedList } from '../../components/PagedList';
+import { SearchField } from '../../components/SearchField';
+import { StatusChip } from '../../components/StatusChip';
+import { usePersons } from '../../hooks/usePersonnel';
+import { useSearch } from '../../hooks/useSearch';
+import { getInitials, joinParts } from '../../utils/format';
+
+/** The EmptyState props of a list that has no person. */
+export function useNoPersonsState() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return {
+    icon: Users,
+    badgeIcon: Plus,
+    title: t('personnel.person.emptyTitle'),
+    hint: t('personnel.person.emptyHint'),
+    action: {
+      label: t('personnel.person.create'),
+      icon: Plus,
+      onPress: () => navigation.navigate('PersonForm'),
+    },
+  };
+}
+
+export function PersonList() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const search = useSearch();
+  const query = usePersons({ search: search.term });
+  const emptyState = useNoPersonsState();
+  return (
+    <PagedList
+      query={query}
+      filters={
+        <SearchField
+          search={search}
+          placeholder={t('personnel.person.search')}
+        />
+      }
+      isFiltered={Boolean(search.term)}
+      emptyState={emptyState}
+      action={emptyState.action}
+      renderItem={person => (
+        <ListRow
+          title={person.name}
+          subtitle={joinParts(
+            person.role,
+            person.memberId && t('personnel.person.hasLogin'),
+          )}
+          leading={
+            <IconCircle>
+              <AppText aria-hidden variant="label" color="brand">
+                {getInitials(person.name)}
+              </AppText>
+            </IconCircle>
+          }
+          trailing={
+            !person.active && <StatusChip label={t('common.inactive')} />
+          }
+          hasChevron
+          onPress={() => navigation.navigate('PersonForm', { person })}
+        />
+      )}
+    />
+  );
+}
