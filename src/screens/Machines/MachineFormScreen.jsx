@@ -1,0 +1,144 @@
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { ChoiceField } from '../../components/forms/ChoiceField';
+import { FormContent } from '../../components/forms/FormContent';
+import { SuggestionChips } from '../../components/forms/SuggestionChips';
+import { SwitchField } from '../../components/forms/SwitchField';
+import { TextField } from '../../components/forms/TextField';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { MAX_CODE_LENGTH, MAX_NOTE_LENGTH } from '../../config/limits';
+import { useMachineLocations, useSaveMachine } from '../../hooks/useMachines';
+
+export function MachineFormScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const machine = route.params?.machine;
+  // Only a card makes a machine run, so the control shows running as idle.
+  const initialStatus = machine?.downtimeRecords.length
+    ? machine.status
+    : 'idle';
+  const form = useForm({
+    defaultValues: {
+      code: machine?.code ?? '',
+      name: machine?.name ?? '',
+      model: machine?.model ?? '',
+      location: machine?.location ?? '',
+      active: machine?.active ?? true,
+      status: initialStatus,
+      statusNote: '',
+    },
+  });
+  const { control } = form;
+  const locations = useMachineLocations().data?.locations ?? [];
+  const save = useSaveMachine(machine, initialStatus, {
+    form,
+    successMessage: t('common.saved'),
+    onSuccess: () => navigation.goBack(),
+  });
+  return (
+    <Screen title={t(machine ? 'machines.edit' : 'machines.create')}>
+      <FormContent form={form} save={save}>
+        <Card>
+          <TextField
+            control={control}
+            name="code"
+            label={t('machines.form.code')}
+            isRequired
+            maxLength={MAX_CODE_LENGTH}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+          <TextField
+            control={control}
+            name="name"
+            label={t('machines.form.name')}
+            isRequired
+            autoCapitalize="words"
+          />
+          <TextField
+            control={control}
+            name="model"
+            label={t('machines.form.model')}
+            autoCorrect={false}
+          />
+          <TextField
+            control={control}
+            name="location"
+            label={t('machines.form.location')}
+            hint={t('machines.form.locationHint')}
+          />
+          <SuggestionChips
+            form={form}
+            name="location"
+            suggestions={locations}
+          />
+        </Card>
+        <Card>
+          <StatusControl
+            control={control}
+            initialStatus={initialStatus}
+            records={machine?.downtimeRecords ?? []}
+          />
+          {machine && (
+            <SwitchField
+              control={control}
+              name="active"
+              label={t('common.active')}
+              hint={t('machines.form.activeHint')}
+            />
+          )}
+        </Card>
+      </FormContent>
+    </Screen>
+  );
+}
+
+function StatusControl({ control, initialStatus, records }) {
+  const { t } = useTranslation();
+  const status = useWatch({ control, name: 'status' });
+  const isChanged = status !== initialStatus;
+  return (
+    <>
+      <ChoiceField
+        control={control}
+        name="status"
+        label={t('machines.form.status')}
+        hint={!isChanged && t('machines.form.statusHint')}
+        options={[
+          { value: 'idle', label: t('machines.form.inService') },
+          { value: 'maintenance', label: t('machines.statuses.maintenance') },
+          { value: 'fault', label: t('machines.statuses.fault') },
+        ]}
+      />
+      {isChanged && (
+        <>
+          <Notice
+            tone="warning"
+            title={listStatusEffects(status, records)
+              .map(effect => t(`machines.form.${effect}`))
+              .join(' ')}
+          />
+          <TextField
+            control={control}
+            name="statusNote"
+            label={t('machines.form.statusNote')}
+            multiline
+            maxLength={MAX_NOTE_LENGTH}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+/** Returns what saving status does to the records that keep the machine down. */
+function listStatusEffects(status, records) {
+  const hasKind = kind => records.some(record => record.kind === kind);
+  return [
+    status === 'fault' && 'opensFault',
+    status !== 'fault' && hasKind('fault') && 'resolvesFaults',
+    status === 'maintenance' && !hasKind('planned') && 'opensMaintenance',
+    status === 'idle' && hasKind('planned') && 'resolvesMaintenance',
+  ].filter(Boolean);
+}

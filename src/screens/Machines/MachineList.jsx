@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import Cog from 'lucide-react-native/icons/cog';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { IconCircle } from '../../components/IconCircle';
+import { ListRow } from '../../components/ListRow';
+import { PagedList } from '../../components/PagedList';
+import { SearchField } from '../../components/SearchField';
+import { StatusChip } from '../../components/StatusChip';
+import { useAccess } from '../../hooks/useAccess';
+import { useMachines } from '../../hooks/useMachines';
+import { useOpenRecord } from '../../hooks/useOpenRecord';
+import { useSearch } from '../../hooks/useSearch';
+import { joinParts } from '../../utils/format';
+import { describeMachineStatus, MACHINE_STATUSES } from './statuses';
+
+/** The EmptyState props of a company without machines. */
+export function useNoMachinesState() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canCreate = useAccess().hasModule('machines');
+  return {
+    icon: Cog,
+    title: t('machines.emptyTitle'),
+    hint: t('machines.emptyHint'),
+    ...(canCreate && {
+      badgeIcon: Plus,
+      action: {
+        label: t('machines.create'),
+        icon: Plus,
+        onPress: () => navigation.navigate('MachineForm'),
+      },
+    }),
+  };
+}
+
+export function MachineList() {
+  const { t } = useTranslation();
+  const getOpenHandler = useOpenRecord();
+  const search = useSearch();
+  const query = useMachines({ search: search.term });
+  const emptyState = useNoMachinesState();
+  return (
+    <PagedList
+      query={query}
+      filters={
+        <SearchField
+          search={search}
+          placeholder={t('machines.search')}
+          canScan
+        />
+      }
+      isFiltered={Boolean(search.term)}
+      emptyState={emptyState}
+      action={emptyState.action}
+      renderItem={machine => {
+        const { icon, tone } = MACHINE_STATUSES[machine.status];
+        return (
+          <ListRow
+            title={machine.name}
+            subtitle={joinParts(machine.code, machine.location)}
+            leading={<IconCircle icon={icon} tone={tone} />}
+            trailing={<StatusChip {...describeMachineStatus(machine)} />}
+            onPress={getOpenHandler('machine', machine.id)}
+          />
+        );
+      }}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import History from 'lucide-react-native/icons/history';
+import { useTranslation } from 'react-i18next';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { useMaintenanceRecords } from '../../hooks/useMaintenance';
+import { joinParts } from '../../utils/format';
+import { MaintenanceCard } from './MaintenanceCard';
+
+/** Every record of route.params.machine, newest first. */
+export function MaintenanceHistoryScreen({ route }) {
+  const { t } = useTranslation();
+  const { machine } = route.params;
+  const query = useMaintenanceRecords({ machineId: machine.id });
+  return (
+    <Screen
+      title={t('machines.detail.history')}
+      subtitle={joinParts(machine.code, machine.name)}
+    >
+      <PagedList
+        query={query}
+        variant="cards"
+        emptyState={{
+          icon: History,
+          title: t('machines.records.noHistoryTitle'),
+          hint: t('machines.records.noHistoryHint'),
+        }}
+        renderItem={record => <MaintenanceCard record={record} />}
+      />
+    </Screen>
+  );
+}

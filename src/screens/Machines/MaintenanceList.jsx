@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import History from 'lucide-react-native/icons/history';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip, ChipRow } from '../../components/Chip';
+import { PagedList } from '../../components/PagedList';
+import { SearchField } from '../../components/SearchField';
+import { useMaintenanceRecords } from '../../hooks/useMaintenance';
+import { useSearch } from '../../hooks/useSearch';
+import { MaintenanceCard } from './MaintenanceCard';
+import { CLOSED_STATUSES, KIND_ICONS, UNRESOLVED_STATUSES } from './statuses';
+
+const FILTERS = { unresolved: UNRESOLVED_STATUSES, closed: CLOSED_STATUSES };
+
+/** The records of one kind. Without formRoute, the member cannot create one. */
+export function MaintenanceList({ kind, formRoute }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const search = useSearch();
+  const [filter, setFilter] = useState('unresolved');
+  const query = useMaintenanceRecords({
+    kind,
+    status: FILTERS[filter],
+    search: search.term,
+  });
+  const emptyStates = {
+    unresolved: {
+      icon: KIND_ICONS[kind],
+      title: t(`machines.${kind}.emptyTitle`),
+      hint: t(`machines.${kind}.emptyHint`),
+    },
+    closed: {
+      icon: History,
+      title: t('machines.records.noHistoryTitle'),
+      hint: t('machines.records.noHistoryHint'),
+    },
+  };
+  return (
+    <PagedList
+      query={query}
+      variant="cards"
+      filters={
+        <>
+          <SearchField
+            search={search}
+            placeholder={t('machines.records.search')}
+          />
+          <ChipRow>
+            {Object.keys(FILTERS).map(name => (
+              <Chip
+                key={name}
+                label={t(`machines.records.${name}`)}
+                isSelected={name === filter}
+                onPress={() => setFilter(name)}
+              />
+            ))}
+          </ChipRow>
+        </>
+      }
+      isFiltered={Boolean(search.term)}
+      emptyState={emptyStates[filter]}
+      action={
+        formRoute && {
+          label: t(`machines.${kind}.create`),
+          onPress: () => navigation.navigate(formRoute),
+        }
+      }
+      renderItem={record => <MaintenanceCard record={record} showsMachine />}
+    />
+  );
+}
