@@ -1,0 +1,58 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { computeTotal, computeVat } from '../../utils/decimals';
+import { formatMoney } from '../../utils/format';
+import { DetailRow } from '../DetailRow';
+import { DocumentTotals } from '../DocumentTotals';
+import { Row } from '../Layout';
+import { DecimalField, MoneyField } from './DecimalField';
+
+/** The quantity, unit price and amount of the ProductLines line at path. children go between. */
+export function PricedLineFields({ control, path, unit, validateQty, children }) {
+  const { t } = useTranslation();
+  const [qty, unitPrice] = useWatch({
+    control,
+    name: [`${path}.qty`, `${path}.unitPrice`],
+  });
+  return (
+    <>
+      <Row align="flex-start">
+        <DecimalField
+          fill
+          control={control}
+          name={`${path}.qty`}
+          label={t('sales.line.qty')}
+          unit={unit}
+          isRequired
+          validate={validateQty}
+        />
+        <MoneyField
+          fill
+          control={control}
+          name={`${path}.unitPrice`}
+          label={t('sales.line.unitPrice')}
+          isRequired
+          allowZero
+        />
+      </Row>
+      {children}
+      <DetailRow
+        label={t('sales.line.amount')}
+        value={formatMoney(computeTotal([{ qty, unitPrice }]))}
+      />
+    </>
+  );
+}
+
+/** The totals of a form's lines and of its vatRate, if it has one. */
+export function FormTotals({ control }) {
+  const [lines, vatRate] = useWatch({ control, name: ['lines', 'vatRate'] });
+  const total = computeTotal(lines);
+  return (
+    <DocumentTotals
+      total={total}
+      vatRate={vatRate}
+      vatAmount={computeVat(total, vatRate)}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import Plus from 'lucide-react-native/icons/plus';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChipRow } from '../../components/Chip';
+import { DateRangeFilter } from '../../components/DateRangeFilter';
+import { DocumentCard } from '../../components/DocumentCard';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { TabBar } from '../../components/TabBar';
+import { useReceipts } from '../../hooks/useSales';
+import { useSearch } from '../../hooks/useSearch';
+import { toBusinessDate } from '../../utils/dates';
+import { formatMoney, joinParts } from '../../utils/format';
+import { getReceiptStatus } from './receiptStatus';
+
+const TABS = ['all', 'draft', 'reversal'];
+
+export function ReceiptListScreen({ navigation }) {
+  const { t } = useTranslation();
+  const search = useSearch();
+  const [tab, setTab] = useState('all');
+  const [dateRange, setDateRange] = useState({});
+  const query = useReceipts({
+    status: tab === 'all' ? undefined : tab,
+    search: search.term,
+    ...dateRange,
+  });
+  const tabs = TABS.map(value => ({ value, label: t(`sales.tabs.${value}`) }));
+
+  return (
+    <Screen
+      title={t('modules.sales')}
+      tabBar={<TabBar tabs={tabs} value={tab} onChange={setTab} />}
+    >
+      <PagedList
+        query={query}
+        variant="cards"
+        filters={
+          <>
+            <SearchField search={search} placeholder={t('sales.search')} />
+            <ChipRow>
+              <DateRangeFilter
+                value={dateRange}
+                onChange={setDateRange}
+                allLabel={t('sales.allDates')}
+              />
+            </ChipRow>
+          </>
+        }
+        isFiltered={Boolean(search.term || dateRange.from)}
+        emptyState={{
+          icon: ReceiptText,
+          badgeIcon: Plus,
+          title: t(`sales.emptyTitles.${tab}`),
+          hint: t('sales.emptyHint'),
+        }}
+        action={{
+          label: t('sales.create'),
+          onPress: () => navigation.navigate('SalesReceiptForm'),
+        }}
+        renderItem={receipt => (
+          <DocumentCard
+            title={receipt.accountName}
+            subtitle={joinParts(
+              receipt.no,
+              t('sales.lineCount', { lineCount: receipt.lines.length }),
+            )}
+            status={getReceiptStatus(receipt)}
+            date={toBusinessDate(receipt.issuedAt)}
+            amountText={formatMoney(receipt.grandTotal)}
+            onPress={() =>
+              navigation.navigate('SalesReceiptDetail', { id: receipt.id })
+            }
+          />
+        )}
+      />
+    </Screen>
+  );
+}
