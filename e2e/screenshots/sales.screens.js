@@ -1,0 +1,155 @@
+import { getField, openApp, tap } from '../support/app';
+import { test } from '../support/fixtures';
+import { createCabinet, createCustomer } from '../support/sales';
+import { capture, captureRoute, captureStates, openDemo } from './capture';
+
+const LONG_NAME =
+  'Örnek Uluslararası Elektromekanik Pano ve Otomasyon Sistemleri Sanayi Ticaret AŞ';
+
+function tapInSheet(page, name) {
+  return page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+}
+
+/** Creates an order whose first line has a work order, and returns it. */
+async function createOrder(api, { customerName, productName, qty, unitPrice }) {
+  const customer = await createCustomer(api, customerName);
+  const cabinet = await createCabinet(api, { name: productName, stock: qty });
+  const duct = await createCabinet(api, {
+    code: 'MM-004',
+    name: 'Kablo Kanalı 100 mm',
+    unit: 'm',
+    salesPrice: '92',
+    stock: '60',
+  });
+  const order = await api.post('/orders', {
+    accountId: customer.id,
+    dueDate: '2026-12-28',
+    note: 'Paletli teslim edilecek.',
+    lines: [
+      { productId: cabinet.id, qty, unitPrice },
+      { productId: duct.id, qty: '80' },
+    ],
+  });
+  await api.post('/work-orders', {
+    productId: cabinet.id,
+    qty: '150',
+    warehouseId: api.warehouseId,
+    orderLineId: order.lines[0].id,
+  });
+  return order;
+}
+
+async function captureEnd(page, name) {
+  await page.mouse.move(180, 400);
+  await page.mouse.wheel(0, 3000);
+  await capture(page, name);
+}
+
+test('demo lists', async ({ page }) => {
+  await openDemo(page, 'sales');
+  await captureStates(page, 'orders-list', 'Orders');
+  await tap(page, 'Tamamlanan', 'tab');
+  await capture(page, 'orders-list-completed');
+  await tap(page, 'İptal edilen', 'tab');
+  await capture(page, 'orders-list-cancelled');
+  await captureStates(page, 'sales-list', 'SalesReceipts');
+  await tap(page, 'Taslaklar', 'tab');
+  await capture(page, 'sales-list-drafts');
+  await tap(page, 'Ters kayıtlar', 'tab');
+  await capture(page, 'sales-list-reversals');
+});
+
+test('empty company', async ({ page, api }) => {
+  await openApp(page, api);
+  await captureRoute(page, 'orders-list-empty', 'Orders');
+  await captureRoute(page, 'sales-list-empty', 'SalesReceipts');
+  await captureRoute(page, 'sales-form-empty', 'SalesReceiptForm');
+  await captureRoute(page, 'orders-form-empty', 'OrderForm');
+  await tap(page, 'Kaydet');
+  await capture(page, 'orders-form-errors');
+});
+
+test('order', async ({ page, api }) => {
+  const { id } = await createOrder(api, { productName: 'Pano Kabini', qty: '200' });
+  const plainOrder = await api.get(`/orders/${id}`).then(({ accountId, dueDate, lines }) =>
+    api.post('/orders', { accountId, dueDate, lines: [{ productId: lines[0].productId, qty: '5' }] }),
+  );
+  await openApp(page, api);
+  await captureRoute(page, 'orders-form-edit', 'OrderForm', { id });
+  await captureStates(page, 'orders-detail', 'OrderDetail', { id });
+  await tap(page, 'Diğer işlemler');
+  await tap(page, /^Eksik kapat/);
+  await capture(page, 'orders-close');
+  await getField(page, 'Neden').fill('Müşteri kalandan vazgeçti');
+  await tapInSheet(page, 'Eksik kapat');
+  await capture(page, 'orders-detail-closed');
+  await captureRoute(page, 'orders-detail-open', 'OrderDetail', { id: plainOrder.id });
+  await tap(page, 'Diğer işlemler');
+  await capture(page, 'orders-menu');
+  await tap(page, 'Siparişi iptal et');
+  await capture(page, 'orders-cancel');
+});
+
+test('shipment and reversal', async ({ page, api }) => {
+  const { id } = await createOrder(api, { productName: 'Pano Kabini', qty: '200' });
+  await openApp(page, api);
+  await captureRoute(page, 'sales-shipment', 'OrderShipment', { orderId: id });
+  await getField(page, 'Miktar').first().fill('120');
+  await getField(page, 'KDV oranı').fill('20');
+  await captureEnd(page, 'sales-shipment-end');
+  await tap(page, 'Taslak kaydet');
+  await capture(page, 'sales-draft');
+  await tap(page, 'Taslağı sil');
+  await capture(page, 'sales-draft-delete');
+  await tap(page, 'Vazgeç');
+  await tap(page, 'Kesinleştir');
+  await tapInSheet(page, 'Kesinleştir');
+  await capture(page, 'sales-shortfall');
+  await tap(page, 'İletiyi gizle');
+  await tap(page, 'Vazgeç');
+  await tap(page, 'Düzenle');
+  await getField(page, 'Miktar').last().fill('60');
+  await capture(page, 'sales-draft-edit');
+  await tap(page, 'Kaydet');
+  await tap(page, 'Kesinleştir');
+  await capture(page, 'sales-confirm');
+  await tapInSheet(page, 'Kesinleştir');
+  await capture(page, 'sales-result');
+  await tap(page, 'Tamam');
+  await tap(page, 'İade / ters kayıt');
+  await tap(page, 'Sıfırla');
+  await getField(page, 'Pano Kabini').fill('4');
+  await getField(page, 'Neden').fill('Nakliyede hasar gördü');
+  await capture(page, 'sales-reversal');
+  await tap(page, 'Ters kayıt yap');
+  await capture(page, 'sales-reversal-confirm');
+  await tapInSheet(page, 'Kesinleştir');
+  await capture(page, 'sales-reversal-result');
+  await tap(page, 'Tamam');
+  await captureEnd(page, 'sales-detail');
+  await tap(page, /^SF-\d+-0002/);
+  await capture(page, 'sales-detail-reversal');
+  await captureRoute(page, 'orders-detail-shipped', 'OrderDetail', { id });
+  await captureEnd(page, 'orders-detail-end');
+});
+
+test('long text', async ({ page, api }) => {
+  const { id } = await createOrder(api, {
+    customerName: LONG_NAME,
+    productName: LONG_NAME,
+    qty: '123456.789',
+    unitPrice: '7999.99',
+  });
+  await openApp(page, api);
+  await captureRoute(page, 'orders-long-list', 'Orders');
+  await captureRoute(page, 'orders-long-detail', 'OrderDetail', { id });
+  await tap(page, 'Sevk et');
+  await tap(page, 'Kaldır: Kablo Kanalı 100 mm');
+  await capture(page, 'sales-long-form');
+  await tap(page, 'Kesinleştir');
+  await tapInSheet(page, 'Kesinleştir');
+  await capture(page, 'sales-long-result');
+  await captureRoute(page, 'sales-long-list', 'SalesReceipts');
+  await tap(page, /SF-/);
+  await capture(page, 'sales-long-detail');
+});

@@ -1,0 +1,115 @@
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
+import { buildOrder } from '../../../jest/salesRecords';
+import { addDaysToDate, getToday } from '../../utils/dates';
+import { OrderDetailScreen } from './OrderDetailScreen';
+import { OrderFormScreen } from './OrderFormScreen';
+import { OrderListScreen } from './OrderListScreen';
+import { computeOrderProgress } from './orderStatus';
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function renderOrder(component, order, options) {
+  server.onGet('/orders/order-1').reply(200, order);
+  server.onGet(/^\/(work-orders|sales-receipts)$/).reply(200, buildPage([]));
+  renderScreen(component, { params: { id: order.id }, ...options });
+  await screen.findByText('Pano Kabini');
+}
+
+test('progress averages the lines instead of adding their quantities', () => {
+  const lines = [
+    { qty: '1000', shippedQty: '1000', producedQty: '0' },
+    { qty: '2', shippedQty: '0', producedQty: '1' },
+  ];
+
+  expect(computeOrderProgress({ lines })).toEqual({ ratio: 0.5, pendingRatio: 0.25 });
+});
+
+describe('list', () => {
+  test('marks an overdue order', async () => {
+    const order = buildOrder({ dueDate: addDaysToDate(getToday(), -2) });
+    server.onGet('/orders').reply(200, buildPage([order]));
+    renderScreen(OrderListScreen);
+
+    expect(await screen.findByText('2 gün gecikti')).toBeOnTheScreen();
+  });
+
+  test('requests the status of the selected tab', async () => {
+    server.onGet('/orders').reply(200, buildPage([]));
+    renderScreen(OrderListScreen);
+    await userEvent.press(screen.getByRole('tab', { name: 'Tamamlanan' }));
+
+    await screen.findByText('Tamamlanan sipariş yok');
+    expect(server.history.get.at(-1).params.status).toBe('completed');
+  });
+});
+
+describe('detail', () => {
+  test('offers a work order for the uncovered quantity', async () => {
+    await renderOrder(OrderDetailScreen, buildOrder(), { otherRoutes: ['WorkOrderForm'] });
+    await pressButton('İş emri aç · 4 adet');
+
+    expect(await screen.findByText('route: WorkOrderForm')).toBeOnTheScreen();
+  });
+
+  test('hides the actions of modules that the member lacks', async () => {
+    const member = { isAdmin: false, canApprove: false, modules: ['orders'] };
+    await renderOrder(OrderDetailScreen, buildOrder(), { member });
+
+    expect(screen.queryByRole('button', { name: /Sevk et|İş emri aç/ })).toBeNull();
+  });
+
+  test('does not offer to cancel a partly shipped order', async () => {
+    await renderOrder(OrderDetailScreen, buildOrder());
+    await pressButton('Diğer işlemler');
+
+    expect(screen.getByText('Eksik kapat')).toBeOnTheScreen();
+    expect(screen.queryByText('Siparişi iptal et')).toBeNull();
+  });
+
+  test.each([
+    ['close', /^Eksik kapat/, 'Eksik kapat'],
+    ['cancel', 'Siparişi iptal et', 'İptal et'],
+  ])('sends the reason to %s', async (action, menuLabel, confirmLabel) => {
+    const path = `/orders/order-1/${action}`;
+    server.onPost(path, { reason: 'Vazgeçildi' }).reply(200, buildOrder());
+    await renderOrder(OrderDetailScreen, buildOrder({ status: 'open' }));
+    await pressButton('Diğer işlemler');
+    await pressButton(menuLabel);
+    fireEvent.changeText(screen.getByLabelText('Neden'), 'Vazgeçildi');
+    await pressButton(confirmLabel);
+
+    expect(await screen.findByText(/^Sipariş (eksik kapatıldı|iptal edildi)$/)).toBeOnTheScreen();
+  });
+});
+
+describe('form', () => {
+  test('requires a line', async () => {
+    renderScreen(OrderFormScreen);
+    await pressButton('Kaydet');
+
+    expect(await screen.findByText('En az bir ürün ekleyin')).toBeOnTheScreen();
+  });
+
+  test('refuses a quantity below what was shipped', async () => {
+    await renderOrder(OrderFormScreen, buildOrder());
+    fireEvent.changeText(screen.getByLabelText('Miktar'), '119');
+    await pressButton('Kaydet');
+
+    expect(await screen.findByText('Sevk edilenden az olamaz')).toBeOnTheScreen();
+  });
+
+  test('saves an unchanged line with its id and values', async () => {
+    const order = buildOrder({}, { qty: '1234.5' });
+    server.onPatch('/orders/order-1').reply(200, order);
+    await renderOrder(OrderFormScreen, order);
+    await pressButton('Kaydet');
+
+    await waitFor(() => expect(server.history.patch).toHaveLength(1));
+    expect(JSON.parse(server.history.patch[0].data).lines).toEqual([
+      { id: 'order-line-1', productId: 'product-1', qty: '1234.5', unitPrice: '750.00' },
+    ]);
+  });
+});
