@@ -7,7 +7,10 @@ const LONG_NAME =
   'Örnek Uluslararası Elektromekanik Pano ve Otomasyon Sistemleri Sanayi Ticaret AŞ';
 
 function tapInSheet(page, name) {
-  return page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+  return page
+    .getByRole('dialog')
+    .getByRole('button', { name, exact: true })
+    .click();
 }
 
 /** Creates an order whose first line has a work order, and returns it. */
@@ -70,10 +73,19 @@ test('empty company', async ({ page, api }) => {
 });
 
 test('order', async ({ page, api }) => {
-  const { id } = await createOrder(api, { productName: 'Pano Kabini', qty: '200' });
-  const plainOrder = await api.get(`/orders/${id}`).then(({ accountId, dueDate, lines }) =>
-    api.post('/orders', { accountId, dueDate, lines: [{ productId: lines[0].productId, qty: '5' }] }),
-  );
+  const { id } = await createOrder(api, {
+    productName: 'Pano Kabini',
+    qty: '200',
+  });
+  const plainOrder = await api
+    .get(`/orders/${id}`)
+    .then(({ accountId, dueDate, lines }) =>
+      api.post('/orders', {
+        accountId,
+        dueDate,
+        lines: [{ productId: lines[0].productId, qty: '5' }],
+      }),
+    );
   await openApp(page, api);
   await captureRoute(page, 'orders-form-edit', 'OrderForm', { id });
   await captureStates(page, 'orders-detail', 'OrderDetail', { id });
@@ -83,7 +95,9 @@ test('order', async ({ page, api }) => {
   await getField(page, 'Neden').fill('Müşteri kalandan vazgeçti');
   await tapInSheet(page, 'Eksik kapat');
   await capture(page, 'orders-detail-closed');
-  await captureRoute(page, 'orders-detail-open', 'OrderDetail', { id: plainOrder.id });
+  await captureRoute(page, 'orders-detail-open', 'OrderDetail', {
+    id: plainOrder.id,
+  });
   await tap(page, 'Diğer işlemler');
   await capture(page, 'orders-menu');
   await tap(page, 'Siparişi iptal et');
@@ -91,7 +105,10 @@ test('order', async ({ page, api }) => {
 });
 
 test('shipment and reversal', async ({ page, api }) => {
-  const { id } = await createOrder(api, { productName: 'Pano Kabini', qty: '200' });
+  const { id } = await createOrder(api, {
+    productName: 'Pano Kabini',
+    qty: '200',
+  });
   await openApp(page, api);
   await captureRoute(page, 'sales-shipment', 'OrderShipment', { orderId: id });
   await getField(page, 'Miktar').first().fill('120');

@@ -8,7 +8,13 @@ import { Row } from '../Layout';
 import { DecimalField, MoneyField } from './DecimalField';
 
 /** The quantity, unit price and amount of the ProductLines line at path. children go between. */
-export function PricedLineFields({ control, path, unit, validateQty, children }) {
+export function PricedLineFields({
+  control,
+  path,
+  unit,
+  validateQty,
+  children,
+}) {
   const { t } = useTranslation();
   const [qty, unitPrice] = useWatch({
     control,

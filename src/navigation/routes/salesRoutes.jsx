@@ -1,5 +1,8 @@
 import { DraftEditScreen } from '../../screens/Sales/DraftEditScreen';
-import { NewReceiptScreen, ShipmentScreen } from '../../screens/Sales/NewReceiptScreen';
+import {
+  NewReceiptScreen,
+  ShipmentScreen,
+} from '../../screens/Sales/NewReceiptScreen';
 import { ReceiptDetailScreen } from '../../screens/Sales/ReceiptDetailScreen';
 import { ReceiptListScreen } from '../../screens/Sales/ReceiptListScreen';
 import { ReceiptReversalScreen } from '../../screens/Sales/ReceiptReversalScreen';

@@ -9,7 +9,11 @@ import { HeaderButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { HeaderMenu } from '../../components/sheets/MenuSheet';
 import { ReasonSheet } from '../../components/sheets/ReasonSheet';
-import { useCancelOrder, useCloseOrder, useReopenOrder } from '../../hooks/useOrders';
+import {
+  useCancelOrder,
+  useCloseOrder,
+  useReopenOrder,
+} from '../../hooks/useOrders';
 import { toBig } from '../../utils/decimals';
 import { formatQuantity } from '../../utils/format';
 
@@ -58,8 +62,12 @@ export function OrderActions({ order }) {
           },
         ]}
       />
-      {openSheet === 'close' && <CloseSheet order={order} onClose={closeSheet} />}
-      {openSheet === 'cancel' && <CancelSheet order={order} onClose={closeSheet} />}
+      {openSheet === 'close' && (
+        <CloseSheet order={order} onClose={closeSheet} />
+      )}
+      {openSheet === 'cancel' && (
+        <CancelSheet order={order} onClose={closeSheet} />
+      )}
     </>
   );
 }

@@ -4,7 +4,10 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { DateField } from '../../components/forms/DateField';
 import { FormContent } from '../../components/forms/FormContent';
-import { FormTotals, PricedLineFields } from '../../components/forms/PricedLineFields';
+import {
+  FormTotals,
+  PricedLineFields,
+} from '../../components/forms/PricedLineFields';
 import { ProductLines } from '../../components/forms/ProductLines';
 import { TextField } from '../../components/forms/TextField';
 import { AccountField } from '../../components/pickers/AccountField';
@@ -51,7 +54,8 @@ function OrderForm({ order, onSaved }) {
   const form = useForm({
     defaultValues: {
       account: order ? getAccount(order) : null,
-      dueDate: order?.dueDate ?? addDaysToDate(getToday(), DEFAULT_LEAD_TIME_DAYS),
+      dueDate:
+        order?.dueDate ?? addDaysToDate(getToday(), DEFAULT_LEAD_TIME_DAYS),
       note: order?.note ?? '',
       lines: order?.lines ?? [],
     },

@@ -40,7 +40,9 @@ function UncoveredQty({ line }) {
   const qty = formatQuantity(line.uncoveredQty, line.product.unit);
 
   if (!canApprove || !hasModule('production')) {
-    return <AppText variant="caption">{t('orders.uncovered', { qty })}</AppText>;
+    return (
+      <AppText variant="caption">{t('orders.uncovered', { qty })}</AppText>
+    );
   }
   return (
     <Button

@@ -1,4 +1,9 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
 import { buildOrder } from '../../../jest/salesRecords';
 import { addDaysToDate, getToday } from '../../utils/dates';
@@ -24,7 +29,10 @@ test('progress averages the lines instead of adding their quantities', () => {
     { qty: '2', shippedQty: '0', producedQty: '1' },
   ];
 
-  expect(computeOrderProgress({ lines })).toEqual({ ratio: 0.5, pendingRatio: 0.25 });
+  expect(computeOrderProgress({ lines })).toEqual({
+    ratio: 0.5,
+    pendingRatio: 0.25,
+  });
 });
 
 describe('list', () => {
@@ -48,7 +56,9 @@ describe('list', () => {
 
 describe('detail', () => {
   test('offers a work order for the uncovered quantity', async () => {
-    await renderOrder(OrderDetailScreen, buildOrder(), { otherRoutes: ['WorkOrderForm'] });
+    await renderOrder(OrderDetailScreen, buildOrder(), {
+      otherRoutes: ['WorkOrderForm'],
+    });
     await pressButton('İş emri aç · 4 adet');
 
     expect(await screen.findByText('route: WorkOrderForm')).toBeOnTheScreen();
@@ -58,7 +68,9 @@ describe('detail', () => {
     const member = { isAdmin: false, canApprove: false, modules: ['orders'] };
     await renderOrder(OrderDetailScreen, buildOrder(), { member });
 
-    expect(screen.queryByRole('button', { name: /Sevk et|İş emri aç/ })).toBeNull();
+    expect(
+      screen.queryByRole('button', { name: /Sevk et|İş emri aç/ }),
+    ).toBeNull();
   });
 
   test('does not offer to cancel a partly shipped order', async () => {
@@ -81,7 +93,9 @@ describe('detail', () => {
     fireEvent.changeText(screen.getByLabelText('Neden'), 'Vazgeçildi');
     await pressButton(confirmLabel);
 
-    expect(await screen.findByText(/^Sipariş (eksik kapatıldı|iptal edildi)$/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/^Sipariş (eksik kapatıldı|iptal edildi)$/),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -98,7 +112,9 @@ describe('form', () => {
     fireEvent.changeText(screen.getByLabelText('Miktar'), '119');
     await pressButton('Kaydet');
 
-    expect(await screen.findByText('Sevk edilenden az olamaz')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Sevk edilenden az olamaz'),
+    ).toBeOnTheScreen();
   });
 
   test('saves an unchanged line with its id and values', async () => {
@@ -109,7 +125,12 @@ describe('form', () => {
 
     await waitFor(() => expect(server.history.patch).toHaveLength(1));
     expect(JSON.parse(server.history.patch[0].data).lines).toEqual([
-      { id: 'order-line-1', productId: 'product-1', qty: '1234.5', unitPrice: '750.00' },
+      {
+        id: 'order-line-1',
+        productId: 'product-1',
+        qty: '1234.5',
+        unitPrice: '750.00',
+      },
     ]);
   });
 });

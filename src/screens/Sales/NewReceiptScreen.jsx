@@ -4,7 +4,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { FormContent } from '../../components/forms/FormContent';
-import { getDefaultWarehouseId, WithWarehouses } from '../../components/pickers/WarehouseField';
+import {
+  getDefaultWarehouseId,
+  WithWarehouses,
+} from '../../components/pickers/WarehouseField';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { useAccess } from '../../hooks/useAccess';
@@ -54,8 +57,8 @@ function NewReceiptContent({ order }) {
               order={order}
               warehouses={warehouses}
               defaultWarehouseId={
-                warehouses.find(({ id }) => id === latestReceipt?.warehouseId)?.id ??
-                getDefaultWarehouseId(warehouses)
+                warehouses.find(({ id }) => id === latestReceipt?.warehouseId)
+                  ?.id ?? getDefaultWarehouseId(warehouses)
               }
             />
           )}

@@ -35,7 +35,11 @@ export function ReceiptFooter({ receipt }) {
             label={t('common.edit')}
             onPress={() => navigation.navigate('SalesDraftEdit', { id })}
           />
-          <Button fill label={t('sales.post')} onPress={() => setIsConfirming(true)} />
+          <Button
+            fill
+            label={t('sales.post')}
+            onPress={() => setIsConfirming(true)}
+          />
         </Footer>
       )}
       {REVERSIBLE_STATUSES.includes(receipt.status) && (
@@ -57,7 +61,9 @@ export function ReceiptFooter({ receipt }) {
           onClose={closeSheet}
         />
       )}
-      {post.result && <ReceiptResultSheet receipt={post.result} onClose={closeSheet} />}
+      {post.result && (
+        <ReceiptResultSheet receipt={post.result} onClose={closeSheet} />
+      )}
     </>
   );
 }

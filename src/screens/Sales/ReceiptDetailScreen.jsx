@@ -78,7 +78,10 @@ function ReceiptSummary({ receipt }) {
     <Card>
       <CardHeader
         title={receipt.no ?? t('sales.draft')}
-        subtitle={joinParts(formatTimestamp(receipt.issuedAt), receipt.userName)}
+        subtitle={joinParts(
+          formatTimestamp(receipt.issuedAt),
+          receipt.userName,
+        )}
         status={getReceiptStatus(receipt)}
       />
       <Divider />

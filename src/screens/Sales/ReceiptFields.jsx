@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { VatRateField } from '../../components/forms/DecimalField';
-import { FormTotals, PricedLineFields } from '../../components/forms/PricedLineFields';
+import {
+  FormTotals,
+  PricedLineFields,
+} from '../../components/forms/PricedLineFields';
 import { ProductLines } from '../../components/forms/ProductLines';
 import { AccountField } from '../../components/pickers/AccountField';
 import { WarehouseField } from '../../components/pickers/WarehouseField';
@@ -52,7 +55,9 @@ function ReceiptLineFields({ control, path, line }) {
   const isShort = Boolean(stockQty) && toBig(typedQty).gt(stockQty);
   const hint = joinParts(
     remainingQty &&
-      t('sales.orderRemainder', { qty: formatQuantity(remainingQty, product.unit) }),
+      t('sales.orderRemainder', {
+        qty: formatQuantity(remainingQty, product.unit),
+      }),
     stockQty &&
       t(isShort ? 'sales.stockShort' : 'sales.stock', {
         qty: formatQuantity(stockQty, product.unit),
@@ -75,7 +80,10 @@ function ReceiptLineFields({ control, path, line }) {
       validateQty={validateQty}
     >
       {Boolean(hint) && (
-        <AppText variant="caption" color={isShort ? 'warning' : 'textSecondary'}>
+        <AppText
+          variant="caption"
+          color={isShort ? 'warning' : 'textSecondary'}
+        >
           {hint}
         </AppText>
       )}

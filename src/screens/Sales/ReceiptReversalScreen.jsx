@@ -27,7 +27,9 @@ export function ReceiptReversalScreen({ navigation, route }) {
       subtitle={joinParts(query.data?.no, query.data?.accountName)}
     >
       <QueryContent query={query}>
-        {receipt => <ReversalForm receipt={receipt} onDone={navigation.goBack} />}
+        {receipt => (
+          <ReversalForm receipt={receipt} onDone={navigation.goBack} />
+        )}
       </QueryContent>
     </Screen>
   );
@@ -75,7 +77,10 @@ function ReversalForm({ receipt, onDone }) {
         />
       )}
       {save.result && (
-        <ReceiptResultSheet receipt={save.result.reversals.at(-1)} onClose={onDone} />
+        <ReceiptResultSheet
+          receipt={save.result.reversals.at(-1)}
+          onClose={onDone}
+        />
       )}
     </>
   );
@@ -90,7 +95,8 @@ function ReversalLines({ form }) {
     keyName: 'key',
     rules: {
       validate: lines =>
-        lines.some(line => toBig(line.qty).gt(0)) || t('errors.no_reversal_qty'),
+        lines.some(line => toBig(line.qty).gt(0)) ||
+        t('errors.no_reversal_qty'),
     },
   });
 
@@ -108,7 +114,9 @@ function ReversalLines({ form }) {
           <CardHeader
             title={product.name}
             subtitle={joinParts(
-              t('sales.reversibleQty', { qty: formatQuantity(reversibleQty, product.unit) }),
+              t('sales.reversibleQty', {
+                qty: formatQuantity(reversibleQty, product.unit),
+              }),
               formatMoney(unitPrice),
             )}
           />
@@ -119,7 +127,8 @@ function ReversalLines({ form }) {
             accessibilityLabel={product.name}
             allowZero
             validate={qty =>
-              toBig(qty).lte(reversibleQty) || t('errors.exceeds_reversible_qty')
+              toBig(qty).lte(reversibleQty) ||
+              t('errors.exceeds_reversible_qty')
             }
           />
         </Card>

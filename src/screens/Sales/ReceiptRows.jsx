@@ -26,7 +26,9 @@ export function ReceiptRows({ receipts }) {
         >
           <Row>
             <Column fill>
-              <AppText variant="caption">{describeLines(receipt.lines)}</AppText>
+              <AppText variant="caption">
+                {describeLines(receipt.lines)}
+              </AppText>
             </Column>
             <AppText variant="title">{formatMoney(receipt.grandTotal)}</AppText>
           </Row>

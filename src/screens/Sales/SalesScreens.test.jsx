@@ -1,4 +1,9 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
 import { buildOrder, buildReceipt } from '../../../jest/salesRecords';
 import { DraftEditScreen } from './DraftEditScreen';
@@ -44,7 +49,11 @@ test('the list shows the amount with VAT', async () => {
 });
 
 test('a product without a sales price needs a typed price', async () => {
-  const product = { ...DRAFT.lines[0].product, type: 'finished', salesPrice: null };
+  const product = {
+    ...DRAFT.lines[0].product,
+    type: 'finished',
+    salesPrice: null,
+  };
   server.onGet('/lookups/products').reply(200, buildPage([product]));
   renderScreen(NewReceiptScreen);
   await pressButton('Ürün ekle');
@@ -66,7 +75,9 @@ describe('shipment', () => {
   });
 
   test('warns when the warehouse holds less than the quantity', () => {
-    expect(screen.getByText('Kalan 80 adet · Depoda yalnızca 76 adet')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Kalan 80 adet · Depoda yalnızca 76 adet'),
+    ).toBeOnTheScreen();
   });
 
   test('shows the effect before anything is sent', async () => {
@@ -102,7 +113,9 @@ describe('shipment', () => {
     fireEvent.changeText(screen.getByLabelText('Miktar'), '81');
     await pressButton('Kesinleştir');
 
-    expect(await screen.findByText('Siparişte kalandan fazla olamaz')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Siparişte kalandan fazla olamaz'),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -113,7 +126,9 @@ describe('draft', () => {
     await pressButton('Kesinleştir');
     await pressButton('Kesinleştir');
 
-    expect(await screen.findByText('SF-2027-0001 · Mamul Deposu')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('SF-2027-0001 · Mamul Deposu'),
+    ).toBeOnTheScreen();
   });
 
   test('is deleted after a confirmation', async () => {
@@ -137,13 +152,21 @@ describe('draft', () => {
 
 describe('reversal', () => {
   test('is not offered for a fully reversed receipt', async () => {
-    await renderReceipt(ReceiptDetailScreen, buildReceipt({ status: 'reversed' }));
+    await renderReceipt(
+      ReceiptDetailScreen,
+      buildReceipt({ status: 'reversed' }),
+    );
 
     expect(screen.queryByText('İade / ters kayıt')).toBeNull();
   });
 
   test('previews the change of the rounded net amount', () => {
-    const line = { ...DRAFT.lines[0], unitPrice: '10.01', reversibleQty: '1', qty: '0.5' };
+    const line = {
+      ...DRAFT.lines[0],
+      unitPrice: '10.01',
+      reversibleQty: '1',
+      qty: '0.5',
+    };
 
     const effects = buildReversalEffects({ ...DRAFT, vatRate: '0' }, [line]);
 
@@ -155,7 +178,9 @@ describe('reversal', () => {
     await pressButton('Sıfırla');
     await pressButton('Ters kayıt yap');
 
-    expect(await screen.findByText('En az bir kalem için miktar girin')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('En az bir kalem için miktar girin'),
+    ).toBeOnTheScreen();
   });
 
   test('sends the typed quantity with the reason', async () => {
