@@ -4,6 +4,7 @@ import {
   createOrder,
   getOrder,
   listOrders,
+  listWorkOrders,
   reopenOrder,
   updateOrder,
 } from '../api/orders';
@@ -26,6 +27,14 @@ export function useOrder(id) {
   return useApiQuery({
     queryKey: getQueryKey({ id }),
     queryFn: () => getOrder(id),
+  });
+}
+
+export function useWorkOrders(params) {
+  return usePagedQuery({
+    queryKey: ['production', 'orderWorkOrders'],
+    fetchPage: listWorkOrders,
+    params,
   });
 }
 

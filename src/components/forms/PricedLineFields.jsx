@@ -13,6 +13,7 @@ export function PricedLineFields({
   path,
   unit,
   validateQty,
+  isPriceLocked,
   children,
 }) {
   const { t } = useTranslation();
@@ -39,6 +40,7 @@ export function PricedLineFields({
           label={t('sales.line.unitPrice')}
           isRequired
           allowZero
+          readOnly={isPriceLocked}
         />
       </Row>
       {children}

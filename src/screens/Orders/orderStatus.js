@@ -31,3 +31,17 @@ export function computeOrderProgress({ lines }) {
     pendingRatio: computeMean('pendingRatio'),
   };
 }
+
+const WORK_ORDER_TONES = {
+  planned: 'neutral',
+  in_progress: 'info',
+  done: 'success',
+  cancelled: 'neutral',
+};
+
+export function getWorkOrderStatus({ status }) {
+  return {
+    label: t(`orders.workOrderStatuses.${status}`),
+    tone: WORK_ORDER_TONES[status],
+  };
+}

@@ -53,7 +53,7 @@ export function ReceiptFooter({ receipt }) {
           />
         </Footer>
       )}
-      {isConfirming && !receipt.posted && (
+      {isConfirming && !post.result && !receipt.posted && (
         <PostingSheet
           warehouseName={receipt.warehouseName}
           effects={buildReceiptEffects(receipt)}
