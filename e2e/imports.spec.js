@@ -19,10 +19,10 @@ test('a new company imports its products and sees their stock', async ({
   ]);
   await chooseFile(page, 'Dosya seç', file);
   await tap(page, 'Eldeki: Alınmayacak');
-  await tap(page, 'Açılış stoğu', 'radio');
-  await expect(getText(page, 'Açılış stoğu · Ana Depo')).toBeVisible();
+  await tap(page, 'Açılış stoku', 'radio');
+  await expect(getText(page, 'Açılış stoku · Ana Depo')).toBeVisible();
   await tap(page, 'İçe aktar');
-  await tap(page, 'Stoğu gör');
+  await tap(page, 'Stoku gör');
 
   await expect(
     page.getByRole('button', { name: /DKP Sac.*1\.234,5/ }),

@@ -16,6 +16,7 @@ from tezgah.core.events import Resource
 from tezgah.core.records import flush_in_bulk
 from tezgah.core.transaction import mark_changed
 from tezgah.extensions import db
+from tezgah.imports.account_columns import Balance
 from tezgah.imports.cells import fold_code
 from tezgah.imports.outcome import Outcome
 from tezgah.imports.records import assign_values, insert_in_bulk
@@ -112,10 +113,9 @@ def _plan_opening_balances(
 def _read_amount(table: Table, entry: Entry) -> Decimal:
     """Return the row's balance, positive when the account owes the company."""
     values = entry.values
-    balance = values.get("balance")
-    amount: Decimal
+    balance: Balance | None = values.get("balance")
     if values.get("debit") or values.get("credit"):
-        amount = values.get("debit", ZERO) - values.get("credit", ZERO)
+        amount: Decimal = values.get("debit", ZERO) - values.get("credit", ZERO)
         if balance and abs(balance.amount) != abs(amount):
             table.add_error(entry, "balance", "balance_mismatch", format_money(abs(amount)))
         return amount

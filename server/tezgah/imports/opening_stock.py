@@ -21,7 +21,7 @@ from tezgah.warehouses.models import Warehouse
 from tezgah.warehouses.services import get_active_warehouse
 
 # The reason of the adjustment, by which a later import recognises its movements.
-OPENING_REASON = "Açılış stoğu"
+OPENING_REASON = "Açılış stoku"
 
 
 @dataclass(frozen=True)

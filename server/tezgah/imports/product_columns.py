@@ -66,16 +66,16 @@ PRODUCT_COLUMNS = (
     ),
     Column(
         "qty",
-        ("Miktar", "Mevcut Stok", "Açılış Stoğu", "Stok Miktarı", "Miktarı", "Mevcut", "qty"),
+        ("Miktar", "Mevcut Stok", "Açılış Stoku", "Açılış Stoğu", "Stok Miktarı", "Miktarı", "Mevcut", "qty"),
         build_number_parser(Quantity(validate=NON_NEGATIVE)),
-        hint="Seçeceğiniz depodaki açılış stoğu. Örnek: 1250,5",
+        hint="Seçeceğiniz depodaki açılış stoku. Örnek: 1250,5",
         is_numeric=True,
     ),
     Column(
         "unit_cost",
         ("Birim Maliyet", "Maliyet", "Alış Fiyatı", "Ortalama Maliyet", "unitCost"),
         build_number_parser(RecipeQuantity(validate=NON_NEGATIVE)),
-        hint="Açılış stoğunun KDV hariç birim maliyeti. Örnek: 28,45",
+        hint="Açılış stokunun KDV hariç birim maliyeti. Örnek: 28,45",
         is_numeric=True,
     ),
     Column(

@@ -50,7 +50,7 @@ test('picking a file only previews it', async () => {
   server.onPost('/imports/products').reply(200, REPORT);
   await pickFile();
 
-  expect(await screen.findByText('Açılış stoğu · Ana Depo')).toBeOnTheScreen();
+  expect(await screen.findByText('Açılış stoku · Ana Depo')).toBeOnTheScreen();
   expect(server.history.post.map(request => request.params)).toEqual([
     { dryRun: true },
   ]);
@@ -102,7 +102,7 @@ test('the import is saved with the chosen warehouse', async () => {
   await pickFile();
 
   await press('Boyahane', 'radio');
-  await screen.findByText('Açılış stoğu · Ana Depo');
+  await screen.findByText('Açılış stoku · Ana Depo');
   await press('İçe aktar');
 
   expect(await screen.findByText('Ürünler aktarıldı')).toBeOnTheScreen();
