@@ -2,6 +2,8 @@
 
 from io import BytesIO
 
+import pypdfium2
+import zxingcpp
 from openpyxl import Workbook, load_workbook
 
 from tests.support.api import read_json
@@ -51,3 +53,24 @@ def read_rows(worksheet):
     """Return each row under the header as a dict by header."""
     header, *rows = worksheet.values
     return [dict(zip(header, row, strict=True)) for row in rows]
+
+
+def download_rows(api, path, **query):
+    return read_rows(download_workbook(api, path, **query).active)
+
+
+def read_page_texts(api, path, **query):
+    """Return the text of each page of a PDF, with single spaces between words."""
+    with pypdfium2.PdfDocument(download_file(api, path, **query)) as document:
+        return [" ".join(page.get_textpage().get_text_range().split()) for page in document]
+
+
+def decode_qr_codes(api, path, **query):
+    """Render a PDF at 144 dpi, and return the values of its QR codes in reading order."""
+    values = []
+    with pypdfium2.PdfDocument(download_file(api, path, **query)) as document:
+        for page in document:
+            codes = zxingcpp.read_barcodes(page.render(scale=2).to_pil())
+            codes.sort(key=lambda code: (code.position.top_left.y // 50, code.position.top_left.x))
+            values += [code.text for code in codes]
+    return values

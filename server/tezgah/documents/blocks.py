@@ -75,7 +75,7 @@ def build_table(
         *((f"{side}PADDING", (0, 0), (-1, -1), 5) for side in ("TOP", "BOTTOM", "LEFT", "RIGHT")),
     ]
     column_widths = [column_width or shared_width for column_width in widths]
-    return LongTable([header, *body], column_widths, style=style, repeatRows=1)
+    return LongTable([header, *body], column_widths, style=style, repeatRows=1, splitInRow=1)
 
 
 def build_named_cell(name: str, caption: str | None) -> list[Flowable]:

@@ -15,7 +15,7 @@ from tezgah.core.errors import InvalidInputError
 from tezgah.core.records import get_records
 from tezgah.documents import styles
 from tezgah.documents.blocks import build_qr_code
-from tezgah.documents.page import draw_box, render_pdf
+from tezgah.documents.page import ThreadSafeCanvas, draw_box, render_pdf
 from tezgah.documents.styles import build_text
 from tezgah.exports.files import GeneratedFile
 from tezgah.extensions import db
@@ -62,7 +62,7 @@ def render_labels(title: str, model: type[LabelledT], ids: Sequence[UUID]) -> Ge
 
 
 def _write_sheets(content: IO[bytes], title: str, company_name: str, labels: list[Label]) -> None:
-    canvas = Canvas(content, pagesize=A4, lang="tr")
+    canvas = ThreadSafeCanvas(content, pagesize=A4, lang="tr")
     canvas.setTitle(title)
     page_label_count = COLUMN_COUNT * ROW_COUNT
     for start in range(0, len(labels), page_label_count):
@@ -81,6 +81,7 @@ def _draw_label(canvas: Canvas, label: Label, x: float, y: float) -> None:
     canvas.setStrokeColor(styles.BORDER_COLOR)
     canvas.setLineWidth(0.3)
     canvas.roundRect(x, y, _LABEL_WIDTH, _LABEL_HEIGHT, _PADDING)
+    canvas.setFillGray(0)
     qr_code = build_qr_code(label.qr_value, _QR_SIZE)
     qr_code.drawOn(canvas, x + mm, y + (_LABEL_HEIGHT - _QR_SIZE) / 2)
     texts = [build_text(label.code, styles.HEADING), build_text(label.name)]

@@ -2,9 +2,9 @@
 
 from collections.abc import Callable, Sequence
 from tempfile import TemporaryFile
-from threading import Lock
 from typing import IO, Any
 
+from gevent.monkey import get_original
 from reportlab.lib.pagesizes import A4
 from reportlab.lib.units import mm
 from reportlab.pdfgen.canvas import Canvas
@@ -25,15 +25,14 @@ _HEADER_HEIGHT = 15 * mm
 _TITLE_WIDTH = 75 * mm
 _PAGE_COUNT_FORM = "page_count"
 _NO_PADDING = {"leftPadding": 0, "rightPadding": 0, "topPadding": 0, "bottomPadding": 0}
-# Documents share the registered fonts, which ReportLab reads with one file position each.
-_RENDER_LOCK = Lock()
+# An operating system lock, since documents are rendered in threads rather than greenlets.
+_FONT_LOCK = get_original("_thread", "allocate_lock")()
 
 
 def render_pdf(title: str, write: Callable[[IO[bytes]], None]) -> GeneratedFile:
     """write runs in another thread, so it cannot query the database."""
     content = TemporaryFile()  # noqa: SIM115
-    with _RENDER_LOCK:
-        run_in_thread(lambda: write(content))
+    run_in_thread(lambda: write(content))
     return GeneratedFile(title, PDF_TYPE, content)
 
 
@@ -48,7 +47,8 @@ def render_document(
     company_name = get_member().company.name
     printed_at = get_current_time().astimezone(BUSINESS_TIME_ZONE)
     width, height = page_size
-    header_bottom = height - 12 * mm - _HEADER_HEIGHT
+    header_bottom = height - 11 * mm - _HEADER_HEIGHT
+    rule_y = header_bottom - mm
 
     def draw_page(canvas: Canvas, document: Any) -> None:
         name = [build_text(company_name, styles.HEADING)]
@@ -57,13 +57,13 @@ def render_document(
         draw_box(canvas, name, MARGIN, header_bottom, title_left - MARGIN, _HEADER_HEIGHT)
         draw_box(canvas, titles, title_left, header_bottom, _TITLE_WIDTH, _HEADER_HEIGHT)
         canvas.setStrokeColor(styles.BRAND_COLOR)
-        canvas.line(MARGIN, header_bottom, width - MARGIN, header_bottom)
+        canvas.line(MARGIN, rule_y, width - MARGIN, rule_y)
         canvas.setFillColor(styles.ACCENT_COLOR)
-        canvas.rect(MARGIN, header_bottom - 1, 18 * mm, 2.5, stroke=0, fill=1)
+        canvas.rect(MARGIN, rule_y - 1, 18 * mm, 2.5, stroke=0, fill=1)
         _draw_footer(canvas, width, f"{printed_at:%d.%m.%Y %H:%M}", footnote)
 
     def write(content: IO[bytes]) -> None:
-        frame = Frame(MARGIN, 18 * mm, width - 2 * MARGIN, header_bottom - 24 * mm, **_NO_PADDING)
+        frame = Frame(MARGIN, 18 * mm, width - 2 * MARGIN, rule_y - 24 * mm, **_NO_PADDING)
         BaseDocTemplate(
             content,
             pagesize=page_size,
@@ -99,7 +99,15 @@ def _draw_footer(canvas: Canvas, width: float, printed_at: str, footnote: str | 
     canvas.restoreState()
 
 
-class _PageCountCanvas(Canvas):
+class ThreadSafeCanvas(Canvas):
+    """Saving embeds the registered fonts, which all threads read through one file position."""
+
+    def save(self) -> None:
+        with _FONT_LOCK:
+            super().save()
+
+
+class _PageCountCanvas(ThreadSafeCanvas):
     """Defines the form that each footer shows, once the page count is known."""
 
     def save(self) -> None:

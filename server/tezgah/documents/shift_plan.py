@@ -14,7 +14,7 @@ from tezgah.core.decimals import format_quantity, round_half_up
 from tezgah.documents import blocks
 from tezgah.documents.blocks import TableColumn
 from tezgah.documents.page import MARGIN, render_document
-from tezgah.documents.styles import format_date
+from tezgah.documents.styles import CAPTION, build_text, format_date
 from tezgah.exports.files import GeneratedFile
 from tezgah.exports.workbook import iterate_pages
 from tezgah.shifts.models import ShiftAssignment
@@ -49,5 +49,7 @@ def _build_row(row: PlanRow, days: list[date]) -> list[Any]:
 
 def _build_shift(shift: ShiftAssignment) -> list[Flowable]:
     start, end = (time.astimezone(BUSINESS_TIME_ZONE) for time in (shift.starts_at, shift.ends_at))
-    machine = f" · {shift.machine.code}" if shift.machine else ""
-    return blocks.build_named_cell(shift.template.name, f"{start:%H:%M}–{end:%H:%M}{machine}")
+    return [
+        *blocks.build_named_cell(shift.template.name, f"{start:%H:%M}–{end:%H:%M}"),
+        build_text(shift.machine.code if shift.machine else None, CAPTION),
+    ]

@@ -16,9 +16,13 @@ from tezgah.exports.snapshot import begin_snapshot
 from tezgah.exports.workbook import BATCH_SIZE, CellType, SheetColumn, SheetData, write_workbook
 from tezgah.extensions import db
 
-# The server's own bookkeeping, and the members' personal inboxes.
+# The server's own bookkeeping, and the members' personal inboxes, are left out.
 _OMITTED_TABLES = ("document_counters", "idempotency_records", "notifications")
-_OMITTED_COLUMNS = ("company_id", "user_id", "is_alert_sent", "is_due_notified", "is_attached")
+_OMITTED_COLUMNS = (
+    *("company_id", "user_id", "is_alert_sent", "is_due_notified", "is_attached", "order_no"),
+    *("has_entries", "has_live_work_order", "has_open_fault", "has_postings"),
+    *("line_count", "pending_line_count", "received_percent"),
+)
 # A reference is shown by the first of these that its table has.
 _LABEL_COLUMNS = ("no", "code", "name")
 

@@ -66,7 +66,16 @@ PRODUCT_COLUMNS = (
     ),
     Column(
         "qty",
-        ("Miktar", "Mevcut Stok", "Açılış Stoku", "Açılış Stoğu", "Stok Miktarı", "Miktarı", "Mevcut", "qty"),
+        (
+            "Miktar",
+            "Mevcut Stok",
+            "Açılış Stoku",
+            "Açılış Stoğu",
+            "Stok Miktarı",
+            "Miktarı",
+            "Mevcut",
+            "qty",
+        ),
         build_number_parser(Quantity(validate=NON_NEGATIVE)),
         hint="Seçeceğiniz depodaki açılış stoku. Örnek: 1250,5",
         is_numeric=True,

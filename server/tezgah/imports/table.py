@@ -124,7 +124,7 @@ def read_table(
     if mapping is None:
         mapping = recognize_columns(header, columns)
     table = Table(sheet.name, header, mapping)
-    total_numbers = {row.number for row in rows if _is_total_row(row)}
+    total_numbers = {row.number for row in rows if _is_total_row(row, mapping)}
     check_row_count(len(rows) - len(total_numbers))
     for row in rows:
         if row.number in total_numbers:
@@ -137,8 +137,11 @@ def read_table(
     return table
 
 
-def _is_total_row(row: Row) -> bool:
-    return bool(_TOTAL_LABEL.fullmatch(fold_label(row.cells[min(row.cells)].text)))
+def _is_total_row(row: Row, mapping: Mapping[str, int]) -> bool:
+    """A row with a name and a unit is a product, even if its code is Toplam."""
+    is_product = all(mapping.get(name) in row.cells for name in ("code", "name", "unit"))
+    label = fold_label(row.cells[min(row.cells)].text)
+    return not is_product and bool(_TOTAL_LABEL.fullmatch(label))
 
 
 def _is_data_row(row: Row, header: Row) -> bool:
