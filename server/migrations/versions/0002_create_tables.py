@@ -1795,13 +1795,7 @@ def upgrade() -> None:
         sa.Column(
             "scrap_reason",
             sa.Enum(
-                "dimension",
-                "material",
-                "setup",
-                "other",
-                name="scrapreason",
-                native_enum=False,
-                length=32,
+                "dimension", "material", "other", name="scrapreason", native_enum=False, length=32
             ),
             nullable=True,
         ),

@@ -57,7 +57,6 @@ class EntryStatus(StrEnum):
 class ScrapReason(StrEnum):
     DIMENSION = "dimension"
     MATERIAL = "material"
-    SETUP = "setup"
     OTHER = "other"
 
 

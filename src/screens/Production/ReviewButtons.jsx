@@ -1,0 +1,25 @@
+import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+
+export function ReviewButtons({ isApproving, onApprove, onReject }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Button
+        fill
+        variant="secondary"
+        label={t('production.approvals.reject')}
+        disabled={isApproving}
+        onPress={onReject}
+      />
+      <Button
+        fill
+        icon={Check}
+        label={t('production.approvals.approve')}
+        isLoading={isApproving}
+        onPress={onApprove}
+      />
+    </>
+  );
+}
