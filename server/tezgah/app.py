@@ -24,8 +24,10 @@ from tezgah.home.routes import blueprint as home_blueprint
 from tezgah.imports.routes import blueprint as imports_blueprint
 from tezgah.live_updates.sockets import init_socket_server
 from tezgah.machines.routes import blueprint as machines_blueprint
+from tezgah.maintenance.alerts import send_due_alerts
 from tezgah.maintenance.routes import blueprint as maintenance_blueprint
 from tezgah.media.routes import blueprint as media_blueprint
+from tezgah.media.tasks import delete_unattached_photos
 from tezgah.members.routes import blueprint as members_blueprint
 from tezgah.notifications.routes import blueprint as notifications_blueprint
 from tezgah.orders.routes import blueprint as orders_blueprint
@@ -76,6 +78,15 @@ BLUEPRINTS = [
 
 BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
     "delete-expired-records": {"task": delete_expired_records.name, "schedule": crontab(minute=0)},
+    "delete-unattached-photos": {
+        "task": delete_unattached_photos.name,
+        "schedule": crontab(minute=30, hour=3),
+    },
+    # Working hours only, so that nobody is alerted at midnight.
+    "send-due-maintenance-alerts": {
+        "task": send_due_alerts.name,
+        "schedule": crontab(minute=0, hour="7-19"),
+    },
 }
 
 
