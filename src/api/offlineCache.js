@@ -3,8 +3,8 @@ const QUERY_KEY_PREFIX = 'query:';
 const DRAFT_KEY_PREFIX = 'draft:';
 
 // Lengths are in characters. Android cannot read back a value of over 2 MB.
-export const MAX_ENTRY_LENGTH = 600000;
-export const MAX_TOTAL_LENGTH = 2000000;
+export const MAX_ENTRY_LENGTH = 1600000;
+export const MAX_TOTAL_LENGTH = 4500000;
 export const MAX_ENTRY_COUNT = 300;
 
 let lastWrite = Promise.resolve();

@@ -1,12 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useRef } from 'react';
-import { AppState } from 'react-native';
+import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 import { client } from '../api/client';
 import { invalidateResources } from '../api/queryClient';
 import { openSocket } from '../api/socket';
 import { useServices } from '../services/ServicesContext';
 import { selectMember, useSessionStore } from '../store/sessionStore';
+import { useOnForeground } from './useOnForeground';
 import { refreshProfile } from './useSession';
 
 const BATCH_DELAY_MS = 150;
@@ -25,10 +25,10 @@ export function useLiveUpdates() {
 
   const handleChange = useEffectEvent(event => enqueueChanges(event.resources));
   // Events are not replayed, so whatever changed without a socket is unknown.
-  const refetchAll = useEffectEvent(() => {
+  const refetchAll = useCallback(() => {
     refreshProfile();
     queryClient.invalidateQueries();
-  });
+  }, [queryClient]);
 
   useEffect(() => {
     if (!companyId) {
@@ -36,7 +36,7 @@ export function useLiveUpdates() {
     }
     const socket = openSocket(apiUrl, { token, companyId });
     let reconnectTimer;
-    socket.on('connect', () => refetchAll());
+    socket.on('connect', refetchAll);
     socket.on('changed', event => handleChange(event));
     socket.on('profileChanged', refreshProfile);
     // The request's outcome also tells the offline banner whether the server is gone.
@@ -53,16 +53,9 @@ export function useLiveUpdates() {
       socket.off();
       socket.disconnect();
     };
-  }, [apiUrl, token, companyId]);
+  }, [apiUrl, token, companyId, refetchAll]);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', state => {
-      if (state === 'active' && token) {
-        refetchAll();
-      }
-    });
-    return () => subscription.remove();
-  }, [token]);
+  useOnForeground(() => token && refetchAll());
 
   useEffect(() => {
     const { response } = client.interceptors;

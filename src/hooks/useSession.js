@@ -56,6 +56,15 @@ export function useDeclineInvite(id, options) {
   return useProfileSave((_, config) => declineInvite(id, config), options);
 }
 
+/** Reloads the profile on request, and reports a failure as a save does. */
+export function useCheckInvites() {
+  return useSave(async () => {
+    const profile = await getProfile();
+    useSessionStore.setState({ profile });
+    return profile;
+  });
+}
+
 export function useRenameMember(options) {
   return useProfileSave(renameMember, options);
 }
@@ -101,7 +110,7 @@ export async function signOut() {
   await Promise.allSettled([revocation]);
 }
 
-/** Resolves with whether the server answered; otherwise the stored profile stays. */
+/** Never rejects: without a response, the stored profile stays in use. */
 export async function refreshProfile() {
   const requestNumber = ++requestCount;
   const { token } = useSessionStore.getState();
@@ -116,7 +125,6 @@ export async function refreshProfile() {
     useSessionStore.setState({ profile });
     announceAccessChange(selectMember(session), selectMembers({ profile }));
   }
-  return Boolean(profile);
 }
 
 /** Says why the app has left the screen that was open. */

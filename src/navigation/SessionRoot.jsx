@@ -4,6 +4,8 @@ import { getCacheScope } from '../api/offlineCache';
 import { createQueryClient } from '../api/queryClient';
 import { useConnectionMonitor } from '../hooks/useConnectionMonitor';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
+import { usePushNotifications } from '../hooks/usePushNotifications';
+import { useStockPrefetch } from '../hooks/useStockPrefetch';
 import { useStoredSession } from '../hooks/useStoredSession';
 import { useServices } from '../services/ServicesContext';
 import { selectMember, useSessionStore } from '../store/sessionStore';
@@ -36,5 +38,7 @@ function ScopedApp({ cacheScope }) {
 function BackgroundSync() {
   useConnectionMonitor();
   useLiveUpdates();
+  usePushNotifications();
+  useStockPrefetch();
   return null;
 }

@@ -16,6 +16,7 @@ def upgrade() -> None:
         sa.Column("name", sa.Text(collation="tr-TR-x-icu"), nullable=False),
         sa.Column("allow_negative_stock", sa.Boolean(), nullable=False),
         sa.Column("default_vat_rate", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("is_setup_dismissed", sa.Boolean(), nullable=False),
         sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_companies")),
     )

@@ -16,6 +16,7 @@ class CompanySchema(ApiSchema):
     name = Text()
     allow_negative_stock = fields.Boolean()
     default_vat_rate = Percentage()
+    is_setup_dismissed = fields.Boolean()
     created_at = fields.DateTime(dump_only=True)
 
 

@@ -45,6 +45,7 @@ class Company(Record):
     name: Mapped[str] = mapped_column(TURKISH_TEXT)
     allow_negative_stock: Mapped[bool] = mapped_column(default=False)
     default_vat_rate: Mapped[Decimal] = mapped_column(PERCENTAGE, default=ZERO)
+    is_setup_dismissed: Mapped[bool] = mapped_column(default=False)
     closed_at: Mapped[datetime | None] = mapped_column(TIMESTAMP)
 
 

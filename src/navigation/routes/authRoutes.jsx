@@ -1,5 +1,5 @@
 import { CodeEntryScreen } from '../../screens/Auth/CodeEntryScreen';
-import { CompanySetupScreen } from '../../screens/Auth/CompanySetupScreen';
+import { OnboardingScreen } from '../../screens/Auth/OnboardingScreen';
 import { SignInScreen } from '../../screens/Auth/SignInScreen';
 import { Stack } from '../Stack';
 
@@ -12,6 +12,6 @@ export const signInRoutes = (
 
 export const onboardingRoutes = (
   <Stack.Group>
-    <Stack.Screen name="CompanySetup" component={CompanySetupScreen} />
+    <Stack.Screen name="Onboarding" component={OnboardingScreen} />
   </Stack.Group>
 );

@@ -1,15 +1,61 @@
-import { Screen } from '../../components/Screen';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Footer } from '../../components/Footer';
+import { Notice } from '../../components/Notice';
+import { OfflineBanner } from '../../components/OfflineBanner';
 import { ScrollContent } from '../../components/ScrollContent';
-import { useAccess } from '../../hooks/useAccess';
+import { useHome } from '../../hooks/useHome';
+import { usePressedNotification } from '../../hooks/usePushNotifications';
+import { colors } from '../../theme';
+import { describeError } from '../../utils/errors';
+import { DueDocuments } from './DueDocuments';
+import { HomeHeader } from './HomeHeader';
 import { ModuleGrid } from './ModuleGrid';
+import { SetupChecklist } from './SetupChecklist';
 
-export function HomeScreen() {
-  const { company } = useAccess();
+/** The tiles and the scanner need no response, so they work while Home loads or fails. */
+export function HomeScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { data: home, error, refetch } = useHome();
+  usePressedNotification();
   return (
-    <Screen title={company.name}>
-      <ScrollContent>
+    <View style={styles.screen}>
+      <HomeHeader counts={home?.counts} unreadCount={home?.unreadCount} />
+      <ScrollContent isRefreshable>
+        {error && !home && (
+          <Notice
+            tone="warning"
+            title={t('home.loadFailed')}
+            description={describeError(error).title}
+          >
+            <Button
+              variant="text"
+              label={t('common.retry')}
+              onPress={refetch}
+              style={styles.retry}
+            />
+          </Notice>
+        )}
+        {home?.setupSteps && <SetupChecklist steps={home.setupSteps} />}
         <ModuleGrid />
+        {home && <DueDocuments groups={home.dueGroups} />}
       </ScrollContent>
-    </Screen>
+      <OfflineBanner />
+      <Footer>
+        <Button
+          fill
+          icon={ScanLine}
+          label={t('home.scan')}
+          onPress={() => navigation.navigate('Scan')}
+        />
+      </Footer>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page },
+  retry: { alignSelf: 'flex-start', marginVertical: -8 },
+});

@@ -1,0 +1,89 @@
+import { readCode, waitForMail } from '../dev/signInByMail';
+import { createProduct, generateEmail } from './support/api';
+import { getField, getText, openApp, tap } from './support/app';
+import { expect, test } from './support/fixtures';
+import { createMember } from './support/members';
+
+test('check 1: a member invited with only stock sees only Stock and Scan', async ({
+  page,
+  secondPage,
+  api,
+}) => {
+  const email = generateEmail();
+  await openApp(page, api);
+  await tap(page, 'Profil');
+  await tap(page, /^Kullanıcılar/);
+  await tap(page, 'Davet et');
+  await getField(page, 'E-posta').fill(email);
+  await tap(page, 'Stok', 'checkbox');
+  await tap(page, 'Daveti gönder');
+  const inviteMail = await waitForMail(process.env.PREVIEW_URL, email);
+  expect(inviteMail.text).toContain('Örnek Metal');
+
+  await openApp(secondPage);
+  await getField(secondPage, 'E-posta').fill(email);
+  await tap(secondPage, 'Kod gönder');
+  const codeMail = await waitForMail(process.env.PREVIEW_URL, email, 1);
+  await getField(secondPage, 'Doğrulama kodu').fill(readCode(codeMail));
+  await getField(secondPage, 'Adınız soyadınız').fill('Örnek Depocu');
+  await tap(secondPage, 'Katıl');
+
+  await expect(secondPage.getByRole('button')).toHaveText([
+    '', // The bell.
+    'ÖD',
+    'Örnek Metal',
+    /Kritik stok$/,
+    'Stok',
+    'QR okut',
+  ]);
+});
+
+test("switching company shows that company's records", async ({
+  page,
+  api,
+}) => {
+  await openApp(page, api);
+  await tap(page, 'Firma: Örnek Metal');
+  await tap(page, 'Yeni firma kur');
+  await getField(page, 'Firma adı').fill('Örnek Plastik');
+  await getField(page, 'İlk deponuz').fill('Kalıphane');
+  await tap(page, 'Firmayı oluştur');
+  await tap(page, 'Firma: Örnek Plastik');
+  await tap(page, /^Örnek Metal/, 'radio');
+  await tap(page, 'Depolar');
+
+  await expect(getText(page, 'Ana Depo')).toBeVisible();
+  await expect(getText(page, 'Kalıphane')).toBeHidden();
+});
+
+test('a notification arrives live and opens its record', async ({
+  page,
+  api,
+}) => {
+  const product = await createProduct(api, { stock: '25' });
+  await openApp(page, await createMember(api, { modules: ['stock'] }));
+  await expect(
+    page.getByRole('button', { name: 'Kritik stok: 0' }),
+  ).toBeVisible();
+  await api.patch(`/products/${product.id}`, { criticalLevel: '30' });
+  await tap(page, 'Bildirimler: 1 okunmamış');
+  await tap(page, /DKP Sac/);
+
+  await expect(getText(page, 'Toplam stok')).toBeVisible();
+});
+
+test('deleting the account leaves nothing on the phone', async ({
+  page,
+  api,
+}) => {
+  await openApp(page, await createMember(api, { modules: ['stock'] }));
+  await tap(page, 'Profil');
+  await tap(page, 'Hesabımı sil');
+  await tap(page, 'Anladım, hesabım silinsin', 'switch');
+  await tap(page, 'Hesabımı sil');
+
+  await expect(getText(page, 'Giriş yapın')).toBeVisible();
+  await expect
+    .poll(() => page.evaluate(() => ({ ...localStorage })))
+    .toEqual({ session: '{"profile":null,"companyId":null}' });
+});

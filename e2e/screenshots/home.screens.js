@@ -1,0 +1,46 @@
+import { createProduct } from '../support/api';
+import { getText, openApp, tap } from '../support/app';
+import { test } from '../support/fixtures';
+import { capture, captureRoute, captureStates, openDemo } from './capture';
+
+const LONG_NAME =
+  'Örnek Paslanmaz Çelik Endüstriyel Mutfak Ekipmanları Sanayi ve Ticaret Ltd. Şti.';
+
+test('home of the demo company', async ({ page }) => {
+  await openDemo(page);
+  await getText(page, 'Sizi bekleyenler').waitFor();
+  await capture(page, 'home-admin');
+  await page.mouse.move(180, 500);
+  await page.mouse.wheel(0, 420);
+  await capture(page, 'home-due');
+  await captureStates(page, 'home-inbox', 'Notifications');
+  for (const loginKey of ['operator', 'warehouse', 'planner']) {
+    await openDemo(page, loginKey);
+    await capture(page, `home-${loginKey}`);
+  }
+});
+
+test('home of a new company', async ({ page, api }) => {
+  await openApp(page, api);
+  await getText(page, 'Başlarken').waitFor();
+  await capture(page, 'home-first-run');
+  await tap(page, 'Ürünlerinizi ekleyin');
+  await capture(page, 'home-first-run-products');
+  await captureRoute(page, 'home-inbox-empty', 'Notifications');
+
+  await api.patch('/company', { name: LONG_NAME });
+  await createProduct(api, { name: LONG_NAME, stock: '5', criticalLevel: '9' });
+  await captureRoute(page, 'home-inbox-long', 'Notifications');
+  await tap(page, 'Geri');
+  await page.context().setOffline(true);
+  await capture(page, 'home-offline');
+});
+
+test('home without a response', async ({ page, api }) => {
+  await page.route('**/api/home', route =>
+    route.fulfill({ status: 500, json: { code: 'internal_error' } }),
+  );
+  await openApp(page, api);
+  await getText(page, 'Özet yüklenemedi').waitFor();
+  await capture(page, 'home-error');
+});

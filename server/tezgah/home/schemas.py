@@ -1,0 +1,46 @@
+from marshmallow import fields
+
+from tezgah.core.fields import Choice, Quantity
+from tezgah.core.references import RefType
+from tezgah.core.schemas import ApiSchema
+from tezgah.products.models import Unit
+
+
+class HomeCountsSchema(ApiSchema):
+    """A count is omitted unless the member may open its list."""
+
+    critical_stock = fields.Integer()
+    pending_approvals = fields.Integer()
+    open_faults = fields.Integer()
+
+
+class DueDocumentSchema(ApiSchema):
+    """remaining_qty and unit are present when one line remains, since units may differ."""
+
+    id = fields.UUID()
+    no = fields.String()
+    account_name = fields.String()
+    due_date = fields.Date()
+    remaining_line_count = fields.Integer()
+    remaining_qty = Quantity()
+    unit = Choice(Unit)
+
+
+class DueGroupSchema(ApiSchema):
+    ref_type = Choice(RefType)
+    total_count = fields.Integer()
+    documents = fields.Nested(DueDocumentSchema, many=True)
+
+
+class SetupStepsSchema(ApiSchema):
+    products = fields.Boolean()
+    stock = fields.Boolean()
+    recipe = fields.Boolean()
+    team = fields.Boolean()
+
+
+class HomeSchema(ApiSchema):
+    counts = fields.Nested(HomeCountsSchema)
+    unread_count = fields.Integer()
+    due_groups = fields.Nested(DueGroupSchema, many=True)
+    setup_steps = fields.Nested(SetupStepsSchema, allow_none=True)

@@ -1,0 +1,21 @@
+import { getHome } from '../api/home';
+import { useApiQuery } from './useApiQuery';
+
+export function useHome() {
+  return useApiQuery({
+    queryKey: ['notifications', 'home'],
+    queryFn: getHome,
+    dependsOn: [
+      'accounts',
+      'company',
+      'machines',
+      'members',
+      'orders',
+      'production',
+      'products',
+      'purchases',
+      'stock',
+      'subcontracts',
+    ],
+  });
+}

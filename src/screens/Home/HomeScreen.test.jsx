@@ -1,0 +1,181 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
+import { usePushNotifications } from '../../hooks/usePushNotifications';
+import { getToday } from '../../utils/dates';
+import { NotificationsScreen } from '../Notifications/NotificationsScreen';
+import { HomeScreen } from './HomeScreen';
+
+const HOME = {
+  counts: { criticalStock: 3, pendingApprovals: 4, openFaults: 1 },
+  unreadCount: 0,
+  dueGroups: [],
+  setupSteps: null,
+};
+const ALERT = {
+  id: 'notification-1',
+  title: 'Kritik stok',
+  body: 'DKP Sac',
+  refType: 'product',
+  refId: 'product-1',
+};
+
+function replyWithHome(values) {
+  server.onGet('/home').reply(200, { ...HOME, ...values });
+}
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+function listPostedUrls() {
+  return server.history.post.map(request => request.url);
+}
+
+describe('Home', () => {
+  test('a count opens its list', async () => {
+    replyWithHome();
+    renderScreen(HomeScreen, { otherRoutes: ['Production'] });
+    await pressButton('Onay bekleyen: 4');
+
+    expect(await screen.findByText('route: Production')).toBeOnTheScreen();
+  });
+
+  test('a stock-only member has no other count', async () => {
+    replyWithHome({ counts: { criticalStock: 3 } });
+    const member = { isAdmin: false, canApprove: false, modules: ['stock'] };
+    renderScreen(HomeScreen, { member });
+    await screen.findByRole('button', { name: 'Kritik stok: 3' });
+
+    expect(screen.queryByText(/Onay bekleyen|Açık arıza/)).toBeNull();
+  });
+
+  test('the tiles stay usable when the request fails', async () => {
+    server.onGet('/home').networkError();
+    renderScreen(HomeScreen, { otherRoutes: ['Stock'] });
+    await screen.findByText('Özet yüklenemedi');
+    await pressButton('Stok');
+
+    expect(await screen.findByText('route: Stock')).toBeOnTheScreen();
+  });
+
+  test('a delivery due today opens its purchase', async () => {
+    const document = {
+      id: 'purchase-1',
+      no: 'SA-1',
+      accountName: 'Örnek Sac',
+      dueDate: getToday(),
+      remainingLineCount: 2,
+    };
+    replyWithHome({
+      dueGroups: [
+        { refType: 'purchase', totalCount: 1, documents: [document] },
+      ],
+    });
+    renderScreen(HomeScreen, { otherRoutes: ['PurchaseDetail'] });
+    await pressButton(/SA-1 bugün bekleniyor/);
+
+    expect(await screen.findByText('route: PurchaseDetail')).toBeOnTheScreen();
+  });
+
+  test('the checklist leads to the product import', async () => {
+    replyWithHome({
+      setupSteps: { products: false, stock: false, recipe: false, team: true },
+    });
+    renderScreen(HomeScreen, { otherRoutes: ['Import'] });
+    await pressButton('Ürünlerinizi ekleyin');
+    await pressButton(/Excel'den aktar/);
+
+    expect(await screen.findByText('route: Import')).toBeOnTheScreen();
+  });
+});
+
+describe('the inbox', () => {
+  beforeEach(() => {
+    const items = [
+      { ...ALERT, createdAt: '2026-03-02T21:30:00Z' },
+      {
+        ...ALERT,
+        id: 'notification-2',
+        title: 'Arıza',
+        read: true,
+        createdAt: '2026-03-02T20:30:00Z',
+      },
+      {
+        ...ALERT,
+        id: 'notification-3',
+        title: 'Teslimat',
+        read: true,
+        createdAt: '2026-03-02T08:00:00Z',
+      },
+    ];
+    replyWithHome({ unreadCount: 1 });
+    server.onGet('/notifications').reply(200, buildPage(items));
+    server.onPost().reply(200, {});
+    renderScreen(NotificationsScreen, { otherRoutes: ['ProductDetail'] });
+  });
+
+  test('has one heading for each day in Istanbul', async () => {
+    const headings = await screen.findAllByText(/\.2026$/);
+
+    expect(headings.map(heading => heading.props.children)).toEqual([
+      '03.03.2026',
+      '02.03.2026',
+    ]);
+  });
+
+  test('opens the record of a pressed notification and marks it read', async () => {
+    await userEvent.press(await screen.findByText('Kritik stok'));
+    await screen.findByText('route: ProductDetail');
+
+    expect(listPostedUrls()).toEqual(['/notifications/notification-1/read']);
+  });
+
+  test('marks all notifications read', async () => {
+    await pressButton('Tümünü okundu say');
+
+    expect(listPostedUrls()).toEqual(['/notifications/read-all']);
+  });
+});
+
+describe('a system notification', () => {
+  let services;
+
+  function HomeWithPush(props) {
+    usePushNotifications();
+    return <HomeScreen {...props} />;
+  }
+
+  function pressNotification(companyId) {
+    const [handlePress] = services.notifications.onOpen.mock.lastCall;
+    return act(async () => handlePress({ ...ALERT, companyId }));
+  }
+
+  beforeEach(async () => {
+    replyWithHome();
+    ({ services } = renderScreen(HomeWithPush, {
+      otherRoutes: ['ProductDetail'],
+    }));
+    await screen.findByRole('button', { name: 'Kritik stok: 3' });
+  });
+
+  test('is displayed for a push message', () => {
+    const [handleMessage] = services.pushService.onMessage.mock.lastCall;
+    handleMessage(ALERT);
+
+    expect(services.notifications.display).toHaveBeenCalledWith(
+      expect.objectContaining({ title: 'Kritik stok', body: 'DKP Sac' }),
+    );
+  });
+
+  test('opens its record when pressed', async () => {
+    await pressNotification('company-1');
+
+    expect(await screen.findByText('route: ProductDetail')).toBeOnTheScreen();
+  });
+
+  test('of a company that the user has left opens nothing', async () => {
+    await pressNotification('company-2');
+
+    expect(screen.queryByText('route: ProductDetail')).toBeNull();
+  });
+});

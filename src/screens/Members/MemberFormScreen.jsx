@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { FormContent } from '../../components/forms/FormContent';
+import { Screen } from '../../components/Screen';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { useAccess } from '../../hooks/useAccess';
+import { useUpdateMember } from '../../hooks/useMembers';
+import { MemberCard } from './MemberCard';
+import { PermissionFields } from './PermissionFields';
+
+export function MemberFormScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { member } = route.params;
+  const { modules, isAdmin, canApprove } = member;
+  const isOwnMembership = useAccess().member.id === member.id;
+  const form = useForm({ defaultValues: { modules, isAdmin, canApprove } });
+  const save = useUpdateMember(member.id, {
+    form,
+    successMessage: t('common.saved'),
+    onSuccess: () => navigation.goBack(),
+  });
+  return (
+    <Screen title={t('members.permissions')}>
+      <FormContent
+        form={form}
+        save={save}
+        extraButton={
+          !isOwnMembership && (
+            <ActivationButton
+              member={member}
+              onSaved={() => navigation.goBack()}
+            />
+          )
+        }
+      >
+        <MemberCard member={member} />
+        <PermissionFields form={form} />
+      </FormContent>
+    </Screen>
+  );
+}
+
+/** Deactivates an active member, or activates an inactive one, after asking. */
+function ActivationButton({ member, onSaved }) {
+  const { t } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { active, name } = member;
+  const label = t(active ? 'members.deactivate' : 'members.activate');
+  const save = useUpdateMember(member.id, {
+    successMessage: t(active ? 'members.deactivated' : 'members.activated'),
+    onSuccess: () => {
+      setIsConfirming(false);
+      onSaved();
+    },
+  });
+  return (
+    <>
+      <Button
+        fill
+        variant="secondary"
+        label={label}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmSheet
+          title={label}
+          message={t(
+            active ? 'members.deactivateMessage' : 'members.activateMessage',
+            { name },
+          )}
+          confirmLabel={label}
+          isDestructive={active}
+          save={save}
+          onConfirm={() => save.submit({ active: !active })}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

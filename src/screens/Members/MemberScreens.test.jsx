@@ -1,0 +1,217 @@
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
+import { useSessionStore } from '../../store/sessionStore';
+import { CodeEntryScreen } from '../Auth/CodeEntryScreen';
+import { OnboardingScreen } from '../Auth/OnboardingScreen';
+import { SignInScreen } from '../Auth/SignInScreen';
+import { CompanyFormScreen } from '../Profile/CompanyFormScreen';
+import { CompanySettingsScreen } from '../Profile/CompanySettingsScreen';
+import { JoinScreen } from '../Profile/JoinScreen';
+import { ProfileScreen } from '../Profile/ProfileScreen';
+import { InviteFormScreen } from './InviteFormScreen';
+import { MemberFormScreen } from './MemberFormScreen';
+import { MembersScreen } from './MembersScreen';
+
+const OPERATOR = {
+  id: 'member-2',
+  name: 'Örnek Usta',
+  email: 'usta@example.com',
+  modules: ['production'],
+  isAdmin: false,
+  canApprove: false,
+  active: true,
+};
+const INVITE = {
+  ...OPERATOR,
+  id: 'invite-1',
+  companyName: 'Örnek Plastik',
+  createdAt: '2026-03-02T08:00:00Z',
+};
+
+async function press(name, role = 'button') {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+function fillField(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+function readLastBody(method) {
+  return JSON.parse(server.history[method].at(-1).data);
+}
+
+describe('the invite form', () => {
+  async function sendInvite(choiceName, choiceRole) {
+    fillField('E-posta', OPERATOR.email);
+    await press(choiceName, choiceRole);
+    await press('Daveti gönder');
+  }
+
+  beforeEach(() => {
+    renderScreen(InviteFormScreen, { otherRoutes: ['Members'] });
+  });
+
+  test.each([
+    ['Operatör', 'radio', { modules: ['production'], canApprove: false }],
+    ['Üretim', 'checkbox', { modules: ['production'], canApprove: true }],
+    ['Yönetici', 'radio', { isAdmin: true }],
+  ])('sends the permissions of the %s %s', async (name, role, expected) => {
+    server.onPost('/invites').reply(201, INVITE);
+    await sendInvite(name, role);
+    await screen.findByText('route: Members');
+
+    expect(readLastBody('post')).toMatchObject(expected);
+  });
+
+  test('requires a module', async () => {
+    fillField('E-posta', OPERATOR.email);
+    await press('Daveti gönder');
+
+    expect(
+      await screen.findByText('Bir görev ya da en az bir bölüm seçin'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('the members screen', () => {
+  beforeEach(() => {
+    server.onGet('/members').reply(200, buildPage([OPERATOR]));
+    server.onGet('/invites').reply(200, buildPage([INVITE]));
+    renderScreen(MembersScreen);
+  });
+
+  test("names the preset that matches a member's permissions", async () => {
+    expect(await screen.findByText('Operatör')).toBeOnTheScreen();
+  });
+
+  test('revokes an invite after asking', async () => {
+    server.onPost('/invites/invite-1/revoke').reply(200, INVITE);
+    await press(/Davetler/, 'tab');
+    await press('Daveti geri al');
+    await press('Daveti geri al');
+
+    expect(await screen.findByText('Davet geri alındı')).toBeOnTheScreen();
+  });
+});
+
+describe('the member form', () => {
+  beforeEach(() => {
+    renderScreen(MemberFormScreen, { params: { member: OPERATOR } });
+  });
+
+  test('deactivates the member after asking', async () => {
+    server.onPatch('/members/member-2').reply(200, OPERATOR);
+    await press('Pasife al');
+    await press('Pasife al');
+    await screen.findByText('route: Home');
+
+    expect(readLastBody('patch')).toEqual({ active: false });
+  });
+
+  test('explains the last-admin rule', async () => {
+    server.onPatch().reply(409, {
+      code: 'last_admin',
+      details: { companyName: 'Örnek Metal' },
+    });
+    await press('Kaydet');
+
+    expect(
+      await screen.findByText(/^Firma yöneticisiz kalamaz: Örnek Metal/),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('the profile', () => {
+  test('offers no administration to other members', () => {
+    renderScreen(ProfileScreen, { member: OPERATOR });
+
+    expect(screen.queryByText(/Kullanıcılar|Firma ayarları/)).toBeNull();
+  });
+
+  test('renames the member', async () => {
+    server.onPatch('/me').reply(200, OPERATOR);
+    renderScreen(ProfileScreen);
+    await press('Adınızı düzenleyin');
+    fillField('Adınız soyadınız', 'Örnek Müdür');
+    await press('Kaydet');
+    await screen.findByText('Kaydedildi');
+
+    expect(readLastBody('patch')).toEqual({ name: 'Örnek Müdür' });
+  });
+
+  test('deletes nothing until the warning is confirmed', async () => {
+    renderScreen(ProfileScreen);
+    await press('Hesabımı sil');
+    await press('Hesabımı sil');
+
+    expect(
+      await screen.findByText('Silmek için önce onaylayın'),
+    ).toBeOnTheScreen();
+    expect(server.history.delete).toEqual([]);
+  });
+});
+
+test('company settings send the negative stock switch', async () => {
+  server.onPatch('/company').reply(200, {});
+  renderScreen(CompanySettingsScreen);
+  await press('Eksi stoğa izin ver', 'switch');
+  await press('Kaydet');
+  await screen.findByText('route: Home');
+
+  expect(readLastBody('patch').allowNegativeStock).toBe(true);
+});
+
+test('a new company becomes the current one', async () => {
+  server.onPost('/companies').reply(201, { id: 'company-2' });
+  renderScreen(CompanyFormScreen);
+  server.onGet('/me').reply(200, useSessionStore.getState().profile);
+  fillField('Firma adı', 'Örnek Plastik');
+  await press('Firmayı oluştur');
+
+  await waitFor(() =>
+    expect(useSessionStore.getState().companyId).toBe('company-2'),
+  );
+});
+
+test('joining with a revoked invite says so', async () => {
+  server.onPost().reply(409, { code: 'invite_not_pending' });
+  renderScreen(JoinScreen, { params: { invite: INVITE } });
+  await press('Katıl');
+
+  expect(
+    await screen.findByText('Bu davet artık geçerli değil'),
+  ).toBeOnTheScreen();
+});
+
+test('company setup turns into Join when the check finds an invite', async () => {
+  server.onGet('/me').reply(200, { members: [], invites: [INVITE] });
+  renderScreen(OnboardingScreen);
+  await press('Davetimi kontrol et');
+
+  expect(await screen.findByText('Örnek Plastik')).toBeOnTheScreen();
+});
+
+test('sign-in refuses a malformed address', async () => {
+  renderScreen(SignInScreen);
+  fillField('E-posta', 'usta');
+  await press('Kod gönder');
+
+  expect(
+    await screen.findByText('Geçerli bir e-posta adresi girin'),
+  ).toBeOnTheScreen();
+});
+
+test('the sixth digit of the code signs in', async () => {
+  server.onPost('/auth/verify').reply(200, { token: 'new-token', members: [] });
+  renderScreen(CodeEntryScreen, { params: { email: OPERATOR.email } });
+  fillField('Doğrulama kodu', '123 456');
+
+  await waitFor(() =>
+    expect(useSessionStore.getState().token).toBe('new-token'),
+  );
+});
