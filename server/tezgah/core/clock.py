@@ -1,9 +1,10 @@
 """Timestamps are UTC; business dates are those of Europe/Istanbul."""
 
 from datetime import UTC, date, datetime, time, timedelta
+from typing import Any
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, SQLColumnExpression
+from sqlalchemy import ColumnElement, SQLColumnExpression, func
 
 BUSINESS_TIME_ZONE = ZoneInfo("Europe/Istanbul")
 
@@ -18,6 +19,11 @@ def get_business_date() -> date:
 
 def get_day_start(day: date) -> datetime:
     return datetime.combine(day, time.min, BUSINESS_TIME_ZONE)
+
+
+def to_business_time(timestamp: SQLColumnExpression[Any]) -> ColumnElement[datetime]:
+    """Convert timestamp, in SQL, to the wall-clock time of the business time zone."""
+    return func.timezone(BUSINESS_TIME_ZONE.key, timestamp)
 
 
 def match_date_range(

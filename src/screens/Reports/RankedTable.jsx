@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { RowGroup } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { ProgressBar } from '../../components/ProgressBar';
+import { QueryContent } from '../../components/QueryContent';
+import { useReport } from '../../hooks/useReports';
+import { computeRatio } from '../../utils/decimals';
+import {
+  describeFigures,
+  formatFigure,
+  getGroupLabel,
+  getMeasure,
+} from './subjects';
+
+/** The groups of params.groupBy, largest first; each opens its records. */
+export function RankedTable({ params }) {
+  const query = useReport(params);
+  return (
+    <QueryContent query={query}>
+      {report => <Ranking report={report} params={params} />}
+    </QueryContent>
+  );
+}
+
+function Ranking({ report, params }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { items, groupCount } = report;
+  const measure = getMeasure(params);
+
+  if (items.length === 0) {
+    return <Notice title={t('reports.emptyTitle')} />;
+  }
+  return (
+    <>
+      <RowGroup>
+        {items.map(group => {
+          const title = getGroupLabel(params.groupBy, group);
+          return (
+            <ListRow
+              key={group.key}
+              title={title}
+              subtitle={describeFigures(group, measure)}
+              trailing={
+                <AppText variant="heading">
+                  {formatFigure(group, measure)}
+                </AppText>
+              }
+              onPress={() =>
+                navigation.navigate('ReportRecords', {
+                  title,
+                  query: { ...params, key: group.key },
+                })
+              }
+            >
+              <ProgressBar
+                color="brand"
+                ratio={computeRatio(group[measure], items[0][measure])}
+              />
+            </ListRow>
+          );
+        })}
+      </RowGroup>
+      {groupCount > items.length && (
+        <Notice
+          title={t('reports.truncated', {
+            shownCount: items.length,
+            groupCount,
+          })}
+        />
+      )}
+    </>
+  );
+}
