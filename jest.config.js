@@ -1,5 +1,6 @@
 const ES_MODULE_PACKAGES = [
   '(jest-)?react-native[^/]*',
+  '@notifee',
   '@react-native[^/]*',
   '@react-navigation',
   '@shopify/flash-list',

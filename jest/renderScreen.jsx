@@ -3,6 +3,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
 import MockAdapter from 'axios-mock-adapter';
 import { Text } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { client } from '../src/api/client';
 import { SheetProvider } from '../src/components/sheets/SheetProvider';
 import { ToastHost } from '../src/components/ToastHost';
@@ -52,20 +53,22 @@ export function renderScreen(component, options = {}) {
 
   render(
     <ServicesContext value={services}>
-      <QueryClientProvider client={queryClient}>
-        <NavigationContainer initialState={{ index: 1, routes }}>
-          <Stack.Navigator
-            screenOptions={{ headerShown: false }}
-            screenLayout={renderScreenLayout}
-          >
-            <Stack.Screen name="Subject" component={component} />
-            {['Home', ...otherRoutes].map(name => (
-              <Stack.Screen key={name} name={name} component={RouteName} />
-            ))}
-          </Stack.Navigator>
-        </NavigationContainer>
-        <ToastHost />
-      </QueryClientProvider>
+      <GestureHandlerRootView>
+        <QueryClientProvider client={queryClient}>
+          <NavigationContainer initialState={{ index: 1, routes }}>
+            <Stack.Navigator
+              screenOptions={{ headerShown: false }}
+              screenLayout={renderScreenLayout}
+            >
+              <Stack.Screen name="Subject" component={component} />
+              {['Home', ...otherRoutes].map(name => (
+                <Stack.Screen key={name} name={name} component={RouteName} />
+              ))}
+            </Stack.Navigator>
+          </NavigationContainer>
+          <ToastHost />
+        </QueryClientProvider>
+      </GestureHandlerRootView>
     </ServicesContext>,
   );
   return { services, queryClient };

@@ -1,9 +1,9 @@
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
-import { useContext, useEffect, useEffectEvent } from 'react';
+import { useContext, useEffect, useEffectEvent, useId } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useServices } from '../../services/ServicesContext';
-import { OpenSheetCountContext } from './SheetProvider';
+import { OverlayIdsContext } from './SheetProvider';
 
 /**
  * Covers the screen while it is mounted; Android's back button calls onClose.
@@ -12,15 +12,17 @@ import { OpenSheetCountContext } from './SheetProvider';
  */
 export function Overlay({ label, onClose, style, children }) {
   const { backButton } = useServices();
-  const setOpenSheetCount = useContext(OpenSheetCountContext);
+  const [overlayIds, setOverlayIds] = useContext(OverlayIdsContext);
+  const id = useId();
+  const isCovered = overlayIds.slice(0, -1).includes(id);
   const isFocused = useIsFocused();
   const close = useEffectEvent(() => onClose());
 
   useEffect(() => {
     Keyboard.dismiss();
-    setOpenSheetCount(count => count + 1);
-    return () => setOpenSheetCount(count => count - 1);
-  }, [setOpenSheetCount]);
+    setOverlayIds(ids => [...ids, id]);
+    return () => setOverlayIds(ids => ids.filter(otherId => otherId !== id));
+  }, [id, setOverlayIds]);
 
   useEffect(
     () => (isFocused ? backButton.subscribe(() => close()) : undefined),
@@ -31,7 +33,9 @@ export function Overlay({ label, onClose, style, children }) {
     <Portal>
       <View
         role="dialog"
-        aria-modal
+        collapsable={false}
+        aria-modal={!isCovered}
+        aria-hidden={isCovered}
         aria-label={label}
         style={[StyleSheet.absoluteFill, style]}
       >

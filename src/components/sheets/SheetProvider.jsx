@@ -2,7 +2,8 @@ import { PortalHost, PortalProvider } from '@gorhom/portal';
 import { createContext, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
-export const OpenSheetCountContext = createContext(null);
+/** Holds [ids, setIds] of the screen's open overlays, the topmost last. */
+export const OverlayIdsContext = createContext(null);
 
 /**
  * Wraps each screen: keeps it above the keyboard, and draws its sheets over it.
@@ -10,15 +11,15 @@ export const OpenSheetCountContext = createContext(null);
  * closes, and a modal would cover the toasts.
  */
 export function SheetProvider({ children }) {
-  const [openSheetCount, setOpenSheetCount] = useState(0);
+  const [overlayIds, setOverlayIds] = useState([]);
   return (
-    <OpenSheetCountContext value={setOpenSheetCount}>
+    <OverlayIdsContext value={[overlayIds, setOverlayIds]}>
       <PortalProvider shouldAddRootHost={false}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <View style={styles.fill}>
             <View
               collapsable={false}
-              aria-hidden={openSheetCount > 0}
+              aria-hidden={overlayIds.length > 0}
               style={styles.fill}
             >
               {children}
@@ -27,7 +28,7 @@ export function SheetProvider({ children }) {
           </View>
         </KeyboardAvoidingView>
       </PortalProvider>
-    </OpenSheetCountContext>
+    </OverlayIdsContext>
   );
 }
 
