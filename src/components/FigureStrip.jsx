@@ -2,17 +2,28 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../theme';
 import { AppText } from './AppText';
 
-// The characters that fit side by side at 360 dp in the large size.
+// The characters that fit side by side at 360 dp, in the large and in the small size.
 const LARGE_CHARACTER_COUNT = 18;
+const SMALL_CHARACTER_COUNT = 30;
 
 /** Figures side by side; each is { label, value, color } with value as text. */
 export function FigureStrip({ figures }) {
   const maxLength = Math.max(...figures.map(({ value }) => `${value}`.length));
   const isCompact = maxLength * figures.length > LARGE_CHARACTER_COUNT;
+  const isWrapped = maxLength * figures.length > SMALL_CHARACTER_COUNT;
+  const columnCount = isWrapped ? 2 : figures.length;
+  const width = `${Math.floor(10000 / columnCount) / 100}%`;
   return (
     <View style={styles.strip}>
       {figures.map(({ label, value, color }, index) => (
-        <View key={label} style={[styles.figure, index > 0 && styles.divided]}>
+        <View
+          key={label}
+          style={[
+            styles.figure,
+            { width },
+            index % columnCount > 0 && styles.divided,
+          ]}
+        >
           <AppText
             variant={isCompact ? 'title' : 'display'}
             color={color}
@@ -30,7 +41,7 @@ export function FigureStrip({ figures }) {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row' },
-  figure: { flex: 1, paddingHorizontal: spacing.xs },
+  strip: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
+  figure: { flexGrow: 1, paddingHorizontal: spacing.xs },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.border },
 });

@@ -33,7 +33,6 @@ GROUP_HEADERS = {
 SCRAP_REASON_LABELS: dict[str, str] = {
     ScrapReason.DIMENSION: "Ölçü hatası",
     ScrapReason.MATERIAL: "Malzeme",
-    ScrapReason.SETUP: "Ayar",
     ScrapReason.OTHER: "Diğer",
 }
 
