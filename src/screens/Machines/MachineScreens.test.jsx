@@ -1,0 +1,194 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
+import { addDaysToDate, formatDate, getToday } from '../../utils/dates';
+import { FactoryTwinScreen } from './FactoryTwinScreen';
+import { FaultReportScreen } from './FaultReportScreen';
+import { MachineDetailScreen } from './MachineDetailScreen';
+import { MachineFormScreen } from './MachineFormScreen';
+import { MachinesScreen } from './MachinesScreen';
+import { MaintenanceDetailScreen } from './MaintenanceDetailScreen';
+import { MaintenanceFormScreen } from './MaintenanceFormScreen';
+import { MaintenanceHistoryScreen } from './MaintenanceHistoryScreen';
+
+const OPERATOR = { isAdmin: false, modules: ['production'] };
+const MACHINE = {
+  id: 'machine-1',
+  code: 'AB-02',
+  name: 'Abkant Pres',
+  location: null,
+  active: true,
+  status: 'idle',
+  activeCards: [],
+  queuedCards: [],
+  queuedCardCount: 0,
+  downtimeRecords: [],
+  unresolvedRecords: [],
+  shifts: [],
+};
+const FAULT = {
+  id: 'record-1',
+  no: 'BK-2027-0001',
+  kind: 'fault',
+  status: 'open',
+  description: 'Hidrolik kaçak',
+  machine: MACHINE,
+  photoKeys: [],
+  createdAt: new Date(Date.now() - 80 * 60000).toISOString(),
+  resolvedAt: null,
+};
+const PLANNED = {
+  ...FAULT,
+  kind: 'planned',
+  dueDate: getToday(),
+  repeatDays: 30,
+};
+const FAULTED_MACHINE = {
+  ...MACHINE,
+  status: 'fault',
+  downtimeRecords: [FAULT],
+};
+
+async function press(name, role = 'button') {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+function getSentBody(method) {
+  return JSON.parse(server.history[method][0].data);
+}
+
+function renderTwin(machine) {
+  server.onGet('/factory').reply(200, { machines: [machine] });
+  renderScreen(FactoryTwinScreen, { otherRoutes: ['MachineDetail'] });
+}
+
+function renderRecord(record, member) {
+  server.onGet('/maintenance-records/record-1').reply(200, record);
+  server.onPost().reply(200, record);
+  renderScreen(MaintenanceDetailScreen, { params: { id: record.id }, member });
+}
+
+function renderMachineForm(machine) {
+  server.onPatch().reply(200, machine);
+  renderScreen(MachineFormScreen, { params: { machine } });
+}
+
+test('the twin shows the age of a fault', async () => {
+  renderTwin(FAULTED_MACHINE);
+
+  expect(
+    await screen.findByText(/^1 sa 2\d dk önce bildirildi$/),
+  ).toBeOnTheScreen();
+});
+
+test('the twin shows the progress of the active card', async () => {
+  const product = { name: 'Pano', unit: 'pcs' };
+  const card = { name: 'Büküm', product, goodQty: '148', targetQty: '200' };
+  renderTwin({ ...MACHINE, status: 'running', activeCards: [card] });
+
+  expect(await screen.findByText('148 / 200 adet')).toBeOnTheScreen();
+});
+
+test('a tile of the twin opens its machine', async () => {
+  renderTwin(MACHINE);
+  await press(/Abkant Pres/);
+
+  expect(await screen.findByText('route: MachineDetail')).toBeOnTheScreen();
+});
+
+test('the planned list marks overdue maintenance', async () => {
+  const record = { ...PLANNED, dueDate: addDaysToDate(getToday(), -3) };
+  server.onGet('/maintenance-records').reply(200, buildPage([record]));
+  renderScreen(MachinesScreen, { params: { tab: 'maintenance' } });
+
+  expect(await screen.findByText('3 gün gecikti')).toBeOnTheScreen();
+});
+
+test('the history names a fault that has no description', async () => {
+  const record = { ...FAULT, description: null };
+  server.onGet('/maintenance-records').reply(200, buildPage([record]));
+  renderScreen(MaintenanceHistoryScreen, { params: { machine: MACHINE } });
+
+  expect(await screen.findByText('Arıza')).toBeOnTheScreen();
+});
+
+test('an operator can only report a fault on a machine', async () => {
+  server.onGet('/machines/machine-1').reply(200, MACHINE);
+  renderScreen(MachineDetailScreen, {
+    params: { id: MACHINE.id },
+    member: OPERATOR,
+  });
+
+  expect(await screen.findByText('Arıza bildir')).toBeOnTheScreen();
+  expect(
+    screen.queryByRole('button', { name: /Düzenle|Bakım planla/ }),
+  ).toBeNull();
+});
+
+test('the machine form does not send an unchanged status', async () => {
+  renderMachineForm({ ...MACHINE, status: 'running' });
+  await press('Kaydet');
+  await screen.findByText('route: Home');
+
+  expect(getSentBody('patch')).not.toHaveProperty('status');
+});
+
+test('the machine form warns before it resolves a fault', async () => {
+  renderMachineForm(FAULTED_MACHINE);
+  await press('Kullanıma hazır', 'radio');
+
+  expect(
+    screen.getByText('Açık arızalar giderildi olarak kapatılır.'),
+  ).toBeOnTheScreen();
+});
+
+test('a suggestion becomes the description of a fault', async () => {
+  server.onPost('/maintenance-records').reply(201, FAULT);
+  renderScreen(FaultReportScreen, { params: { machine: MACHINE } });
+  await press('Yağ kaçağı', 'radio');
+  await press('Bildirimi gönder');
+  await screen.findByText('Arıza bildirildi');
+
+  expect(getSentBody('post')).toEqual({
+    kind: 'fault',
+    machineId: MACHINE.id,
+    description: 'Yağ kaçağı',
+    photoKeys: [],
+  });
+});
+
+test('an operator cannot resolve a fault', async () => {
+  renderRecord(FAULT, OPERATOR);
+  await screen.findByText(FAULT.description);
+
+  expect(screen.queryByRole('button', { name: 'Giderildi' })).toBeNull();
+});
+
+test('completing repeated maintenance shows the next date first', async () => {
+  renderRecord(PLANNED);
+  await press('Tamamla');
+
+  expect(
+    screen.getByText(formatDate(addDaysToDate(getToday(), 30))),
+  ).toBeOnTheScreen();
+});
+
+test('cancelling maintenance sends its reason', async () => {
+  renderRecord(PLANNED);
+  await press('Diğer işlemler');
+  await press('Bakımı iptal et');
+  await userEvent.paste(screen.getByLabelText('Neden'), 'Satıldı');
+  await press('İptal et');
+  await screen.findByText('Bakım iptal edildi');
+
+  expect(getSentBody('post')).toEqual({ reason: 'Satıldı' });
+});
+
+test('the repeat interval is sent as a number', async () => {
+  server.onPatch().reply(200, PLANNED);
+  renderScreen(MaintenanceFormScreen, { params: { record: PLANNED } });
+  await userEvent.paste(screen.getByLabelText('Tekrar aralığı'), '45');
+  await press('Kaydet');
+  await screen.findByText('route: Home');
+
+  expect(getSentBody('patch').repeatDays).toBe(45);
+});

@@ -1,0 +1,169 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
+import { PersonFormScreen } from './PersonFormScreen';
+import { PersonnelScreen } from './PersonnelScreen';
+import { ShiftAssignScreen } from './ShiftAssignScreen';
+import { ShiftTemplateFormScreen } from './ShiftTemplateFormScreen';
+import { abbreviateTemplate } from './shiftTemplates';
+import { addWeeks, formatWeek, getCurrentWeekStart } from './weeks';
+
+const WEEK_START = getCurrentWeekStart();
+const TEMPLATE = {
+  id: 'template-1',
+  name: 'Gece',
+  start: '22:00',
+  end: '06:00',
+  active: true,
+};
+const PERSON = { id: 'person-1', name: 'Örnek Kişi', active: true };
+const SHIFT = {
+  id: 'shift-1',
+  date: WEEK_START,
+  templateId: TEMPLATE.id,
+  template: TEMPLATE,
+  startsAt: `${WEEK_START}T19:00:00Z`,
+  endsAt: `${WEEK_START}T23:00:00Z`,
+};
+const CONFLICT = {
+  personName: PERSON.name,
+  templateName: TEMPLATE.name,
+  date: WEEK_START,
+  reason: 'overlap',
+};
+
+async function press(name, role = 'button') {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+function renderPlan(assignments, templates = [TEMPLATE]) {
+  const row = { ...PERSON, assignments, minuteCount: assignments.length * 240 };
+  server.onGet('/shift-templates').reply(200, buildPage(templates));
+  server.onGet('/shift-plan').reply(200, buildPage([row]));
+  server.onDelete().reply(204);
+  renderScreen(PersonnelScreen);
+}
+
+function renderAssignForm(personIds) {
+  server.onGet('/shift-templates').reply(200, buildPage([TEMPLATE]));
+  server.onGet('/persons').reply(200, buildPage([PERSON]));
+  renderScreen(ShiftAssignScreen, {
+    params: { weekStart: WEEK_START, personIds },
+  });
+}
+
+test('the plan asks for a template before it shows the grid', async () => {
+  renderPlan([], []);
+
+  expect(await screen.findByText('Henüz vardiya yok')).toBeOnTheScreen();
+});
+
+test('a shift is removed from its day', async () => {
+  renderPlan([SHIFT]);
+  await press(/Pazartesi: Gece/);
+  await press('Kaldır: Gece');
+
+  await waitFor(() =>
+    expect(server.history.delete[0].url).toBe('/shift-assignments/shift-1'),
+  );
+});
+
+test('clearing a week from a row names only that person', async () => {
+  renderPlan([SHIFT]);
+  await press(/4 sa/);
+  await press('Haftayı temizle');
+  await press('Temizle');
+  await screen.findByText('Hafta temizlendi');
+
+  expect(server.history.delete[0].params).toEqual({
+    weekStart: WEEK_START,
+    personId: PERSON.id,
+  });
+});
+
+test('an empty week offers to copy the previous one', async () => {
+  renderPlan([]);
+  await screen.findByText('0 sa');
+  await press('Kopyala');
+
+  expect(
+    screen.getByText(formatWeek(addWeeks(WEEK_START, -1))),
+  ).toBeOnTheScreen();
+});
+
+test('a copy lists the shifts that it skipped', async () => {
+  server
+    .onPost('/shift-plan/copy')
+    .reply(200, { createdIds: ['shift-2'], conflicts: [CONFLICT] });
+  renderPlan([SHIFT]);
+  await press('Kopyala');
+  await userEvent.press(screen.getAllByText('Kopyala').pop());
+
+  expect(await screen.findByText('Çakışıyor')).toBeOnTheScreen();
+});
+
+test('assigning needs a person', async () => {
+  renderAssignForm([]);
+  await screen.findByText(PERSON.name);
+  await press('Vardiya ata');
+
+  expect(await screen.findByText('En az bir kişi seçin')).toBeOnTheScreen();
+});
+
+test('after an overlap the other shifts can be assigned', async () => {
+  server
+    .onPost()
+    .reply(({ data }) =>
+      JSON.parse(data).skipConflicts
+        ? [201, { createdIds: ['a', 'b', 'c', 'd'], conflicts: [CONFLICT] }]
+        : [409, { code: 'shift_overlap', details: { conflicts: [CONFLICT] } }],
+    );
+  renderAssignForm([PERSON.id]);
+  await screen.findByText(PERSON.name);
+  await press('5 vardiya ata');
+  await press('Diğerlerini ata');
+
+  expect(await screen.findByText('4 vardiya atandı')).toBeOnTheScreen();
+});
+
+test('the template form says that a night shift ends the next day', async () => {
+  renderScreen(ShiftTemplateFormScreen, { params: { template: TEMPLATE } });
+
+  expect(
+    await screen.findByText('Süre: 8 sa · Ertesi gün biter'),
+  ).toBeOnTheScreen();
+});
+
+test('a person can be deactivated', async () => {
+  server.onPatch('/persons/person-1').reply(200, PERSON);
+  renderScreen(PersonFormScreen, { params: { person: PERSON } });
+  await press('Aktif', 'switch');
+  await press('Kaydet');
+  await screen.findByText('route: Home');
+
+  expect(JSON.parse(server.history.patch[0].data).active).toBe(false);
+});
+
+test.each([
+  [
+    ['Sabah', 'ikindi'],
+    ['S', 'İ'],
+  ],
+  [
+    ['Gündüz', 'Gece'],
+    ['Gü', 'Ge'],
+  ],
+  [
+    ['Vardiya 1', 'Vardiya 2'],
+    ['V1', 'V2'],
+  ],
+])('%j are abbreviated as %j', (names, expected) => {
+  const templates = names.map(name => ({ id: name, name }));
+
+  expect(
+    templates.map(template => abbreviateTemplate(template, templates)),
+  ).toEqual(expected);
+});
+
+test('a week across two years names both months', () => {
+  expect(formatWeek('2026-12-28')).toBe('28 Ara – 3 Oca 2027');
+});
