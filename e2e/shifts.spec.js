@@ -42,7 +42,6 @@ test('a week assigned to everyone is copied to the next', async ({ page }) => {
   await tap(page, 'Tümünü seç');
   await tap(page, '10 vardiya ata');
   await expect(getText(page, '40 sa')).toHaveCount(2);
-  await tap(page, 'İletiyi gizle');
   await tap(page, 'Kopyala');
   await tap(page.getByRole('dialog'), 'Kopyala');
   await tap(page, 'Tamam');

@@ -1,4 +1,4 @@
-import { getField, openApp, tap } from '../support/app';
+import { getField, getText, openApp, tap } from '../support/app';
 import { choosePhoto } from '../support/device';
 import { test } from '../support/fixtures';
 import {
@@ -49,6 +49,9 @@ test('machines of the demo company', async ({ page }) => {
   await tap(page, 'Tümü');
   await capture(page, 'machines-history');
   await tap(page, 'Geri');
+  await getText(page, 'Bakım ve arıza geçmişi').evaluate(element =>
+    element.scrollIntoView(),
+  );
   await capture(page, 'machines-detail-end');
   await tap(page, 'QR kod');
   await capture(page, 'machines-qr');
@@ -60,6 +63,9 @@ test('machines of the demo company', async ({ page }) => {
   await capture(page, 'machines-form');
   await tap(page, 'Bakımda', 'radio');
   await getField(page, 'Açıklama').fill('Conta değişecek');
+  await getField(page, 'Açıklama').evaluate(element =>
+    element.scrollIntoView(),
+  );
   await capture(page, 'machines-form-status');
 });
 

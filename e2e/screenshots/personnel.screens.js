@@ -11,7 +11,7 @@ test('personnel of the demo company', async ({ page }) => {
   await tap(page, /^Örnek Kişi 1, .* Pazartesi/);
   await capture(page, 'personnel-day');
   await tap(page, 'Kapat');
-  await tap(page, /^Örnek Kişi 1\s+Lazer/);
+  await tap(page, /^Örnek Kişi 1 Lazer/);
   await capture(page, 'personnel-person-menu');
   await tap(page, 'Haftayı temizle');
   await capture(page, 'personnel-clear');

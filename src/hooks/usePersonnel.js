@@ -67,7 +67,7 @@ export function useAssignShift(options) {
 }
 
 /** Sends { templateId, personIds, dates, machine }. */
-export function useAssignShifts({ skipConflicts = false, ...options }) {
+export function useAssignShifts({ skipConflicts, ...options }) {
   return useSave(
     ({ machine, ...values }, config) =>
       assignShifts(

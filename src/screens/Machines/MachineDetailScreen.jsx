@@ -3,10 +3,8 @@ import Printer from 'lucide-react-native/icons/printer';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { DetailRow } from '../../components/DetailRow';
-import { CardHeader } from '../../components/DocumentCard';
 import { Footer } from '../../components/Footer';
 import { HeaderButton } from '../../components/IconButton';
 import { QueryContent } from '../../components/QueryContent';
@@ -16,6 +14,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { ShareFileButton } from '../../components/ShareFileButton';
 import { useAccess } from '../../hooks/useAccess';
 import { useMachine } from '../../hooks/useMachines';
+import { joinParts } from '../../utils/format';
 import {
   ActiveCards,
   History,
@@ -24,7 +23,7 @@ import {
   UpcomingMaintenance,
 } from './MachineSections';
 import { MaintenanceCard } from './MaintenanceCard';
-import { describeMachineStatus } from './statuses';
+import { StatusCard } from './StatusCard';
 
 export function MachineDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -131,20 +130,11 @@ function MachineActions({ machine, onEdit }) {
 }
 
 function Summary({ machine }) {
-  const { t } = useTranslation();
+  const details = joinParts(machine.model, machine.location);
   return (
-    <Card>
-      <CardHeader
-        title={machine.name}
-        subtitle={machine.model}
-        status={describeMachineStatus(machine)}
-      />
-      {Boolean(machine.location) && (
-        <DetailRow
-          label={t('machines.form.location')}
-          value={machine.location}
-        />
-      )}
-    </Card>
+    <StatusCard machine={machine}>
+      <AppText variant="header">{machine.name}</AppText>
+      {Boolean(details) && <AppText color="textSecondary">{details}</AppText>}
+    </StatusCard>
   );
 }

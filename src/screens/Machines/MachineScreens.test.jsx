@@ -134,7 +134,7 @@ test('the machine form does not send an unchanged status', async () => {
 
 test('the machine form warns before it resolves a fault', async () => {
   renderMachineForm(FAULTED_MACHINE);
-  await press('Kullanıma hazır', 'radio');
+  await press('Hazır', 'radio');
 
   expect(
     screen.getByText('Açık arızalar giderildi olarak kapatılır.'),

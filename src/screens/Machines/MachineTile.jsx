@@ -1,45 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { Column, Row } from '../../components/Layout';
+import { Column } from '../../components/Layout';
 import { ProgressBar } from '../../components/ProgressBar';
-import { sizes, spacing, tones } from '../../theme';
 import { joinParts } from '../../utils/format';
 import { describeCardProgress } from './cardProgress';
 import { DowntimeAge } from './DowntimeAge';
-import { getRecordTitle, MACHINE_STATUSES } from './statuses';
+import { StatusCard } from './StatusCard';
+import { getRecordTitle } from './statuses';
 
 export function MachineTile({ machine, onPress }) {
-  const { t } = useTranslation();
-  const { icon: Icon, tone, color } = MACHINE_STATUSES[machine.status];
   return (
-    <Card onPress={onPress} style={styles.tile}>
-      <Row
-        gap="xs"
-        wrap
-        style={[styles.band, { backgroundColor: tones[tone].background }]}
-      >
-        <Icon size={sizes.smallIcon} color={tones[tone].color} />
-        <AppText variant="label" color={color} style={styles.status}>
-          {t(`machines.statuses.${machine.status}`)}
-        </AppText>
-        <AppText
-          variant="label"
-          color={color}
-          numberOfLines={1}
-          style={styles.code}
-        >
-          {machine.code}
-        </AppText>
-      </Row>
-      <Column gap="xs" style={styles.body}>
-        <AppText variant="title" numberOfLines={2}>
-          {machine.name}
-        </AppText>
-        <Activity machine={machine} />
-      </Column>
-    </Card>
+    <StatusCard machine={machine} onPress={onPress} style={styles.tile}>
+      <AppText variant="title" numberOfLines={2}>
+        {machine.name}
+      </AppText>
+      <Activity machine={machine} />
+    </StatusCard>
   );
 }
 
@@ -101,10 +78,6 @@ function ActiveCard({ cards: [card, ...otherCards] }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, minHeight: 132, gap: 0, padding: 0, overflow: 'hidden' },
-  band: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  status: { flexGrow: 1 },
-  code: { flexShrink: 1 },
-  body: { flexGrow: 1, padding: spacing.md },
+  tile: { flexGrow: 1, minHeight: 132 },
   card: { flexGrow: 1, justifyContent: 'space-between' },
 });

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { StatusChip } from '../../components/StatusChip';
-import { formatDate } from '../../utils/dates';
 import { joinParts } from '../../utils/format';
+import { formatWeekday } from './weeks';
 
 /** The shifts that the server did not store, each with its reason. */
 export function ConflictList({ conflicts }) {
@@ -15,7 +15,7 @@ export function ConflictList({ conflicts }) {
           key={index}
           title={conflict.personName}
           subtitle={joinParts(
-            formatDate(conflict.date, 'd MMM EEE'),
+            formatWeekday(conflict.date),
             conflict.templateName,
           )}
           trailing={

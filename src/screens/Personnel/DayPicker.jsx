@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Field } from '../../components/forms/Field';
 import { Row } from '../../components/Layout';
 import { Touchable } from '../../components/Touchable';
-import { colors, radii, spacing } from '../../theme';
+import { colors, radii } from '../../theme';
 import { DayLabel } from './DayLabel';
 import { formatWeekday } from './weeks';
 
@@ -39,7 +39,7 @@ export function DayPicker({ dates, selection }) {
 }
 
 const styles = StyleSheet.create({
-  days: { marginHorizontal: -spacing.sm },
+  days: { marginHorizontal: -2 },
   target: { flex: 1, padding: 2 },
   day: {
     paddingVertical: 6,

@@ -13,8 +13,8 @@ import { Section } from '../../components/Section';
 import { Sheet } from '../../components/sheets/Sheet';
 import { useAssignShift, useRemoveShift } from '../../hooks/usePersonnel';
 import { colors, sizes } from '../../theme';
-import { formatTimeRange } from '../../utils/shifts';
 import { joinParts } from '../../utils/format';
+import { formatTimeRange } from '../../utils/shifts';
 import { hideErrorToast } from '../../utils/toast';
 import { ShiftBadge } from './ShiftBadge';
 import { formatTemplateTimes } from './shiftTemplates';
@@ -81,7 +81,6 @@ function ShiftChoices({ values, choices, templates, onAssigned }) {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { machine: null } });
   const assign = useAssignShift({
-    successMessage: t('personnel.plan.assigned'),
     onSuccess: onAssigned,
     // The sheet shows an overlap itself, where the toast would cover the choices.
     onError: error => error.code === 'shift_overlap' && hideErrorToast(),

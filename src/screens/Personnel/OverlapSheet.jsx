@@ -5,7 +5,7 @@ import { Sheet } from '../../components/sheets/Sheet';
 import { ConflictList } from './ConflictList';
 
 /** Lists a refused batch's overlaps, and offers the rest of its shiftCount shifts. */
-export function OverlapSheet({ conflicts, shiftCount, saveOthers, onClose }) {
+export function OverlapSheet({ conflicts, shiftCount, save, onClose }) {
   const { t } = useTranslation();
   return (
     <Sheet
@@ -23,8 +23,8 @@ export function OverlapSheet({ conflicts, shiftCount, saveOthers, onClose }) {
             <Button
               fill
               label={t('personnel.assign.assignOthers')}
-              isLoading={saveOthers.isPending}
-              onPress={saveOthers.submit}
+              isLoading={save.isPending}
+              onPress={save.submit}
             />
           )}
         </>

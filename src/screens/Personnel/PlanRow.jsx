@@ -24,9 +24,9 @@ export function PlanRow({
       <Touchable onPress={onPersonPress} style={styles.person}>
         <AppText variant="title" numberOfLines={1} style={styles.name}>
           {person.name}
-          <AppText variant="caption">
-            {`  ${person.active ? (person.role ?? '') : t('common.inactive')}`}
-          </AppText>
+        </AppText>
+        <AppText variant="caption" numberOfLines={1} style={styles.role}>
+          {person.active ? person.role : t('common.inactive')}
         </AppText>
         <AppText variant="caption">{t('dates.hours', { hours })}</AppText>
       </Touchable>
@@ -88,7 +88,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     paddingTop: spacing.xs,
   },
-  name: { flex: 1 },
+  name: { flexShrink: 1 },
+  role: { flex: 1 },
   target: { flex: 1, minHeight: sizes.touchTarget, padding: 2 },
   cell: { flexGrow: 1, gap: 2, overflow: 'hidden', borderRadius: 10 },
   freeCell: {

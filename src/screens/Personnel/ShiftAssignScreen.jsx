@@ -1,5 +1,6 @@
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -82,13 +83,19 @@ function AssignForm({ weekStart, personIds, templates, onSuccess }) {
     name: 'personIds',
     requiredMessage: t('personnel.assign.personsRequired'),
   });
+  const [conflicts, setConflicts] = useState(null);
   const save = useAssignShifts({
     form,
+    // While the overlaps are shown, the only way to submit is to accept them.
+    skipConflicts: conflicts !== null,
     onSuccess,
-    // OverlapSheet shows the overlaps, and the toast would cover its buttons.
-    onError: error => error.code === 'shift_overlap' && hideErrorToast(),
+    onError: error => {
+      if (error.code === 'shift_overlap') {
+        hideErrorToast();
+        setConflicts(error.details.conflicts);
+      }
+    },
   });
-  const saveOthers = useAssignShifts({ form, onSuccess, skipConflicts: true });
   const shiftCount = dates.values.length * persons.values.length;
 
   return (
@@ -99,6 +106,7 @@ function AssignForm({ weekStart, personIds, templates, onSuccess }) {
             control={control}
             name="templateId"
             label={t('personnel.assign.template')}
+            hint={templates.length === 0 && t('personnel.assign.noTemplates')}
             options={templates.map(template => ({
               value: template.id,
               label: formatTemplateLabel(template),
@@ -122,12 +130,12 @@ function AssignForm({ weekStart, personIds, templates, onSuccess }) {
         />
       </Footer>
       <DiscardGuard control={control} />
-      {save.error?.code === 'shift_overlap' && (
+      {conflicts && (
         <OverlapSheet
-          conflicts={save.error.details.conflicts}
+          conflicts={conflicts}
           shiftCount={shiftCount}
-          saveOthers={saveOthers}
-          onClose={save.reset}
+          save={save}
+          onClose={() => setConflicts(null)}
         />
       )}
     </>
