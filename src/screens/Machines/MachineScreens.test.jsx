@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
+import { enterText, press } from '../../../jest/userActions';
 import { addDaysToDate, formatDate, getToday } from '../../utils/dates';
 import { FactoryTwinScreen } from './FactoryTwinScreen';
 import { FaultReportScreen } from './FaultReportScreen';
@@ -47,10 +48,6 @@ const FAULTED_MACHINE = {
   status: 'fault',
   downtimeRecords: [FAULT],
 };
-
-async function press(name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
 
 function getSentBody(method) {
   return JSON.parse(server.history[method][0].data);
@@ -176,7 +173,7 @@ test('cancelling maintenance sends its reason', async () => {
   renderRecord(PLANNED);
   await press('Diğer işlemler');
   await press('Bakımı iptal et');
-  await userEvent.paste(screen.getByLabelText('Neden'), 'Satıldı');
+  await enterText('Neden', 'Satıldı');
   await press('İptal et');
   await screen.findByText('Bakım iptal edildi');
 
@@ -186,7 +183,7 @@ test('cancelling maintenance sends its reason', async () => {
 test('the repeat interval is sent as a number', async () => {
   server.onPatch().reply(200, PLANNED);
   renderScreen(MaintenanceFormScreen, { params: { record: PLANNED } });
-  await userEvent.paste(screen.getByLabelText('Tekrar aralığı'), '45');
+  await enterText('Tekrar aralığı', '45');
   await press('Kaydet');
   await screen.findByText('route: Home');
 

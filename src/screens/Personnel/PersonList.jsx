@@ -2,15 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
-import { IconCircle } from '../../components/IconCircle';
+import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
 import { SearchField } from '../../components/SearchField';
 import { StatusChip } from '../../components/StatusChip';
 import { usePersons } from '../../hooks/usePersonnel';
 import { useSearch } from '../../hooks/useSearch';
-import { getInitials, joinParts } from '../../utils/format';
+import { joinParts } from '../../utils/format';
 
 /** The EmptyState props of a list that has no person. */
 export function useNoPersonsState() {
@@ -54,13 +53,7 @@ export function PersonList() {
             person.role,
             person.memberId && t('personnel.person.hasLogin'),
           )}
-          leading={
-            <IconCircle>
-              <AppText aria-hidden variant="label" color="brand">
-                {getInitials(person.name)}
-              </AppText>
-            </IconCircle>
-          }
+          leading={<Avatar name={person.name} />}
           trailing={
             !person.active && <StatusChip label={t('common.inactive')} />
           }

@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
+import { press } from '../../../jest/userActions';
 import { PersonFormScreen } from './PersonFormScreen';
 import { PersonnelScreen } from './PersonnelScreen';
 import { ShiftAssignScreen } from './ShiftAssignScreen';
@@ -30,10 +31,6 @@ const CONFLICT = {
   date: WEEK_START,
   reason: 'overlap',
 };
-
-async function press(name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
 
 function renderPlan(assignments, templates = [TEMPLATE]) {
   const row = { ...PERSON, assignments, minuteCount: assignments.length * 240 };
