@@ -1,0 +1,160 @@
+import Printer from 'lucide-react-native/icons/printer';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card, Panel, RowGroup } from '../../components/Card';
+import { DeliveryHistory } from '../../components/deliveries/DeliveryHistory';
+import {
+  SupplyOrderDetails,
+  SupplyOrderTotals,
+} from '../../components/deliveries/SupplyOrderDetails';
+import { DetailRow } from '../../components/DetailRow';
+import { CardHeader } from '../../components/DocumentCard';
+import { Footer } from '../../components/Footer';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { ProgressBar } from '../../components/ProgressBar';
+import { QueryContent } from '../../components/QueryContent';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { Section } from '../../components/Section';
+import { ShareFileButton } from '../../components/ShareFileButton';
+import { useOpenRecord } from '../../hooks/useOpenRecord';
+import { usePurchase } from '../../hooks/usePurchasing';
+import { formatTimestamp } from '../../utils/dates';
+import { computeRatio, computeTotal } from '../../utils/decimals';
+import { formatMoney, formatQuantity, joinParts } from '../../utils/format';
+import { PurchaseMenu } from './PurchaseMenu';
+import { describePurchaseStatus, isPurchasePending } from './purchaseStatus';
+
+export function PurchaseDetailScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { id } = route.params;
+  const query = usePurchase(id);
+  const order = query.data;
+  return (
+    <Screen
+      title={order?.no ?? t('modules.purchasing')}
+      subtitle={order?.accountName}
+      actions={
+        order && (
+          <>
+            <ShareFileButton
+              icon={Printer}
+              label={t('deliveries.print')}
+              path={`/documents/purchases/${id}`}
+            />
+            <PurchaseMenu order={order} />
+          </>
+        )
+      }
+    >
+      <QueryContent query={query}>
+        {() => (
+          <>
+            <ScrollContent isRefreshable>
+              <PurchaseSummary order={order} />
+              <PurchaseLines order={order} />
+              <DeliveryHistory order={order} />
+            </ScrollContent>
+            {isPurchasePending(order) && (
+              <Footer>
+                <Button
+                  fill
+                  variant="secondary"
+                  label={t('purchasing.receiveAll')}
+                  onPress={() =>
+                    navigation.push('PurchaseReceive', { id, isFull: true })
+                  }
+                />
+                <Button
+                  fill
+                  label={t('purchasing.receipt')}
+                  onPress={() => navigation.push('PurchaseReceive', { id })}
+                />
+              </Footer>
+            )}
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function PurchaseSummary({ order }) {
+  const { t } = useTranslation();
+  const closeKey = order.status === 'cancelled' ? 'cancelled' : 'closedShort';
+  return (
+    <Card>
+      <CardHeader
+        title={t('purchasing.order')}
+        subtitle={formatTimestamp(order.createdAt)}
+        status={describePurchaseStatus(order)}
+      />
+      {Boolean(order.closeReason) && (
+        <Notice
+          tone="neutral"
+          title={t(`purchasing.${closeKey}`)}
+          description={order.closeReason}
+        />
+      )}
+      <SupplyOrderDetails
+        order={order}
+        accountKind="supplier"
+        isPending={isPurchasePending(order)}
+      >
+        <DetailRow
+          label={t('purchasing.warehouse')}
+          value={order.warehouseName}
+        />
+      </SupplyOrderDetails>
+      <Panel>
+        <SupplyOrderTotals
+          total={order.total}
+          vatRate={order.vatRate}
+          postedAmount={order.postedAmount}
+        />
+      </Panel>
+    </Card>
+  );
+}
+
+function PurchaseLines({ order }) {
+  const { t } = useTranslation();
+  const getOpenHandler = useOpenRecord();
+  return (
+    <Section title={t('common.lines')}>
+      <RowGroup>
+        {order.lines.map(({ id, product, ...line }) => (
+          <ListRow
+            key={id}
+            title={product.name}
+            subtitle={`${formatQuantity(line.qty, product.unit)} × ${formatMoney(line.unitPrice)}`}
+            trailing={
+              <AppText variant="title">
+                {formatMoney(computeTotal([line]))}
+              </AppText>
+            }
+            onPress={getOpenHandler('product', product.id)}
+          >
+            <ProgressBar
+              ratio={computeRatio(line.receivedQty, line.qty)}
+              color="success"
+            />
+            <AppText variant="caption">
+              {joinParts(
+                t('purchasing.receivedQty', {
+                  qty: formatQuantity(line.receivedQty, product.unit),
+                }),
+                isPurchasePending(order) &&
+                  t('deliveries.remainingQty', {
+                    qty: formatQuantity(line.remainingQty, product.unit),
+                  }),
+              )}
+            </AppText>
+          </ListRow>
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,119 @@
+import { useNavigation } from '@react-navigation/native';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { SupplyOrderTermsFields } from '../../components/deliveries/SupplyOrderTermsFields';
+import { FormContent } from '../../components/forms/FormContent';
+import { ProductLines } from '../../components/forms/ProductLines';
+import { Notice } from '../../components/Notice';
+import { AccountField } from '../../components/pickers/AccountField';
+import {
+  getDefaultWarehouseId,
+  WarehouseField,
+  WithWarehouses,
+} from '../../components/pickers/WarehouseField';
+import { QueryContent } from '../../components/QueryContent';
+import { Screen } from '../../components/Screen';
+import { useAccess } from '../../hooks/useAccess';
+import { usePurchase, useSavePurchase } from '../../hooks/usePurchasing';
+import { computeTotal } from '../../utils/decimals';
+import { buildOrderDefaults, includeWarehouse } from '../../utils/deliveries';
+import { PurchaseLineFields } from './PurchaseLineFields';
+
+export function PurchaseFormScreen({ route }) {
+  const { t } = useTranslation();
+  const id = route.params?.id;
+  return (
+    <Screen title={t(id ? 'purchasing.edit' : 'purchasing.create')}>
+      <WithWarehouses>
+        {warehouses =>
+          id ? (
+            <SavedPurchaseForm id={id} warehouses={warehouses} />
+          ) : (
+            <PurchaseForm warehouses={warehouses} />
+          )
+        }
+      </WithWarehouses>
+    </Screen>
+  );
+}
+
+function SavedPurchaseForm({ id, warehouses }) {
+  return (
+    <QueryContent query={usePurchase(id)}>
+      {order => (
+        <PurchaseForm
+          order={order}
+          warehouses={includeWarehouse(
+            warehouses,
+            order.warehouseId,
+            order.warehouseName,
+          )}
+        />
+      )}
+    </QueryContent>
+  );
+}
+
+function PurchaseForm({ order, warehouses }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { company } = useAccess();
+  const form = useForm({
+    defaultValues: {
+      ...buildOrderDefaults(order, company),
+      warehouseId: order?.warehouseId ?? getDefaultWarehouseId(warehouses),
+      lines: order?.lines ?? [],
+    },
+  });
+  const { control } = form;
+  const save = useSavePurchase(order?.id, {
+    form,
+    successMessage: t('common.saved'),
+    onSuccess: ({ id }) =>
+      order
+        ? navigation.goBack()
+        : navigation.replace('PurchaseDetail', { id }),
+  });
+  const deliveredLineIds = (order?.deliveries ?? []).flatMap(delivery =>
+    delivery.lines.map(line => line.lineId),
+  );
+  const hasDeliveries = deliveredLineIds.length > 0;
+  return (
+    <FormContent form={form} save={save}>
+      {hasDeliveries && <Notice title={t('purchasing.lockedHint')} />}
+      <Card>
+        <AccountField
+          control={control}
+          kind="supplier"
+          disabled={hasDeliveries}
+        />
+        <WarehouseField
+          control={control}
+          label={t('purchasing.warehouse')}
+          warehouses={warehouses}
+          disabled={hasDeliveries}
+        />
+      </Card>
+      <ProductLines
+        control={control}
+        createLine={product => ({ product, qty: null, unitPrice: null })}
+        canRemove={line => !deliveredLineIds.includes(line.id)}
+        renderFields={(path, line) => (
+          <PurchaseLineFields form={form} path={path} line={line} />
+        )}
+      />
+      <PurchaseTerms
+        control={control}
+        isVatLocked={
+          order?.status === 'partial' || order?.status === 'received'
+        }
+      />
+    </FormContent>
+  );
+}
+
+function PurchaseTerms(props) {
+  const lines = useWatch({ control: props.control, name: 'lines' });
+  return <SupplyOrderTermsFields total={computeTotal(lines)} {...props} />;
+}

@@ -1,0 +1,122 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Plus from 'lucide-react-native/icons/plus';
+import Truck from 'lucide-react-native/icons/truck';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DocumentCard } from '../../components/DocumentCard';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { ShareFileButton } from '../../components/ShareFileButton';
+import { TabBar } from '../../components/TabBar';
+import { usePurchases } from '../../hooks/usePurchasing';
+import { useSearch } from '../../hooks/useSearch';
+import { toBusinessDate } from '../../utils/dates';
+import { formatMoney } from '../../utils/format';
+import {
+  describePurchaseStatus,
+  isPurchasePending,
+  PENDING_STATUSES,
+} from './purchaseStatus';
+
+const TAB_STATUSES = {
+  pending: PENDING_STATUSES,
+  received: ['received'],
+  cancelled: ['cancelled'],
+};
+
+export function PurchaseListScreen({ navigation }) {
+  const { t } = useTranslation();
+  const [tab, setTab] = useState('pending');
+  const search = useSearch();
+  const filters = { status: TAB_STATUSES[tab], search: search.term };
+  const query = usePurchases(filters);
+  const tabs = Object.keys(TAB_STATUSES).map(value => ({
+    value,
+    label: t(`purchasing.tabs.${value}`),
+  }));
+  return (
+    <Screen
+      title={t('modules.purchasing')}
+      actions={
+        <ShareFileButton
+          icon={FileSpreadsheet}
+          label={t('purchasing.export')}
+          path="/exports/purchases"
+          params={filters}
+        />
+      }
+      tabBar={<TabBar tabs={tabs} value={tab} onChange={setTab} />}
+    >
+      <PagedList
+        query={query}
+        variant="cards"
+        filters={
+          <SearchField
+            search={search}
+            placeholder={t('purchasing.search')}
+            canScan
+          />
+        }
+        isFiltered={Boolean(search.term)}
+        emptyState={{
+          icon: Truck,
+          badgeIcon: Plus,
+          title: t(`purchasing.empty.${tab}`),
+          hint: t('purchasing.emptyHint'),
+        }}
+        action={{
+          label: t('purchasing.create'),
+          onPress: () => navigation.navigate('PurchaseForm'),
+        }}
+        renderItem={order => (
+          <PurchaseCard
+            order={order}
+            onPress={() =>
+              navigation.navigate('PurchaseDetail', { id: order.id })
+            }
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+function PurchaseCard({ order, onPress }) {
+  const { t } = useTranslation();
+  const status = describePurchaseStatus(order);
+  const hasDueDate = isPurchasePending(order) && Boolean(order.dueDate);
+  const isReceived = order.status === 'received';
+  return (
+    <DocumentCard
+      title={order.accountName}
+      subtitle={order.no}
+      status={status}
+      progress={
+        order.status !== 'cancelled' && {
+          label: t(getProgressKey(order), {
+            pendingLineCount: order.pendingLineCount,
+            lineCount: order.lineCount,
+          }),
+          ratio: order.receivedPercent / 100,
+          color: status.tone,
+        }
+      }
+      date={hasDueDate ? order.dueDate : toBusinessDate(order.createdAt)}
+      isDueDate={hasDueDate}
+      amountText={formatMoney(
+        isReceived ? order.postedAmount : order.totalWithVat,
+      )}
+      onPress={onPress}
+    />
+  );
+}
+
+function getProgressKey(order) {
+  if (isPurchasePending(order)) {
+    return 'purchasing.pendingLines';
+  }
+  return order.closeReason
+    ? 'purchasing.closedShort'
+    : 'purchasing.receivedLines';
+}
