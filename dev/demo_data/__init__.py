@@ -54,6 +54,8 @@ def load_demo_data(app: Flask) -> None:
             if days_ago and (today - timedelta(days=days_ago)).weekday() == SUNDAY:
                 continue
             workshop.days_ago = days_ago
+            if days_ago == 0:
+                workshop.mark_inboxes_read()
             for index, step in enumerate(DAILY_STEPS):
                 clock.move_to(get_start_time(days_ago) + STEP_INTERVAL * index)
                 step(workshop)

@@ -82,6 +82,10 @@ class Workshop:
                 add_member(user, login["name"], **permissions)
             commit_transaction()
 
+    def mark_inboxes_read(self) -> None:
+        for client in self.clients.values():
+            client.post("/notifications/read-all")
+
     def create_random(self, topic: str) -> Random:
         """Return a generator that depends only on topic and the day."""
         return Random(f"{topic}:{self.days_ago}")

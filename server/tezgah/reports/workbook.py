@@ -5,8 +5,8 @@ from datetime import date
 from typing import Any
 
 from tezgah.exports.files import GeneratedFile
+from tezgah.exports.labels import VALUE_LABELS
 from tezgah.exports.workbook import CellType, SheetColumn, SheetData, write_workbook
-from tezgah.production.models import ScrapReason
 from tezgah.products.models import UNIT_LABELS
 from tezgah.reports.aggregation import NO_KEY, Figures, ReportQuery, list_groups
 from tezgah.reports.services import Subject, add_ratios, get_report
@@ -28,12 +28,6 @@ GROUP_HEADERS = {
     "customer": "Müşteri",
     "warehouse": "Depo",
     "category": "Kategori",
-}
-
-SCRAP_REASON_LABELS: dict[str, str] = {
-    ScrapReason.DIMENSION: "Ölçü hatası",
-    ScrapReason.MATERIAL: "Malzeme",
-    ScrapReason.OTHER: "Diğer",
 }
 
 # A sheet has those of these columns that its groups have.
@@ -81,5 +75,5 @@ def _get_group_label(group_by: str, row: Figures) -> Any:
     if group_by == "day":
         return date.fromisoformat(row["key"])
     if group_by == "scrap_reason":
-        return SCRAP_REASON_LABELS[row["key"]]
+        return VALUE_LABELS[row["key"]]
     return row["name"] or row["key"]
