@@ -1,11 +1,16 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { formatDecimalInput } from '../../utils/decimalInput';
 import { computeTotal, computeVat } from '../../utils/decimals';
 import { formatMoney } from '../../utils/format';
 import { DetailRow } from '../DetailRow';
 import { DocumentTotals } from '../DocumentTotals';
 import { Row } from '../Layout';
 import { DecimalField, MoneyField } from './DecimalField';
+
+// The characters that a half-width field shows beside its unit at 360 dp.
+const MAX_HALF_WIDTH_LENGTH = 8;
 
 /** The quantity, unit price and amount of the ProductLines line at path. children go between. */
 export function PricedLineFields({
@@ -21,11 +26,14 @@ export function PricedLineFields({
     control,
     name: [`${path}.qty`, `${path}.unitPrice`],
   });
+  const isStacked = [qty, unitPrice].some(
+    value => formatDecimalInput(value).length > MAX_HALF_WIDTH_LENGTH,
+  );
   return (
     <>
-      <Row align="flex-start">
+      <Row align="stretch" style={isStacked && styles.stacked}>
         <DecimalField
-          fill
+          fill={!isStacked}
           control={control}
           name={`${path}.qty`}
           label={t('sales.line.qty')}
@@ -34,7 +42,7 @@ export function PricedLineFields({
           validate={validateQty}
         />
         <MoneyField
-          fill
+          fill={!isStacked}
           control={control}
           name={`${path}.unitPrice`}
           label={t('sales.line.unitPrice')}
@@ -64,3 +72,5 @@ export function FormTotals({ control }) {
     />
   );
 }
+
+const styles = StyleSheet.create({ stacked: { flexDirection: 'column' } });

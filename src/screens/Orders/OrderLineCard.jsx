@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card, Panel } from '../../components/Card';
+import { DetailRow } from '../../components/DetailRow';
 import { FigureStrip } from '../../components/FigureStrip';
 import { ProgressBar } from '../../components/ProgressBar';
 import { useAccess } from '../../hooks/useAccess';
@@ -14,22 +15,39 @@ import { formatNumber, formatQuantity } from '../../utils/format';
 import { PricedLineRow } from '../Sales/PricedLineRow';
 import { computeLineProgress } from './orderStatus';
 
+// A longer figure would wrap in a quarter of the card at 360 dp.
+const MAX_STRIP_FIGURE_LENGTH = 6;
+
 export function OrderLineCard({ line }) {
-  const { t } = useTranslation();
-  const figures = [
-    { label: t('orders.produced'), value: formatNumber(line.producedQty) },
-    { label: t('orders.shipped'), value: formatNumber(line.shippedQty) },
-    { label: t('orders.remaining'), value: formatNumber(line.remainingQty) },
-  ];
   return (
     <Card>
       <PricedLineRow line={line} style={styles.header} />
       <ProgressBar {...computeLineProgress(line)} color="success" />
-      <Panel>
-        <FigureStrip figures={figures} />
-      </Panel>
+      <LineFigures line={line} />
       {toBig(line.uncoveredQty).gt(0) && <UncoveredQty line={line} />}
     </Card>
+  );
+}
+
+function LineFigures({ line }) {
+  const { t } = useTranslation();
+  const figures = [
+    { label: t('orders.ordered'), value: formatNumber(line.qty) },
+    { label: t('orders.produced'), value: formatNumber(line.producedQty) },
+    { label: t('orders.shipped'), value: formatNumber(line.shippedQty) },
+    { label: t('orders.remaining'), value: formatNumber(line.remainingQty) },
+  ];
+  const fitsStrip = figures.every(
+    ({ value }) => value.length <= MAX_STRIP_FIGURE_LENGTH,
+  );
+  return (
+    <Panel style={fitsStrip && styles.strip}>
+      {fitsStrip ? (
+        <FigureStrip figures={figures} />
+      ) : (
+        figures.map(figure => <DetailRow key={figure.label} {...figure} />)
+      )}
+    </Panel>
   );
 }
 
@@ -63,5 +81,6 @@ function UncoveredQty({ line }) {
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: 0, paddingVertical: 0 },
+  strip: { paddingHorizontal: 0 },
   action: { marginVertical: -spacing.sm },
 });

@@ -5,6 +5,7 @@ import { WithWarehouses } from '../../components/pickers/WarehouseField';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { useReceipt, useUpdateDraft } from '../../hooks/useSales';
+import { joinParts } from '../../utils/format';
 import { getAccount } from './formValues';
 import { ReceiptFields } from './ReceiptFields';
 
@@ -12,7 +13,10 @@ export function DraftEditScreen({ navigation, route }) {
   const { t } = useTranslation();
   const query = useReceipt(route.params.id);
   return (
-    <Screen title={t('sales.editDraft')} subtitle={query.data?.orderNo}>
+    <Screen
+      title={t('sales.editDraft')}
+      subtitle={joinParts(query.data?.orderNo, query.data?.accountName)}
+    >
       <WithWarehouses>
         {warehouses => (
           <QueryContent query={query}>

@@ -21,7 +21,7 @@ export function ReceiptFields({ control, warehouses, isShipment }) {
   return (
     <>
       <Card>
-        <AccountField control={control} kind="customer" disabled={isShipment} />
+        {!isShipment && <AccountField control={control} kind="customer" />}
         <WarehouseField
           control={control}
           warehouses={warehouses}
