@@ -7,10 +7,7 @@ const LONG_NAME =
   'Örnek Uluslararası Elektromekanik Pano ve Otomasyon Sistemleri Sanayi Ticaret AŞ';
 
 function tapInSheet(page, name) {
-  return page
-    .getByRole('dialog')
-    .getByRole('button', { name, exact: true })
-    .click();
+  return tap(page.getByRole('dialog'), name);
 }
 
 /** Creates an order whose first line has a work order, and returns it. */
@@ -43,7 +40,7 @@ async function createOrder(api, { customerName, productName, qty, unitPrice }) {
 }
 
 async function captureEnd(page, name) {
-  await page.mouse.move(180, 400);
+  await page.mouse.move(8, 400);
   await page.mouse.wheel(0, 3000);
   await capture(page, name);
 }

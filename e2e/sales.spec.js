@@ -1,0 +1,114 @@
+import { getStockQty } from './support/api';
+import { getField, getText, openApp, tap } from './support/app';
+import { expect, test } from './support/fixtures';
+import { createMember } from './support/members';
+import { createCabinet, createCustomer } from './support/sales';
+
+/** Fills the customer and one line of an order or a receipt. */
+async function fillDocument(page, qty) {
+  await tap(page, 'Müşteri');
+  await tap(page, /Örnek Elektrik/);
+  await tap(page, 'Ürün ekle');
+  await tap(page, /Pano Kabini/);
+  await getField(page, 'Miktar').fill(qty);
+}
+
+/** Taps the form's button, confirms the posting and dismisses its result. */
+async function postForm(page, buttonName = 'Kesinleştir') {
+  await tap(page, buttonName);
+  await tap(page.getByRole('dialog'), 'Kesinleştir');
+  await tap(page, 'Tamam');
+}
+
+test('acceptance 6: a sale below the critical level alerts the stock members', async ({
+  page,
+  secondPage,
+  api,
+}) => {
+  await createCustomer(api);
+  await createCabinet(api, { criticalLevel: '20', stock: '25' });
+  await openApp(secondPage, await createMember(api, { modules: ['stock'] }));
+  await openApp(page, api);
+
+  await tap(page, 'Satış Fişleri');
+  await tap(page, 'Yeni satış fişi');
+  await fillDocument(page, '6');
+  await postForm(page);
+
+  await tap(secondPage, 'Bildirimler: 1 okunmamış');
+  await expect(
+    secondPage
+      .getByRole('button', { name: /Kritik stok: Pano Kabini/ })
+      .first(),
+  ).toBeVisible();
+  await tap(secondPage, 'Geri');
+  await tap(secondPage, 'Stok');
+  const stockRow = secondPage.getByRole('button', { name: /^Pano Kabini/ });
+  await expect(getText(stockRow, '19 adet')).toBeVisible();
+  await expect(getText(stockRow, 'Kritik')).toBeVisible();
+});
+
+test('acceptance 8: an inactive product leaves the picker but not Movements', async ({
+  page,
+  api,
+}) => {
+  await createCabinet(api, { stock: '25' });
+  await createCabinet(api, { code: 'MM-002', name: 'Raf Konsolu' });
+  await openApp(page, api);
+
+  await tap(page, 'Ürünler');
+  await tap(page, /Pano Kabini/);
+  await tap(page, /düzenle/i);
+  await tap(page, /^Aktif/, 'switch');
+  await tap(page, 'Kaydet');
+  await expect(getText(page, 'Pasif')).toBeVisible();
+
+  await openApp(page, api);
+  await tap(page, 'Satış Fişleri');
+  await tap(page, 'Yeni satış fişi');
+  await tap(page, 'Ürün ekle');
+  await expect(getText(page, 'Raf Konsolu')).toBeVisible();
+  await expect(getText(page, 'Pano Kabini')).toHaveCount(0);
+
+  await openApp(page, api);
+  await tap(page, 'Stok');
+  await tap(page, 'Hareketler', 'tab');
+  await expect(
+    page.getByRole('button', { name: /Pano Kabini.*\+25/ }),
+  ).toBeVisible();
+});
+
+test('an order is shipped, partly returned and closed short', async ({
+  page,
+  api,
+}) => {
+  const customer = await createCustomer(api);
+  const cabinet = await createCabinet(api, { stock: '196' });
+  await openApp(page, api);
+
+  await tap(page, 'Siparişler');
+  await tap(page, 'Yeni sipariş');
+  await fillDocument(page, '200');
+  await tap(page, 'Kaydet');
+  await tap(page, 'Sevk et');
+  await getField(page, 'Miktar').fill('120');
+  await postForm(page);
+  await expect(getText(page, 'Kısmi sevk')).toBeVisible();
+
+  await tap(page, /^SF-/);
+  await tap(page, 'İade / ters kayıt');
+  await getField(page, 'Pano Kabini').fill('20');
+  await getField(page, 'Neden').fill('Nakliyede hasar gördü');
+  await postForm(page, 'Ters kayıt yap');
+  await expect(getText(page, 'Geri alınan: 20 adet')).toBeVisible();
+
+  await tap(page, 'Geri');
+  await tap(page, 'Diğer işlemler');
+  await tap(page, /^Eksik kapat/);
+  await getField(page, 'Neden').fill('Müşteri kalandan vazgeçti');
+  await tap(page, 'Eksik kapat');
+
+  await expect(getText(page, 'Tamamlandı')).toBeVisible();
+  expect(await getStockQty(api, cabinet)).toBe('96');
+  expect((await api.get(`/accounts/${customer.id}`)).balance).toBe('75000.00');
+});
