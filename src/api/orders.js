@@ -36,8 +36,3 @@ export function reopenOrder(id, config) {
 export function cancelOrder(id, values, config) {
   return client.post(`/orders/${id}/cancel`, values, config);
 }
-
-/** @returns {Promise<Schemas['WorkOrderPage']>} */
-export function listWorkOrders(params) {
-  return client.get('/work-orders', { params });
-}

@@ -4,7 +4,6 @@ import {
   createOrder,
   getOrder,
   listOrders,
-  listWorkOrders,
   reopenOrder,
   updateOrder,
 } from '../api/orders';
@@ -27,14 +26,6 @@ export function useOrder(id) {
   return useApiQuery({
     queryKey: getQueryKey({ id }),
     queryFn: () => getOrder(id),
-  });
-}
-
-export function useWorkOrders(params) {
-  return usePagedQuery({
-    queryKey: ['production', 'orderWorkOrders'],
-    fetchPage: listWorkOrders,
-    params,
   });
 }
 

@@ -105,6 +105,10 @@ class SalesReceipt(CompanyRecord):
         return self.status != ReceiptStatus.DRAFT
 
     @property
+    def reverses_no(self) -> str | None:
+        return self.original.no if self.reverses_id and self.original else None
+
+    @property
     def vat_amount(self) -> Decimal:
         return self.grand_total - self.total
 

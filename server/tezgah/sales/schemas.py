@@ -56,7 +56,7 @@ class SalesReceiptSchema(SalesReceiptDraftSchema):
 
 class SalesReceiptDetailSchema(SalesReceiptSchema):
     order_no = fields.String(attribute="order.no")
-    reverses_no = fields.String(attribute="original.no")
+    reverses_no = fields.String(allow_none=True)
     reversals = fields.Nested(SalesReceiptSchema, many=True)
 
 

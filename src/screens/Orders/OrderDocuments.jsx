@@ -6,11 +6,11 @@ import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { StatusChip } from '../../components/StatusChip';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
-import { useWorkOrders } from '../../hooks/useOrders';
+import { useWorkOrders } from '../../hooks/useProduction';
 import { useReceipts } from '../../hooks/useSales';
 import { formatNumber, formatQuantity } from '../../utils/format';
+import { getWorkOrderStatus } from '../Production/presentation';
 import { ReceiptRows } from '../Sales/ReceiptRows';
-import { getWorkOrderStatus } from './orderStatus';
 
 export function OrderWorkOrders({ orderId }) {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ const STATUS_TONES = {
   in_production: 'info',
   partially_shipped: 'warning',
   completed: 'success',
-  cancelled: 'neutral',
+  cancelled: 'danger',
 };
 
 /** Returns the props of the order's StatusChip. */
@@ -29,19 +29,5 @@ export function computeOrderProgress({ lines }) {
   return {
     ratio: computeMean('ratio'),
     pendingRatio: computeMean('pendingRatio'),
-  };
-}
-
-const WORK_ORDER_TONES = {
-  planned: 'neutral',
-  in_progress: 'info',
-  done: 'success',
-  cancelled: 'neutral',
-};
-
-export function getWorkOrderStatus({ status }) {
-  return {
-    label: t(`orders.workOrderStatuses.${status}`),
-    tone: WORK_ORDER_TONES[status],
   };
 }
