@@ -58,7 +58,7 @@ test('acceptance 8: an inactive product leaves the picker but not Movements', as
 
   await tap(page, 'Ürünler');
   await tap(page, /Pano Kabini/);
-  await tap(page, /düzenle/i);
+  await tap(page, 'Ürünü düzenle');
   await tap(page, /^Aktif/, 'switch');
   await tap(page, 'Kaydet');
   await expect(getText(page, 'Pasif')).toBeVisible();

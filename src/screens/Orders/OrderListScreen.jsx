@@ -23,14 +23,11 @@ const PENDING_FILTERS = {
   partially_shipped: { status: 'partially_shipped' },
 };
 
-/** The route's overdue param starts with the overdue filter. */
-export function OrderListScreen({ navigation, route }) {
+export function OrderListScreen({ navigation }) {
   const { t } = useTranslation();
   const search = useSearch();
   const [tab, setTab] = useState('pending');
-  const [filter, setFilter] = useState(
-    route.params?.overdue ? 'overdue' : 'all',
-  );
+  const [filter, setFilter] = useState('all');
   const isPendingTab = tab === 'pending';
   const params = isPendingTab
     ? { pending: true, ...PENDING_FILTERS[filter] }
