@@ -6,7 +6,8 @@ import { buildCsvFile } from './support/imports';
 test.beforeEach(async ({ page, api }) => {
   await openApp(page, api);
   await tap(page, /^Ürünler/);
-  await tap(page, /içe aktar|İçe aktar/);
+  await tap(page, 'Diğer işlemler');
+  await tap(page, "Ürünleri Excel'den aktar");
 });
 
 test('a new company imports its products and sees their stock', async ({

@@ -18,6 +18,7 @@ HEADER = "Stok Kodu;Stok Adı;Birim;Miktar\n"
         ("A;Sac;kg;1.2.3", "D", "invalid_number", "1.2.3"),
         ("A;Sac;kg;NaN", "D", "invalid_number", "NaN"),
         ("A;Sac;kg;$5", "D", "invalid_number", "$5"),
+        ("A;Sac;kg;1,23E+08", "D", "scientific_notation", "1,23E+08"),
         ("A;Sac;kg;-5", "D", "negative", "-5"),
         ("A;Sac;kg;0,0001", "D", "too_many_decimals", "0,0001"),
         ("A;Sac;kg;1000000000", "D", "too_large", "1000000000"),
@@ -66,6 +67,13 @@ def test_workbook_cell_that_holds_no_number_is_an_error(api, value, code):
     content = build_workbook([HEADER.strip().split(";"), ["A", "Sac", "kg", value]])
 
     assert list_issues(api, "products", content) == [(2, "D", code)]
+
+
+@pytest.mark.parametrize("remark", ["(USD)", "(€)", "(KDV DAHİL)"])
+def test_price_in_other_terms_is_not_recognised(api, remark):
+    report = upload_file(api, "products", f"Stok Kodu;Satış Fiyatı {remark}\nA;5", dry_run=True)
+
+    assert [column["field"] for column in report["columns"]] == ["code", None]
 
 
 def test_missing_column_is_reported_once(api):

@@ -77,6 +77,8 @@ FILE_FORMS = {
     "extra columns": build_csv([["Sıra", *HEADER, "Raf"], *(["1", *row, "A3"] for row in ROWS)]),
     "reordered columns": build_csv([row[::-1] for row in (HEADER, *ROWS)]),
     "padded cells": build_csv([[f" {text}\u00a0" for text in row] for row in (HEADER, *ROWS)]),
+    "no-break spaces": build_csv().replace(b" ", "\u00a0".encode()),
+    "rules of dashes": build_csv([HEADER, ["-----"] * 6, *ROWS, ["====="]]),
     "upper case": replace_header("STOK KODU;STOK ADI;BİRİM;MİKTAR;KRİTİK SEVİYE;SATIŞ FİYATI"),
     "lower case": replace_header("stok kodu;stok adı;birim;miktar;kritik seviye;satış fiyatı"),
     "ascii headers": replace_header("Urun Kodu;Urun Adi;BIRIM;Miktar;Kritik Seviye;Satis Fiyati"),

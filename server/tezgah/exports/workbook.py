@@ -14,7 +14,7 @@ from tezgah.core.pagination import Page, PageRequest
 from tezgah.core.threads import run_in_thread
 from tezgah.exports.files import XLSX_TYPE, GeneratedFile
 
-BATCH_SIZE = 1000
+BATCH_SIZE = 500
 # A worksheet has 1,048,576 rows; further ones continue on another sheet.
 MAX_SHEET_ROW_COUNT = 1_048_575
 

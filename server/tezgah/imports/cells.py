@@ -38,7 +38,7 @@ _NUMBER_PATTERNS = {
 }
 _CURRENCY = re.compile(r"₺|TL\.?|TRY", re.IGNORECASE)
 _NEGATIVE = re.compile(r"-(.+)|(.+)-|\((.+)\)")
-_SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+)?E\+\d\d")
+_SCIENTIFIC_NOTATION = re.compile(r"-?\d([.,]\d+)?E[+-]\d\d")
 _MAX_NUMBER_LENGTH = 60
 
 
@@ -53,8 +53,8 @@ def fold_code(code: str) -> str:
     return re.sub("[İIı]", "i", code).lower()
 
 
-def parse_identifier(cell: Cell) -> str:
-    """Refuse 8,69E+12, which is what a spreadsheet leaves of a long numeric code in a CSV file."""
+def get_exact_text(cell: Cell) -> str:
+    """Refuse 8,69E+12, the rounded form in which a spreadsheet saves a long number to CSV."""
     if _SCIENTIFIC_NOTATION.fullmatch(cell.text):
         raise CellError("scientific_notation")
     return cell.text
@@ -74,7 +74,8 @@ def parse_number(cell: Cell, separator: DecimalSeparator | None) -> Decimal:
         return cell.number
     if len(cell.text) > _MAX_NUMBER_LENGTH:
         raise CellError("invalid_number")
-    text = _CURRENCY.sub("", unicodedata.normalize("NFKC", cell.text)).replace("−", "-").strip()
+    text = unicodedata.normalize("NFKC", get_exact_text(cell)).replace("−", "-")
+    text = _CURRENCY.sub("", text).strip()
     negative = _NEGATIVE.fullmatch(text)
     digits = ("".join(negative.groups("")) if negative else text.removeprefix("+")).strip()
     readings = {

@@ -12,15 +12,16 @@ from tezgah.imports.cells import (
     CellError,
     DecimalSeparator,
     fold_label,
+    get_exact_text,
     parse_choice,
-    parse_identifier,
     parse_number,
 )
 from tezgah.imports.sheets import Row
 
 CellParser = Callable[[Cell, DecimalSeparator | None], Any]
 
-_PARENTHESES = re.compile(r"[(\[][^()\[\]]*[)\]]")
+# A remark such as (TL) or (zorunlu) is ignored, unless it changes the meaning of an amount.
+_REMARK = re.compile(r"\((?![^()]*(?:usd|eur|dolar|döviz|[$€£]|dahil))[^()]*\)", re.IGNORECASE)
 # Accounting formats show an empty amount as a dash.
 _DASHES = ("-", "–", "—")
 
@@ -39,7 +40,7 @@ class Column:
 
 
 def build_text_parser(rule: fields.Field[Any]) -> CellParser:
-    return lambda cell, _: apply_rule(rule, parse_identifier(cell))
+    return lambda cell, _: apply_rule(rule, get_exact_text(cell))
 
 
 def build_number_parser(rule: fields.Field[Any]) -> CellParser:
@@ -63,16 +64,18 @@ def apply_rule(rule: fields.Field[Any], value: Any) -> Any:
 
 def recognize_columns(row: Row, columns: Sequence[Column]) -> dict[str, int]:
     """Return the column index of each field that row names."""
-    indexes = {
-        fold_label(_PARENTHESES.sub("", cell.text)): index
-        for index, cell in reversed(row.cells.items())
-    }
+    indexes = {_fold_header(cell.text): index for index, cell in reversed(row.cells.items())}
     mapping = {}
     for column in columns:
         labels = [label for label in map(fold_label, column.headers) if label in indexes]
         if labels:
             mapping[column.field] = indexes.pop(labels[0])
     return mapping
+
+
+def _fold_header(header: str) -> str:
+    # The currency signs survive as a letter, so that Fiyat ($) is not Fiyat.
+    return fold_label(re.sub("[$€£]", "x", _REMARK.sub("", header)))
 
 
 def score_header(row: Row, columns: Sequence[Column]) -> tuple[int, int]:

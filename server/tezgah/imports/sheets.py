@@ -28,7 +28,8 @@ _MAX_WORKSHEET_ROW_COUNT = 1_048_576
 _ENCODINGS = ["utf_8", "cp1254", "utf_16", "utf_16_le", "utf_16_be"]
 _DELIMITERS = ";\t,|"
 _ZIP_SIGNATURE = b"PK\x03\x04"
-_PADDING = re.compile(r"^[\s\u200b\ufeff]+")
+# No-break spaces become spaces; zero-width spaces and the DOS end-of-file mark are dropped.
+_INVISIBLE_CHARACTERS = str.maketrans("\u00a0\u202f", "  ", "\u200b\ufeff\x1a")
 # Programs write ="001" into a CSV file so that a spreadsheet keeps the zeros.
 _TEXT_FORMULA = re.compile(r'="([^"]*)"')
 
@@ -101,7 +102,7 @@ def _build_csv_cell(value: str) -> Cell | None:
 
 
 def _build_text_cell(value: str) -> Cell | None:
-    text = _PADDING.sub("", value).rstrip().rstrip("\u200b\x1a")
+    text = value.translate(_INVISIBLE_CHARACTERS).strip()
     return Cell(text) if text else None
 
 

@@ -145,8 +145,9 @@ def _is_total_row(row: Row, mapping: Mapping[str, int]) -> bool:
 
 
 def _is_data_row(row: Row, header: Row) -> bool:
-    # A printed report repeats its header on every page.
-    return row.number > header.number and row.cells != header.cells
+    # A printed report repeats its header on every page, and draws rules of dashes.
+    has_content = any(fold_label(cell.text) for cell in row.cells.values())
+    return row.number > header.number and row.cells != header.cells and has_content
 
 
 def _parse_row(
