@@ -10,14 +10,15 @@ const REPEAT_INTERVAL_MS = 2000;
 const MAX_VALUE_LENGTH = 120;
 
 /**
- * Resolves scanned and typed codes. Returns { readCode, submitCode, isPending, failure },
- * where failure is { title, description, onRetry }. The options are Scanner's props.
+ * Resolves scanned and typed codes; the options are Scanner's props.
+ * The returned failure is { title, description, onRetry }, or null.
  */
 export function useScan(options) {
   const { refTypes, isLookup, isContinuous, isActive, validateScan, onScan } =
     options;
   const { scanner } = useServices();
   const [failure, setFailure] = useState(null);
+  const [acceptedCount, setAcceptedCount] = useState(0);
   const isNewRead = useRepeatFilter(isActive);
   const { mutate, isPending } = useMutation({
     mutationFn: value => findRecord(value, refTypes, isLookup),
@@ -29,9 +30,9 @@ export function useScan(options) {
     isLocked.current = !isActive;
   }, [isActive]);
 
-  function refuse(description) {
+  function refuse(newFailure) {
     isLocked.current = false;
-    setFailure(description);
+    setFailure(newFailure);
   }
 
   function accept(result) {
@@ -44,6 +45,7 @@ export function useScan(options) {
       return;
     }
     isLocked.current = !isContinuous;
+    setAcceptedCount(count => count + 1);
     scanner.vibrate();
     onScan(result);
   }
@@ -66,7 +68,21 @@ export function useScan(options) {
     }
   }
 
-  return { readCode, submitCode, isPending, failure };
+  function reportAmbiguousRead() {
+    const title = t('scan.ambiguous');
+    if (!isLocked.current && failure?.title !== title) {
+      setFailure({ title, description: t('scan.ambiguousHint') });
+    }
+  }
+
+  return {
+    readCode,
+    submitCode,
+    reportAmbiguousRead,
+    isPending,
+    failure,
+    acceptedCount,
+  };
 }
 
 /**

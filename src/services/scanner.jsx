@@ -37,29 +37,44 @@ function useCamera() {
     : { status: statusWithoutCamera, hasTorch: false };
 }
 
-/** Fills its parent with the preview, and calls onRead(value) for every frame that holds a code. */
-function CameraView({ camera, isActive, isTorchOn, onRead, onError }) {
+/**
+ * Fills its parent with the preview. Each frame with one code calls onRead(value).
+ * A frame with different codes calls onAmbiguousRead, since a guess could open the wrong record.
+ */
+function CameraView({
+  camera,
+  isActive,
+  isTorchOn,
+  onRead,
+  onAmbiguousRead,
+  onError,
+}) {
   const isInForeground = useIsInForeground();
   const [isRunning, setIsRunning] = useState(false);
   const output = useBarcodeScannerOutput({
     barcodeFormats: BARCODE_FORMATS,
     onBarcodeScanned(barcodes) {
-      const value = barcodes[0]?.rawValue;
-      if (value) {
-        onRead(value);
+      const values = barcodes.map(barcode => barcode.rawValue).filter(Boolean);
+      if (new Set(values).size > 1) {
+        onAmbiguousRead();
+      } else if (values.length > 0) {
+        onRead(values[0]);
       }
     },
     onError,
   });
-  // Setting the torch fails on a stopped session, and on a camera without one.
-  const canSetTorch = camera.hasTorch && isRunning;
+  // Any torchMode fails on a stopped session or without a torch, so none is set until it is needed.
+  const [isTorchUsed, setIsTorchUsed] = useState(false);
+  if (isTorchOn && !isTorchUsed) {
+    setIsTorchUsed(true);
+  }
   const torchMode = isTorchOn ? 'on' : 'off';
   return (
     <Camera
       device={camera.device}
       outputs={[output]}
       isActive={isActive && isInForeground}
-      torchMode={canSetTorch ? torchMode : undefined}
+      torchMode={isTorchUsed && isRunning ? torchMode : undefined}
       onStarted={() => setIsRunning(true)}
       onStopped={() => setIsRunning(false)}
       onError={onError}

@@ -74,6 +74,7 @@ export function Scanner({ isActive = true, onClose, children, ...options }) {
               isActive={isActive}
               isTorchOn={isTorchOn}
               onRead={scan.readCode}
+              onAmbiguousRead={scan.reportAmbiguousRead}
               onError={() => setHasCameraFailed(true)}
             />
           )}
@@ -105,6 +106,7 @@ export function Scanner({ isActive = true, onClose, children, ...options }) {
         {scan.failure && <FailureNotice {...scan.failure} />}
         {children}
         <ManualCodeEntry
+          key={scan.acceptedCount}
           isOnlyInput={!hasCamera}
           isPending={scan.isPending}
           onSubmit={scan.submitCode}

@@ -1,0 +1,150 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { useForm } from 'react-hook-form';
+import { FAKE_PHOTO } from '../../../jest/fakeServices';
+import { renderScreen, server } from '../../../jest/renderScreen';
+import { getPhotoKeys } from '../../utils/photos';
+import { Button } from '../Button';
+import { PhotoField } from './PhotoField';
+import { PhotoGallery } from './PhotoGallery';
+
+function renderForm() {
+  const onSubmit = jest.fn();
+  function PhotoForm() {
+    const form = useForm({ defaultValues: { photos: [] } });
+    const submit = form.handleSubmit(values =>
+      onSubmit(getPhotoKeys(values.photos)),
+    );
+    return (
+      <>
+        <PhotoField control={form.control} name="photos" />
+        <Button label="Kaydet" onPress={submit} />
+      </>
+    );
+  }
+  return { onSubmit, ...renderScreen(PhotoForm) };
+}
+
+async function press(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+/** Returns the list of functions that each finish one upload with a key. */
+function deferUploads() {
+  const resolvers = [];
+  server
+    .onPost('/media')
+    .reply(
+      () =>
+        new Promise(resolve => resolvers.push(key => resolve([201, { key }]))),
+    );
+  return resolvers;
+}
+
+describe('PhotoField', () => {
+  test('photos keep their order when uploads finish out of order', async () => {
+    const uploads = deferUploads();
+    const { onSubmit, services } = renderForm();
+    services.photos.choosePhotos.mockResolvedValue([FAKE_PHOTO, FAKE_PHOTO]);
+    await press('Galeriden seç');
+    await waitFor(() => expect(uploads).toHaveLength(2));
+    await act(async () => {
+      uploads[1]('key-2');
+      uploads[0]('key-1');
+    });
+    await press('Kaydet');
+
+    expect(onSubmit).toHaveBeenCalledWith(['key-1', 'key-2']);
+  });
+
+  test('the form is not submitted during an upload', async () => {
+    deferUploads();
+    const { onSubmit } = renderForm();
+    await press('Kamera ile çek');
+    await press('Kaydet');
+
+    expect(await screen.findByText(/bitince tekrar deneyin/)).toBeOnTheScreen();
+    expect(onSubmit).not.toHaveBeenCalled();
+  });
+
+  test('a failed upload is kept and can be retried', async () => {
+    server.onPost('/media').networkErrorOnce();
+    server.onPost('/media').reply(201, { key: 'key-1' });
+    const { onSubmit } = renderForm();
+    await press('Kamera ile çek');
+    await press('Yeniden gönder: fotoğraf 1');
+    await press('Kaydet');
+
+    expect(onSubmit).toHaveBeenCalledWith(['key-1']);
+  });
+
+  test('a refused file says why, and blocks the form', async () => {
+    server.onPost('/media').reply(422, { code: 'invalid_image' });
+    const { onSubmit } = renderForm();
+    await press('Galeriden seç');
+    await screen.findByText(/fotoğraf olarak okunamadı/);
+    await press('Kaydet');
+
+    expect(onSubmit).not.toHaveBeenCalled();
+  });
+
+  test('a photo removed during its upload stays removed', async () => {
+    const uploads = deferUploads();
+    const { onSubmit } = renderForm();
+    await press('Kamera ile çek');
+    await press('Kaldır: fotoğraf 1');
+    await act(async () => uploads[0]('key-1'));
+    await press('Kaydet');
+
+    expect(onSubmit).toHaveBeenCalledWith([]);
+  });
+
+  test('no more than ten photos are taken', async () => {
+    deferUploads();
+    const { services } = renderForm();
+    services.photos.choosePhotos.mockResolvedValue(Array(12).fill(FAKE_PHOTO));
+    await press('Galeriden seç');
+
+    expect(await screen.findByText('Fotoğraflar · 10 / 10')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Galeriden seç' })).toBeNull();
+  });
+
+  test('a denied camera says where to allow it', async () => {
+    const { services } = renderForm();
+    services.photos.takePhoto.mockRejectedValue({ code: 'camera_denied' });
+    await press('Kamera ile çek');
+
+    expect(await screen.findByText(/ayarlarından açın/)).toBeOnTheScreen();
+  });
+});
+
+describe('PhotoGallery', () => {
+  function renderGallery() {
+    const photos = [
+      { key: 'key-1', caption: 'Gönderim' },
+      { key: 'key-2', caption: 'Dönüş' },
+    ];
+    renderScreen(() => <PhotoGallery photos={photos} />);
+  }
+
+  test('a photo is requested with the bearer token', async () => {
+    renderGallery();
+    await waitFor(() => expect(server.history.get).toHaveLength(2));
+
+    expect(server.history.get[0].headers.Authorization).toBe('Bearer token');
+  });
+
+  test('the viewer steps to the next photo', async () => {
+    renderGallery();
+    await press('Fotoğraf 1');
+    await press('Sonraki fotoğraf');
+
+    expect(screen.getByText('Dönüş')).toBeOnTheScreen();
+  });
+
+  test('the viewer says when a photo cannot be loaded', async () => {
+    renderGallery();
+    await press('Fotoğraf 1');
+
+    expect(await screen.findByText('Fotoğraf yüklenemedi')).toBeOnTheScreen();
+  });
+});
