@@ -12,6 +12,9 @@ import { Field } from './Field';
 import { ReadingChoice } from './ReadingChoice';
 import { useDecimalField } from './useDecimalField';
 
+// The characters that fit between the buttons at 360 dp.
+const MAX_FULL_SIZE_LENGTH = 8;
+
 /**
  * A quantity with minus and plus buttons; see useDecimalField for its value and
  * rules. It sits beside its label and fills when set, or with isLarge spans the
@@ -49,6 +52,7 @@ function Stepper({ field, label, isLarge }) {
   const { t } = useTranslation();
   const qty = toBig(field.value);
   const isFilled = !isLarge && qty.gt(0);
+  const isLong = field.inputProps.value.length > MAX_FULL_SIZE_LENGTH;
   const color = isFilled ? 'onBrand' : 'text';
   const buttonStyle = [styles.button, isLarge && styles.largeButton];
   return (
@@ -78,7 +82,8 @@ function Stepper({ field, label, isLarge }) {
         style={[
           controlStyles.input,
           styles.input,
-          isLarge && styles.largeInput,
+          isLarge && !isLong && styles.largeInput,
+          !isLarge && isLong && styles.longInput,
           { color: colors[color] },
         ]}
         {...field.inputProps}
@@ -97,7 +102,7 @@ function Stepper({ field, label, isLarge }) {
 const styles = StyleSheet.create({
   label: { flex: 1 },
   stepper: { overflow: 'hidden' },
-  compact: { width: '64%' },
+  compact: { width: '68%' },
   filled: { backgroundColor: colors.slate, borderColor: colors.slate },
   button: { alignSelf: 'stretch' },
   largeButton: { width: 64, backgroundColor: colors.tint },
@@ -108,4 +113,5 @@ const styles = StyleSheet.create({
     fontSize: 17,
   },
   largeInput: { fontSize: 28 },
+  longInput: { fontSize: 13 },
 });

@@ -24,6 +24,7 @@ import { toBig } from '../../utils/decimals';
 import { formatMoney, formatQuantity, joinParts } from '../../utils/format';
 import { MovementRow } from '../Stock/MovementRow';
 import { ProductQrSheet } from './ProductQr';
+import { ProjectionPanel } from './ProjectionPanel';
 import { RecipeSection } from './RecipeSection';
 
 // The characters that fit beside the QR code at 360 dp in the largest size.
@@ -152,6 +153,7 @@ function TotalStockCard({ product }) {
         </Column>
         <QrCode value={product.qrValue} size={88} />
       </Row>
+      <ProjectionPanel product={product} />
     </Card>
   );
 }

@@ -11,6 +11,7 @@ import { useAccess } from '../../hooks/useAccess';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { useRecipe } from '../../hooks/useProducts';
 import { joinParts } from '../../utils/format';
+import { RecipeCostCard } from './RecipeCostCard';
 
 /** A product's components and steps, with a link to the editor for the products module. */
 export function RecipeSection({ product }) {
@@ -40,6 +41,9 @@ export function RecipeSection({ product }) {
         <QueryContent query={query}>
           {recipe => <RecipeRows recipe={recipe} />}
         </QueryContent>
+      )}
+      {hasModule('reports') && query.data?.lines.length > 0 && (
+        <RecipeCostCard recipe={query.data} />
       )}
     </Section>
   );
