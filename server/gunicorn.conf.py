@@ -7,8 +7,7 @@ worker_class = "gevent"
 
 
 def post_worker_init(worker: Any) -> None:
-    """Make psycopg2 yield to other requests while it waits for PostgreSQL."""
     # Imported here, after the worker has monkey-patched the standard library.
-    from psycogreen.gevent import patch_psycopg
+    from tezgah.core.database_wait import install_wait_callback
 
-    patch_psycopg()
+    install_wait_callback(worker.wsgi.config["DATABASE_TIMEOUT_SECONDS"])

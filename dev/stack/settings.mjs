@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import path from 'node:path';
 
@@ -21,6 +23,15 @@ export function replaceDatabaseName(databaseUrl, name) {
   return databaseUrl.replace(/\/[^/?]*(\?.*)?$/, `/${name}$1`);
 }
 
+/** Generates the key on first use, so that no known key can reach production. */
+function loadSecretKey(dataDirectory) {
+  const keyPath = path.join(dataDirectory, 'secret-key');
+  if (!existsSync(keyPath)) {
+    writeFileSync(keyPath, randomBytes(32).toString('hex'), { mode: 0o600 });
+  }
+  return readFileSync(keyPath, 'utf8');
+}
+
 /** Returns the environment of the server's processes and the preview. */
 export function buildEnvironment({ name, databaseUrl, dataDirectory, ports }) {
   return {
@@ -28,12 +39,15 @@ export function buildEnvironment({ name, databaseUrl, dataDirectory, ports }) {
     DATABASE_URL: databaseUrl,
     REDIS_URL: process.env.REDIS_URL ?? 'redis://127.0.0.1:6379/0',
     REDIS_PREFIX: name,
-    SECRET_KEY: 'development-only-key-that-protects-no-real-data',
+    SECRET_KEY: loadSecretKey(dataDirectory),
+    REQUIRE_HTTPS: 'false',
+    LOG_LEVEL: 'warning',
     MEDIA_DIRECTORY: path.join(dataDirectory, 'media'),
     MAIL_SERVER: '127.0.0.1',
     MAIL_PORT: String(ports.smtp),
     MAIL_USE_TLS: 'false',
     MAIL_SENDER: 'Tezgah <tezgah@example.com>',
+    REQUEST_LIMIT_PER_SESSION: '100000/minute',
     SIGN_IN_LIMIT_PER_ADDRESS: '1000/hour',
     SIGN_IN_LIMIT_PER_IP: '10000/hour',
     API_PORT: String(ports.api),

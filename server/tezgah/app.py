@@ -13,6 +13,8 @@ from tezgah.companies.routes import blueprint as companies_blueprint
 from tezgah.config import load_config
 from tezgah.core.error_handlers import register_error_handlers
 from tezgah.core.events import init_event_publisher
+from tezgah.core.https import init_https
+from tezgah.core.logs import init_logging
 from tezgah.core.openapi import create_api
 from tezgah.core.tasks import init_celery
 from tezgah.delivery_actions.routes import blueprint as delivery_actions_blueprint
@@ -94,6 +96,7 @@ def create_app() -> Flask:
     app = Flask("tezgah", static_folder=None)
     app.config.update(load_config())
 
+    init_logging(app)
     db.init_app(app)
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
     jwt.init_app(app)
@@ -102,6 +105,7 @@ def create_app() -> Flask:
     init_celery(app, BEAT_SCHEDULE)
     init_event_publisher(app)
     init_socket_server(app)
+    init_https(app)
 
     api = create_api(app)
     for blueprint in BLUEPRINTS:

@@ -1,7 +1,10 @@
 """Flask extensions, bound to an application by create_app."""
 
+import hashlib
+
+from flask import current_app, request
 from flask_jwt_extended import JWTManager
-from flask_limiter import Limiter
+from flask_limiter import ApplicationLimit, Limiter
 from flask_limiter.util import get_remote_address
 from flask_mail import Mail
 from flask_migrate import Migrate
@@ -22,8 +25,20 @@ class Base(DeclarativeBase):
     )
 
 
+def _get_session_key() -> str:
+    """Identify the caller by token, since a whole factory shares one IP address."""
+    authorization = request.headers.get("Authorization")
+    if not authorization:
+        return get_remote_address()
+    return hashlib.sha256(authorization.encode()).hexdigest()
+
+
+_session_limit = ApplicationLimit(
+    lambda: current_app.config["REQUEST_LIMIT_PER_SESSION"], key_function=_get_session_key
+)
+
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
 jwt = JWTManager()
-limiter = Limiter(get_remote_address)
+limiter = Limiter(get_remote_address, application_limits=[_session_limit])
 mail = Mail()
 migrate = Migrate()

@@ -115,6 +115,7 @@ def upgrade() -> None:
         sa.Column("company_id", sa.Uuid(), nullable=True),
         sa.Column("request_path", sa.String(), nullable=False),
         sa.Column("request_hash", sa.String(), nullable=False),
+        sa.Column("modules", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("response_status", sa.Integer(), nullable=True),
         sa.Column("response_body", sa.String(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),

@@ -10,31 +10,26 @@ from flask_jwt_extended import create_access_token
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
+from tezgah.auth.code_mail import send_code_mail
 from tezgah.auth.models import SignInCode
 from tezgah.companies.services import get_profile
 from tezgah.core.clock import get_current_time
 from tezgah.core.context import get_user_session
 from tezgah.core.errors import AuthenticationError
 from tezgah.core.identity import User, UserSession
-from tezgah.core.mail import send_mail_after_commit
+from tezgah.core.mail import enqueue_mail
 from tezgah.core.transaction import commit_transaction
 from tezgah.extensions import db
 
 CODE_LIFETIME = timedelta(minutes=10)
 MAX_ATTEMPT_COUNT = 5
 
-CODE_MAIL_SUBJECT = "Tezgah doğrulama kodunuz"
-CODE_MAIL_BODY = """Doğrulama kodunuz: {code}
-
-Kod 10 dakika geçerlidir ve bir kez kullanılabilir. Kimseyle paylaşmayın.
-Giriş yapmayı siz istemediyseniz bu iletiyi yok sayabilirsiniz.
-"""
-
 
 def send_sign_in_code(email: str) -> None:
     code = f"{secrets.randbelow(10**6):06d}"
+    code_hash = _hash_code(email, code)
     values = {
-        "code_hash": _hash_code(email, code),
+        "code_hash": code_hash,
         "expires_at": get_current_time() + CODE_LIFETIME,
         "attempt_count": 0,
     }
@@ -43,7 +38,8 @@ def send_sign_in_code(email: str) -> None:
         .values(email=email, **values)
         .on_conflict_do_update(index_elements=["email"], set_=values)
     )
-    send_mail_after_commit(email, CODE_MAIL_SUBJECT, CODE_MAIL_BODY.format(code=code))
+    commit_transaction()  # The worker sends only a code that it finds stored.
+    enqueue_mail(send_code_mail, email, code, code_hash)
 
 
 def sign_in(email: str, code: str) -> dict[str, Any]:

@@ -3,10 +3,12 @@
 from collections.abc import Iterator
 from typing import Any
 
-from flask import Flask, Response, jsonify
+from flask import Flask, Response, current_app, jsonify
+from sqlalchemy.exc import DBAPIError, OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
-from tezgah.core.errors import ApiError, InvalidInputError
+from tezgah.core.errors import ApiError, InvalidInputError, UnavailableError
 
 HTTP_ERROR_CODES = {
     404: "not_found",
@@ -20,10 +22,24 @@ HTTP_ERROR_CODES = {
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, _render_api_error)
     app.register_error_handler(HTTPException, _render_http_error)
+    app.register_error_handler(DBAPIError, _render_database_error)
+    app.register_error_handler(PoolTimeoutError, _render_database_error)
 
 
 def _render_api_error(error: ApiError) -> tuple[Response, int]:
     return jsonify(code=error.code, message=error.message, details=error.details), error.status
+
+
+def _render_database_error(error: DBAPIError | PoolTimeoutError) -> tuple[Response, int]:
+    """Render a lost connection, a timeout or a deadlock as 503. Any other error is a bug."""
+    is_transient = (
+        isinstance(error, OperationalError | PoolTimeoutError) or error.connection_invalidated
+    )
+    if not is_transient:
+        raise error
+    current_app.logger.warning("database unavailable: %r", getattr(error, "orig", error))
+    message = "the database did not answer; repeat the request with the same Idempotency-Key"
+    return _render_api_error(UnavailableError("database_unavailable", message))
 
 
 def _render_http_error(error: HTTPException) -> tuple[Response, int]:

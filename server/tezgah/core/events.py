@@ -7,11 +7,13 @@ from typing import Any
 from uuid import UUID
 
 from flask import Flask, current_app
-from socketio import RedisManager
+from redis import Redis
+from socketio import PubSubManager
 from sqlalchemy import select
 
 from tezgah.config import REDIS_TIMEOUTS
 from tezgah.core.clock import get_current_time
+from tezgah.core.event_publisher import EventPublisher
 from tezgah.core.identity import Member, UserSession
 from tezgah.core.modules import Module
 from tezgah.extensions import db
@@ -47,12 +49,21 @@ READER_MODULES = {
 
 
 def init_event_publisher(app: Flask) -> None:
-    app.extensions["event_publisher"] = RedisManager(
-        app.config["REDIS_URL"],
-        channel=get_event_channel(app),
-        write_only=True,
-        redis_options=REDIS_TIMEOUTS,
+    publisher: EventPublisher = EventPublisher(
+        Redis.from_url(app.config["REDIS_URL"], **REDIS_TIMEOUTS),
+        get_event_channel(app),
+        resynchronize=lambda: emit_full_change(publisher),
     )
+    app.extensions["event_publisher"] = publisher
+
+
+def emit_full_change(manager: PubSubManager) -> None:
+    """Make every socket refetch, after events were lost. It says nothing of any company."""
+    manager.emit("changed", {"resources": list(Resource)})
+
+
+def report_lost_event() -> None:
+    current_app.extensions["event_publisher"].start_recovery()
 
 
 def get_event_channel(app: Flask) -> str:

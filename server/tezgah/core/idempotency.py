@@ -7,14 +7,17 @@ from datetime import datetime
 from uuid import UUID
 
 from flask import Response, request
-from sqlalchemy import ForeignKey, select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import ForeignKey, Text, select, update
+from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tezgah.core.clock import get_current_time
-from tezgah.core.context import find_company_id, get_user_session
-from tezgah.core.errors import InvalidInputError
+from tezgah.core.context import find_company_id, get_member, get_user_session
+from tezgah.core.errors import ConflictError, InvalidInputError
+from tezgah.core.events import Resource
 from tezgah.core.models import TIMESTAMP
+from tezgah.core.modules import Module
+from tezgah.core.transaction import mark_changed
 from tezgah.extensions import Base, db
 
 IDEMPOTENCY_HEADER = "Idempotency-Key"
@@ -33,6 +36,8 @@ class IdempotencyRecord(Base):
     company_id: Mapped[UUID | None] = mapped_column(ForeignKey("companies.id"))
     request_path: Mapped[str]
     request_hash: Mapped[str]
+    # The member's modules, which decided the prices and costs that response_body shows.
+    modules: Mapped[list[str]] = mapped_column(ARRAY(Text))
     response_status: Mapped[int | None]
     response_body: Mapped[str | None]
     created_at: Mapped[datetime] = mapped_column(TIMESTAMP, default=get_current_time, index=True)
@@ -59,6 +64,7 @@ def run_idempotently(key: str, handle_request: Callable[[], Response]) -> Respon
             company_id=find_company_id(),
             request_path=request.path,
             request_hash=request_hash,
+            modules=_list_held_modules(),
         )
         .on_conflict_do_nothing()
         .returning(IdempotencyRecord.key)
@@ -88,10 +94,23 @@ def _hash_request() -> str:
     return digest.hexdigest()
 
 
+def _list_held_modules() -> list[str]:
+    if not find_company_id():
+        return []
+    return [module for module in Module if get_member().has_module(module)]
+
+
 def _replay_response(record: IdempotencyRecord, request_hash: str) -> Response:
-    if record.request_hash == request_hash:
-        return Response(record.response_body, record.response_status, mimetype="application/json")
     is_same_route = record.request_path == request.path and record.company_id == find_company_id()
+    if is_same_route and not set(record.modules) <= set(_list_held_modules()):
+        raise ConflictError(
+            "already_saved", "the request was saved, but the member has since lost a module"
+        )
+    if record.request_hash == request_hash:
+        if record.company_id:
+            # The first attempt may have died between its commit and its events.
+            mark_changed(*Resource)
+        return Response(record.response_body, record.response_status, mimetype="application/json")
     raise InvalidInputError(
         "idempotency_key_reused",
         f"{IDEMPOTENCY_HEADER} {record.key!r} was already used with another request",

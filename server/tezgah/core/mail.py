@@ -3,15 +3,18 @@
 import smtplib
 import ssl
 
-from celery import shared_task
+from celery import Task, shared_task
 from flask import current_app
 from flask_mail import Connection, Message
 from kombu.exceptions import OperationalError
 
 from tezgah.core.errors import UnavailableError
-from tezgah.core.transaction import run_after_commit
 
 SMTP_TIMEOUT_SECONDS = 10
+
+
+class MailDeliveryError(Exception):
+    """Names only the cause's class, since an SMTP reply quotes the recipient's address."""
 
 
 class VerifiedConnection(Connection):
@@ -26,18 +29,25 @@ class VerifiedConnection(Connection):
         return host
 
 
-@shared_task(autoretry_for=(OSError,), retry_backoff=2, retry_backoff_max=60, max_retries=12)
+def deliver_mail(recipient: str, subject: str, body: str) -> None:
+    try:
+        with VerifiedConnection(current_app.extensions["mail"]) as connection:
+            connection.send(Message(subject, recipients=[recipient], body=body))
+    except (OSError, UnicodeError) as error:
+        raise MailDeliveryError(type(error).__name__) from None
+
+
+@shared_task(
+    autoretry_for=(MailDeliveryError,), retry_backoff=2, retry_backoff_max=600, max_retries=30
+)
 def send_mail(recipient: str, subject: str, body: str) -> None:
-    with VerifiedConnection(current_app.extensions["mail"]) as connection:
-        connection.send(Message(subject, recipients=[recipient], body=body))
+    deliver_mail(recipient, subject, body)
 
 
-def send_mail_after_commit(recipient: str, subject: str, body: str) -> None:
-    def enqueue_mail() -> None:
-        try:
-            # argsrepr keeps the address and the sign-in code out of the worker's log.
-            send_mail.apply_async((recipient, subject, body), argsrepr="(redacted)")
-        except OperationalError as error:
-            raise UnavailableError("mail_unavailable", "the task queue is unreachable") from error
-
-    run_after_commit(enqueue_mail)
+def enqueue_mail(task: Task, *arguments: str) -> None:
+    """Hand a mail task to the worker now, or raise mail_unavailable."""
+    try:
+        # argsrepr keeps the address and the sign-in code out of the worker's log.
+        task.apply_async(arguments, argsrepr="(redacted)")
+    except OperationalError as error:
+        raise UnavailableError("mail_unavailable", "the task queue is unreachable") from error

@@ -5,29 +5,21 @@ from typing import Any
 from flask import Flask
 from flask_socketio import ConnectionRefusedError as SocketRefusedError
 from flask_socketio import SocketIO, join_room
-from socketio import RedisManager
 from sqlalchemy.exc import OperationalError
 
 from tezgah.core.authentication import authenticate_member
 from tezgah.core.context import get_user_session
 from tezgah.core.errors import ApiError
 from tezgah.core.events import get_event_channel, get_socket_room, get_user_room
+from tezgah.live_updates.listener import EventListener
 
 MAX_CLIENT_MESSAGE_BYTES = 4096
 
-# The subscription is silent while nothing changes, so a read must not time out.
-LISTENER_REDIS_OPTIONS = {"socket_timeout": None, "socket_keepalive": True}
-
 
 def init_socket_server(app: Flask) -> None:
-    listener = RedisManager(
-        app.config["REDIS_URL"],
-        channel=get_event_channel(app),
-        redis_options=LISTENER_REDIS_OPTIONS,
-    )
     socket_server = SocketIO(
         app,
-        client_manager=listener,
+        client_manager=EventListener(app.config["REDIS_URL"], get_event_channel(app)),
         async_mode="gevent",
         # Long polling would need every request of a client to reach the same worker.
         transports=["websocket"],

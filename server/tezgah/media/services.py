@@ -1,3 +1,4 @@
+import os
 from collections.abc import Sequence
 from pathlib import Path
 from uuid import UUID
@@ -20,7 +21,10 @@ def store_photo(content: bytes) -> Photo:
     photo = add_record(Photo())
     path = get_photo_path(photo)
     path.parent.mkdir(parents=True, exist_ok=True)
-    path.write_bytes(jpeg)
+    with path.open("wb") as file:
+        file.write(jpeg)
+        file.flush()
+        os.fsync(file.fileno())  # The photo must be on disk before its key is acknowledged.
     return photo
 
 

@@ -11,7 +11,7 @@ from tezgah.core.context import get_user_session, set_company_id
 from tezgah.core.errors import ConflictError, NotFoundError
 from tezgah.core.events import Resource, publish_profile_change
 from tezgah.core.identity import Invite, InviteStatus, Member, User
-from tezgah.core.mail import send_mail_after_commit
+from tezgah.core.mail import enqueue_mail, send_mail
 from tezgah.core.pagination import Page, PageRequest, paginate
 from tezgah.core.records import add_record, get_record, translate_violation, update_record
 from tezgah.core.transaction import mark_changed, run_after_commit
@@ -44,7 +44,8 @@ def create_invite(email: str, **permissions: Any) -> Invite:
         invite = add_record(Invite(email=email, **normalize_permissions(permissions)))
     _announce_change(invite)
     body = INVITE_MAIL_BODY.format(company_name=company.name, email=email)
-    send_mail_after_commit(email, INVITE_MAIL_SUBJECT, body)
+    # Before the commit, so that an invite whose mail cannot be queued is not saved.
+    enqueue_mail(send_mail, email, INVITE_MAIL_SUBJECT, body)
     return invite
 
 
