@@ -112,3 +112,33 @@ test('an order is shipped, partly returned and closed short', async ({
   expect(await getStockQty(api, cabinet)).toBe('96');
   expect((await api.get(`/accounts/${customer.id}`)).balance).toBe('75000.00');
 });
+
+test('a shipment starts from the current remainder, not the cached one', async ({
+  page,
+  api,
+}) => {
+  const customer = await createCustomer(api);
+  const cabinet = await createCabinet(api);
+  const line = { productId: cabinet.id, qty: '200' };
+  const order = await api.post('/orders', {
+    accountId: customer.id,
+    dueDate: '2099-01-01',
+    lines: [line],
+  });
+  await openApp(page, api);
+  await tap(page, 'Siparişler');
+  await tap(page, /SP-/);
+  await tap(page, 'Sevk et');
+  await expect(getField(page, 'Miktar')).toHaveValue('200');
+  await tap(page, 'Geri');
+
+  // Without a live update, only the form's own refetch can bring the change.
+  await page.route(`**/orders/${order.id}`, route =>
+    route.fulfill({
+      json: { ...order, lines: [{ ...order.lines[0], remainingQty: '80' }] },
+    }),
+  );
+  await tap(page, 'Sevk et');
+
+  await expect(getField(page, 'Miktar')).toHaveValue('80');
+});

@@ -13,7 +13,7 @@ import { Section } from '../../components/Section';
 import { useAccess } from '../../hooks/useAccess';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { useOrder } from '../../hooks/useOrders';
-import { countDaysUntil, formatDate, toBusinessDate } from '../../utils/dates';
+import { countDaysUntil, formatDate, formatTimestamp } from '../../utils/dates';
 import { formatMoney } from '../../utils/format';
 import { OrderActions } from './OrderActions';
 import { OrderReceipts, OrderWorkOrders } from './OrderDocuments';
@@ -27,8 +27,8 @@ export function OrderDetailScreen({ navigation, route }) {
   const query = useOrder(id);
   return (
     <Screen
-      title={t('orders.title')}
-      subtitle={query.data?.no}
+      title={query.data?.no ?? t('orders.title')}
+      subtitle={query.data?.accountName}
       actions={query.data && <OrderActions order={query.data} />}
     >
       <QueryContent query={query}>
@@ -88,8 +88,8 @@ function OrderSummary({ order }) {
   return (
     <Card>
       <CardHeader
-        title={order.no}
-        subtitle={formatDate(toBusinessDate(order.createdAt))}
+        title={t('orders.customerOrder')}
+        subtitle={formatTimestamp(order.createdAt)}
         status={getOrderStatus(order)}
       />
       <Divider />

@@ -10,8 +10,8 @@ import {
 } from '../../components/forms/PricedLineFields';
 import { ProductLines } from '../../components/forms/ProductLines';
 import { TextField } from '../../components/forms/TextField';
+import { FreshQueryContent } from '../../components/FreshQueryContent';
 import { AccountField } from '../../components/pickers/AccountField';
-import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { MAX_NOTE_LENGTH } from '../../config/limits';
 import { useOrder, useSaveOrder } from '../../hooks/useOrders';
@@ -42,9 +42,9 @@ function OrderEditor({ id, onSaved }) {
   const query = useOrder(id);
   return (
     <Screen title={t('orders.edit')} subtitle={query.data?.no}>
-      <QueryContent query={query}>
+      <FreshQueryContent query={query}>
         {order => <OrderForm order={order} onSaved={onSaved} />}
-      </QueryContent>
+      </FreshQueryContent>
     </Screen>
   );
 }

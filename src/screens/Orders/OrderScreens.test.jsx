@@ -1,20 +1,13 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
 import { buildOrder } from '../../../jest/salesRecords';
+import { getSentBody } from '../../../jest/sentRequests';
+import { press } from '../../../jest/userActions';
 import { addDaysToDate, getToday } from '../../utils/dates';
 import { OrderDetailScreen } from './OrderDetailScreen';
 import { OrderFormScreen } from './OrderFormScreen';
 import { OrderListScreen } from './OrderListScreen';
 import { computeOrderProgress } from './orderStatus';
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderOrder(component, order, options) {
   server.onGet('/orders/order-1').reply(200, order);
@@ -47,7 +40,7 @@ describe('list', () => {
   test('requests the status of the selected tab', async () => {
     server.onGet('/orders').reply(200, buildPage([]));
     renderScreen(OrderListScreen);
-    await userEvent.press(screen.getByRole('tab', { name: 'Tamamlanan' }));
+    await press('Tamamlanan', 'tab');
 
     await screen.findByText('Tamamlanan sipariş yok');
     expect(server.history.get.at(-1).params.status).toBe('completed');
@@ -59,7 +52,7 @@ describe('detail', () => {
     await renderOrder(OrderDetailScreen, buildOrder(), {
       otherRoutes: ['WorkOrderForm'],
     });
-    await pressButton('İş emri aç · 4 adet');
+    await press('İş emri aç · 4 adet');
 
     expect(await screen.findByText('route: WorkOrderForm')).toBeOnTheScreen();
   });
@@ -75,7 +68,7 @@ describe('detail', () => {
 
   test('does not offer to cancel a partly shipped order', async () => {
     await renderOrder(OrderDetailScreen, buildOrder());
-    await pressButton('Diğer işlemler');
+    await press('Diğer işlemler');
 
     expect(screen.getByText('Eksik kapat')).toBeOnTheScreen();
     expect(screen.queryByText('Siparişi iptal et')).toBeNull();
@@ -88,10 +81,10 @@ describe('detail', () => {
     const path = `/orders/order-1/${action}`;
     server.onPost(path, { reason: 'Vazgeçildi' }).reply(200, buildOrder());
     await renderOrder(OrderDetailScreen, buildOrder({ status: 'open' }));
-    await pressButton('Diğer işlemler');
-    await pressButton(menuLabel);
+    await press('Diğer işlemler');
+    await press(menuLabel);
     fireEvent.changeText(screen.getByLabelText('Neden'), 'Vazgeçildi');
-    await pressButton(confirmLabel);
+    await press(confirmLabel);
 
     expect(
       await screen.findByText(/^Sipariş (eksik kapatıldı|iptal edildi)$/),
@@ -102,7 +95,7 @@ describe('detail', () => {
 describe('form', () => {
   test('requires a line', async () => {
     renderScreen(OrderFormScreen);
-    await pressButton('Kaydet');
+    await press('Kaydet');
 
     expect(await screen.findByText('En az bir ürün ekleyin')).toBeOnTheScreen();
   });
@@ -110,7 +103,7 @@ describe('form', () => {
   test('refuses a quantity below what was shipped', async () => {
     await renderOrder(OrderFormScreen, buildOrder());
     fireEvent.changeText(screen.getByLabelText('Miktar'), '119');
-    await pressButton('Kaydet');
+    await press('Kaydet');
 
     expect(
       await screen.findByText('Sevk edilenden az olamaz'),
@@ -121,10 +114,9 @@ describe('form', () => {
     const order = buildOrder({}, { qty: '1234.5' });
     server.onPatch('/orders/order-1').reply(200, order);
     await renderOrder(OrderFormScreen, order);
-    await pressButton('Kaydet');
+    await press('Kaydet');
 
-    await waitFor(() => expect(server.history.patch).toHaveLength(1));
-    expect(JSON.parse(server.history.patch[0].data).lines).toEqual([
+    expect((await getSentBody('patch')).lines).toEqual([
       {
         id: 'order-line-1',
         productId: 'product-1',

@@ -1,8 +1,8 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormContent } from '../../components/forms/FormContent';
+import { FreshQueryContent } from '../../components/FreshQueryContent';
 import { WithWarehouses } from '../../components/pickers/WarehouseField';
-import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { useReceipt, useUpdateDraft } from '../../hooks/useSales';
 import { joinParts } from '../../utils/format';
@@ -19,7 +19,7 @@ export function DraftEditScreen({ navigation, route }) {
     >
       <WithWarehouses>
         {warehouses => (
-          <QueryContent query={query}>
+          <FreshQueryContent query={query}>
             {draft => (
               <DraftForm
                 draft={draft}
@@ -27,7 +27,7 @@ export function DraftEditScreen({ navigation, route }) {
                 onSaved={() => navigation.goBack()}
               />
             )}
-          </QueryContent>
+          </FreshQueryContent>
         )}
       </WithWarehouses>
     </Screen>

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { FormContent } from '../../components/forms/FormContent';
+import { FreshQueryContent } from '../../components/FreshQueryContent';
 import {
   getDefaultWarehouseId,
   WithWarehouses,
@@ -38,9 +39,9 @@ export function ShipmentScreen({ route }) {
       title={t('orders.ship')}
       subtitle={joinParts(query.data?.no, query.data?.accountName)}
     >
-      <QueryContent query={query}>
+      <FreshQueryContent query={query}>
         {order => <NewReceiptContent order={order} />}
-      </QueryContent>
+      </FreshQueryContent>
     </Screen>
   );
 }

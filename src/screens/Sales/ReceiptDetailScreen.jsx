@@ -26,8 +26,8 @@ export function ReceiptDetailScreen({ route }) {
   const query = useReceipt(route.params.id);
   return (
     <Screen
-      title={t(query.data?.reversesId ? 'common.reversal' : 'sales.title')}
-      subtitle={query.data?.no}
+      title={query.data?.no ?? t('sales.title')}
+      subtitle={query.data?.accountName}
       actions={query.data && <HeaderAction receipt={query.data} />}
     >
       <QueryContent query={query}>
@@ -77,7 +77,7 @@ function ReceiptSummary({ receipt }) {
   return (
     <Card>
       <CardHeader
-        title={receipt.no ?? t('sales.draft')}
+        title={t('sales.title')}
         subtitle={joinParts(
           formatTimestamp(receipt.issuedAt),
           receipt.userName,

@@ -6,7 +6,7 @@ import { CardHeader } from '../../components/DocumentCard';
 import { FieldError } from '../../components/forms/Field';
 import { FormContent } from '../../components/forms/FormContent';
 import { StepperField } from '../../components/forms/StepperField';
-import { QueryContent } from '../../components/QueryContent';
+import { FreshQueryContent } from '../../components/FreshQueryContent';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
@@ -26,11 +26,11 @@ export function ReceiptReversalScreen({ navigation, route }) {
       title={t('sales.reverse')}
       subtitle={joinParts(query.data?.no, query.data?.accountName)}
     >
-      <QueryContent query={query}>
+      <FreshQueryContent query={query}>
         {receipt => (
           <ReversalForm receipt={receipt} onDone={navigation.goBack} />
         )}
-      </QueryContent>
+      </FreshQueryContent>
     </Screen>
   );
 }

@@ -1,11 +1,7 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
 import { buildOrder, buildReceipt } from '../../../jest/salesRecords';
+import { getSentBody } from '../../../jest/sentRequests';
 import { DraftEditScreen } from './DraftEditScreen';
 import { NewReceiptScreen, ShipmentScreen } from './NewReceiptScreen';
 import { ReceiptDetailScreen } from './ReceiptDetailScreen';
@@ -35,11 +31,6 @@ async function renderReceipt(component, receipt) {
   server.onGet('/sales-receipts/receipt-1').reply(200, receipt);
   renderScreen(component, { params: { id: receipt.id } });
   await screen.findByText('Pano Kabini');
-}
-
-async function getSentBody(method) {
-  await waitFor(() => expect(server.history[method]).toHaveLength(1));
-  return JSON.parse(server.history[method][0].data);
 }
 
 test('the list shows the amount with VAT', async () => {
