@@ -10,8 +10,8 @@ LEAD_DAYS = 3
 MIN_BATCH_QTY = 20
 MAX_BATCH_QTY = 200
 LOSS_PROBABILITY = 0.25
-# An order that is due within this many days of today returns only in part, and stays overdue.
-OVERDUE_DAY_COUNT = 2
+# The first order that is due within the last OVERDUE_DAY_COUNT days returns only in part.
+OVERDUE_DAY_COUNT = 14
 
 
 def simulate_day(workshop: Workshop) -> None:
@@ -39,7 +39,10 @@ def _send_batch(workshop: Workshop) -> None:
 
 def _receive_batch(workshop: Workshop, order: Json) -> None:
     expected_qty = int(Decimal(order["expectedQty"]))
-    is_overdue = workshop.days_ago <= OVERDUE_DAY_COUNT
+    overdue_orders = workshop.open_documents["overdue_subcontracts"]
+    is_overdue = workshop.days_ago <= OVERDUE_DAY_COUNT and not overdue_orders
+    if is_overdue:
+        overdue_orders.append(order)
     has_loss = not is_overdue and workshop.create_random("coating").random() < LOSS_PROBABILITY
     qty = expected_qty * 3 // 5 if is_overdue else expected_qty - (3 if has_loss else 0)
     _post_action(

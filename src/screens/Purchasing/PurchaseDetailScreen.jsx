@@ -1,4 +1,4 @@
-import Printer from 'lucide-react-native/icons/printer';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -8,17 +8,15 @@ import {
   SupplyOrderDetails,
   SupplyOrderTotals,
 } from '../../components/deliveries/SupplyOrderDetails';
+import { SupplyOrderScreen } from '../../components/deliveries/SupplyOrderScreen';
 import { DetailRow } from '../../components/DetailRow';
 import { CardHeader } from '../../components/DocumentCard';
 import { Footer } from '../../components/Footer';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
-import { QueryContent } from '../../components/QueryContent';
-import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Section } from '../../components/Section';
-import { ShareFileButton } from '../../components/ShareFileButton';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { usePurchase } from '../../hooks/usePurchasing';
 import { formatTimestamp } from '../../utils/dates';
@@ -27,57 +25,50 @@ import { formatMoney, formatQuantity, joinParts } from '../../utils/format';
 import { PurchaseMenu } from './PurchaseMenu';
 import { describePurchaseStatus, isPurchasePending } from './purchaseStatus';
 
-export function PurchaseDetailScreen({ navigation, route }) {
+export function PurchaseDetailScreen({ route }) {
   const { t } = useTranslation();
   const { id } = route.params;
-  const query = usePurchase(id);
-  const order = query.data;
   return (
-    <Screen
-      title={order?.no ?? t('modules.purchasing')}
-      subtitle={order?.accountName}
-      actions={
-        order && (
-          <>
-            <ShareFileButton
-              icon={Printer}
-              label={t('deliveries.print')}
-              path={`/documents/purchases/${id}`}
-            />
-            <PurchaseMenu order={order} />
-          </>
-        )
-      }
+    <SupplyOrderScreen
+      query={usePurchase(id)}
+      title={t('modules.purchasing')}
+      printPath={`/documents/purchases/${id}`}
+      renderMenu={order => <PurchaseMenu order={order} />}
     >
-      <QueryContent query={query}>
-        {() => (
-          <>
-            <ScrollContent isRefreshable>
-              <PurchaseSummary order={order} />
-              <PurchaseLines order={order} />
-              <DeliveryHistory order={order} />
-            </ScrollContent>
-            {isPurchasePending(order) && (
-              <Footer>
-                <Button
-                  fill
-                  variant="secondary"
-                  label={t('purchasing.receiveAll')}
-                  onPress={() =>
-                    navigation.push('PurchaseReceive', { id, isFull: true })
-                  }
-                />
-                <Button
-                  fill
-                  label={t('purchasing.receipt')}
-                  onPress={() => navigation.push('PurchaseReceive', { id })}
-                />
-              </Footer>
-            )}
-          </>
-        )}
-      </QueryContent>
-    </Screen>
+      {order => <PurchaseContent order={order} />}
+    </SupplyOrderScreen>
+  );
+}
+
+function PurchaseContent({ order }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id } = order;
+  return (
+    <>
+      <ScrollContent isRefreshable>
+        <PurchaseSummary order={order} />
+        <PurchaseLines order={order} />
+        <DeliveryHistory order={order} />
+      </ScrollContent>
+      {isPurchasePending(order) && (
+        <Footer>
+          <Button
+            fill
+            variant="secondary"
+            label={t('purchasing.receiveAll')}
+            onPress={() =>
+              navigation.push('PurchaseReceive', { id, isFull: true })
+            }
+          />
+          <Button
+            fill
+            label={t('purchasing.receipt')}
+            onPress={() => navigation.push('PurchaseReceive', { id })}
+          />
+        </Footer>
+      )}
+    </>
   );
 }
 

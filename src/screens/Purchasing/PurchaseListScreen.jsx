@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Truck from 'lucide-react-native/icons/truck';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DocumentCard } from '../../components/DocumentCard';
+import { SupplyOrderCard } from '../../components/deliveries/SupplyOrderCard';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
@@ -11,8 +11,6 @@ import { ShareFileButton } from '../../components/ShareFileButton';
 import { TabBar } from '../../components/TabBar';
 import { usePurchases } from '../../hooks/usePurchasing';
 import { useSearch } from '../../hooks/useSearch';
-import { toBusinessDate } from '../../utils/dates';
-import { formatMoney } from '../../utils/format';
 import {
   describePurchaseStatus,
   isPurchasePending,
@@ -85,12 +83,10 @@ export function PurchaseListScreen({ navigation }) {
 function PurchaseCard({ order, onPress }) {
   const { t } = useTranslation();
   const status = describePurchaseStatus(order);
-  const hasDueDate = isPurchasePending(order) && Boolean(order.dueDate);
-  const isReceived = order.status === 'received';
   return (
-    <DocumentCard
-      title={order.accountName}
-      subtitle={order.no}
+    <SupplyOrderCard
+      order={order}
+      isOpen={isPurchasePending(order)}
       status={status}
       progress={
         order.status !== 'cancelled' && {
@@ -102,11 +98,6 @@ function PurchaseCard({ order, onPress }) {
           color: status.tone,
         }
       }
-      date={hasDueDate ? order.dueDate : toBusinessDate(order.createdAt)}
-      isDueDate={hasDueDate}
-      amountText={formatMoney(
-        isReceived ? order.postedAmount : order.totalWithVat,
-      )}
       onPress={onPress}
     />
   );

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
-import Printer from 'lucide-react-native/icons/printer';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card, Panel, RowGroup } from '../../components/Card';
@@ -11,6 +10,7 @@ import {
   SupplyOrderDetails,
   SupplyOrderTotals,
 } from '../../components/deliveries/SupplyOrderDetails';
+import { SupplyOrderScreen } from '../../components/deliveries/SupplyOrderScreen';
 import { DetailRow } from '../../components/DetailRow';
 import { CardHeader } from '../../components/DocumentCard';
 import { FigureStrip } from '../../components/FigureStrip';
@@ -21,11 +21,8 @@ import { Notice } from '../../components/Notice';
 import { PhotoGallery } from '../../components/photos/PhotoGallery';
 import { ProgressBar } from '../../components/ProgressBar';
 import { QuantityText } from '../../components/QuantityText';
-import { QueryContent } from '../../components/QueryContent';
-import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Section } from '../../components/Section';
-import { ShareFileButton } from '../../components/ShareFileButton';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { useSubcontract } from '../../hooks/useSubcontracting';
 import { formatTimestamp } from '../../utils/dates';
@@ -37,29 +34,15 @@ import { describeSubcontractStatus } from './subcontractStatus';
 export function SubcontractDetailScreen({ route }) {
   const { t } = useTranslation();
   const { id } = route.params;
-  const query = useSubcontract(id);
-  const order = query.data;
   return (
-    <Screen
-      title={order?.no ?? t('modules.subcontracting')}
-      subtitle={order?.accountName}
-      actions={
-        order && (
-          <>
-            <ShareFileButton
-              icon={Printer}
-              label={t('deliveries.print')}
-              path={`/documents/subcontracts/${id}`}
-            />
-            <SubcontractMenu order={order} />
-          </>
-        )
-      }
+    <SupplyOrderScreen
+      query={useSubcontract(id)}
+      title={t('modules.subcontracting')}
+      printPath={`/documents/subcontracts/${id}`}
+      renderMenu={order => <SubcontractMenu order={order} />}
     >
-      <QueryContent query={query}>
-        {() => <SubcontractContent order={order} />}
-      </QueryContent>
-    </Screen>
+      {order => <SubcontractContent order={order} />}
+    </SupplyOrderScreen>
   );
 }
 
@@ -127,6 +110,13 @@ function SubcontractProgress({ order }) {
                 order.returnProduct.unit,
                 'success',
               ),
+              toBig(order.unprocessedQty).gt(0) &&
+                buildFigure(
+                  'unprocessed',
+                  order.unprocessedQty,
+                  sentUnit,
+                  'text',
+                ),
               order.closeReason
                 ? buildFigure('loss', order.lossQty, sentUnit, 'danger')
                 : buildFigure(
@@ -135,7 +125,7 @@ function SubcontractProgress({ order }) {
                     sentUnit,
                     'warning',
                   ),
-            ]}
+            ].filter(Boolean)}
           />
           <ProgressBar
             ratio={computeRatio(order.returnedQty, order.expectedQty)}

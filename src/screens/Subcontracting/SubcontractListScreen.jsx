@@ -2,21 +2,15 @@ import Plus from 'lucide-react-native/icons/plus';
 import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DocumentCard } from '../../components/DocumentCard';
+import { SupplyOrderCard } from '../../components/deliveries/SupplyOrderCard';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { TabBar } from '../../components/TabBar';
 import { useSearch } from '../../hooks/useSearch';
 import { useSubcontracts } from '../../hooks/useSubcontracting';
-import { toBusinessDate } from '../../utils/dates';
-import { computeRatio, toBig } from '../../utils/decimals';
-import {
-  formatMoney,
-  formatNumber,
-  formatQuantity,
-  joinParts,
-} from '../../utils/format';
+import { computeRatio } from '../../utils/decimals';
+import { formatNumber, formatQuantity, joinParts } from '../../utils/format';
 import {
   describeSubcontractStatus,
   PENDING_STATUSES,
@@ -78,32 +72,21 @@ export function SubcontractListScreen({ navigation }) {
 }
 
 function SubcontractCard({ order, onPress }) {
-  const { t } = useTranslation();
   const status = describeSubcontractStatus(order);
-  const isClosed = order.status === 'closed';
-  const hasDueDate = !isClosed && Boolean(order.dueDate);
-  const amount = isClosed ? order.postedAmount : order.totalWithVat;
+  const { name, unit } = order.returnProduct;
   return (
-    <DocumentCard
-      title={order.accountName}
-      subtitle={joinParts(order.no, order.returnProduct.name)}
+    <SupplyOrderCard
+      order={order}
+      isOpen={order.status !== 'closed'}
       status={status}
-      progress={
-        order.isSent && {
-          label: t('subcontracting.progress', {
-            returnedQty: formatNumber(order.returnedQty),
-            expectedQty: formatQuantity(
-              order.expectedQty,
-              order.returnProduct.unit,
-            ),
-          }),
-          ratio: computeRatio(order.returnedQty, order.expectedQty),
-          color: status.tone,
-        }
-      }
-      date={hasDueDate ? order.dueDate : toBusinessDate(order.createdAt)}
-      isDueDate={hasDueDate}
-      amountText={toBig(amount).gt(0) && formatMoney(amount)}
+      progress={{
+        label: joinParts(
+          name,
+          `${formatNumber(order.returnedQty)} / ${formatQuantity(order.expectedQty, unit)}`,
+        ),
+        ratio: computeRatio(order.returnedQty, order.expectedQty),
+        color: order.isSent ? status.tone : undefined,
+      }}
       onPress={onPress}
     />
   );

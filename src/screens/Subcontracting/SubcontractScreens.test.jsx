@@ -33,7 +33,7 @@ test('the list shows how much has returned', async () => {
   server.onGet('/subcontracts').reply(200, buildPage([SUBCONTRACT]));
   renderScreen(SubcontractListScreen);
 
-  await expectText('30 / 50 adet döndü');
+  await expectText('Gövde · 30 / 50 adet');
 });
 
 test('a new order repeats the last one of the sent product', async () => {

@@ -1,0 +1,20 @@
+import { toBusinessDate } from '../../utils/dates';
+import { toBig } from '../../utils/decimals';
+import { formatMoney } from '../../utils/format';
+import { DocumentCard } from '../DocumentCard';
+
+/** A purchase or subcontract in a list: what is due while isOpen, and then what was credited. */
+export function SupplyOrderCard({ order, isOpen, ...cardProps }) {
+  const hasDueDate = isOpen && Boolean(order.dueDate);
+  const amount = isOpen ? order.totalWithVat : order.postedAmount;
+  return (
+    <DocumentCard
+      title={order.accountName}
+      subtitle={order.no}
+      date={hasDueDate ? order.dueDate : toBusinessDate(order.createdAt)}
+      isDueDate={hasDueDate}
+      amountText={toBig(amount).gt(0) && formatMoney(amount)}
+      {...cardProps}
+    />
+  );
+}
