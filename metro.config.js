@@ -1,5 +1,6 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 const path = require('node:path');
+const babelConfig = require('./babel.config');
 
 const UNWATCHED_DIRECTORIES = [
   'server',
@@ -16,8 +17,8 @@ function matchDirectory(name) {
 const defaultConfig = getDefaultConfig(__dirname);
 
 module.exports = mergeConfig(defaultConfig, {
-  // Babel inlines the address, so a cached module is valid only for the same one.
-  cacheVersion: process.env.TEZGAH_API_URL ?? '',
+  // Metro's cache key covers neither Babel's config nor the address that Babel inlines.
+  cacheVersion: JSON.stringify([babelConfig, process.env.TEZGAH_API_URL]),
   resolver: {
     blockList: [
       defaultConfig.resolver.blockList,
