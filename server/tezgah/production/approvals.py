@@ -5,6 +5,7 @@ from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import distinct_on
 
 from tezgah.core.decimals import ZERO
 from tezgah.core.records import flush_in_bulk
@@ -118,7 +119,12 @@ def _get_original_movements(entry: ProductionEntry) -> dict[UUID, StockMovement]
     movements = db.session.scalars(
         select(StockMovement)
         .where(StockMovement.source_id.in_(entry_ids), ~StockMovement.is_reversal)
-        .order_by(StockMovement.source_id == entry.id, StockMovement.created_at)
+        .ext(distinct_on(StockMovement.product_id))
+        .order_by(
+            StockMovement.product_id,
+            StockMovement.source_id != entry.id,
+            StockMovement.created_at.desc(),
+        )
     )
     return {movement.product_id: movement for movement in movements}
 

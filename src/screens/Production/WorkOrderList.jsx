@@ -10,6 +10,7 @@ import { useAccess } from '../../hooks/useAccess';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { useWorkOrders } from '../../hooks/useProduction';
 import { useSearch } from '../../hooks/useSearch';
+import { toBusinessDate } from '../../utils/dates';
 import { joinParts } from '../../utils/format';
 import {
   describeProgress,
@@ -70,15 +71,15 @@ export function WorkOrderList() {
 function WorkOrderCard({ workOrder }) {
   const getOpenHandler = useOpenRecord();
   const { product, dueDate } = workOrder;
-  const isDue = isWorkOrderOpen(workOrder.status) && Boolean(dueDate);
+  const isOpen = isWorkOrderOpen(workOrder.status);
   return (
     <DocumentCard
       title={product.name}
       subtitle={joinParts(workOrder.no, workOrder.orderNo)}
       status={getWorkOrderStatus(workOrder)}
       progress={describeProgress(getOutputTotals(workOrder), product.unit)}
-      date={isDue ? dueDate : undefined}
-      isDueDate
+      date={isOpen ? dueDate : toBusinessDate(workOrder.createdAt)}
+      isDueDate={isOpen}
       onPress={getOpenHandler('work_order', workOrder.id)}
     />
   );
