@@ -83,6 +83,18 @@ def test_notification_is_pushed_as_it_is_stored(api, clerk, receive_events):
     assert message == stored_values | {"companyId": api.company_id}
 
 
+def test_one_posting_pushes_at_most_three_notifications(api, receive_events):
+    products = [create_product(api, stock="25") for _ in range(5)]
+    for product in products:
+        api.patch(f"/products/{product['id']}", {"criticalLevel": "20"})
+    lines = [{"productId": product["id"], "qty": "-6"} for product in products]
+    body = {"type": "adjust", "warehouseId": api.warehouse_id, "reason": "Fire", "lines": lines}
+
+    api.post("/stock/movements", body)
+
+    assert [name for name, _ in receive_events()].count("notification") == 3
+
+
 def test_invalid_token_is_refused(app, connect):
     with pytest.raises(SocketConnectionError):
         connect(ApiClient(app, "not-a-token"))

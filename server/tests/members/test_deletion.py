@@ -68,6 +68,18 @@ def test_no_table_holds_the_address(app, other_api, clerk):
     assert list_tables_containing(app, clerk.email) == []
 
 
+def test_previous_name_is_gone_from_other_members_stored_responses(app, api, clerk, name):
+    api.post("/warehouses", {"name": name}, key="stored-response")
+    clerk.patch("/me", {"name": 'Örnek "Yeni" \\1'})
+
+    clerk.delete("/me")
+
+    assert (
+        api.post("/warehouses", {"name": name}, key="stored-response")["name"]
+        == "Silinmiş kullanıcı"
+    )
+
+
 def test_every_membership_is_anonymized(app, other_api, clerk, name):
     join_company(other_api, clerk, name)
 

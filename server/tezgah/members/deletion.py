@@ -1,11 +1,9 @@
 """Deletes a user's personal data. Their memberships remain, nameless, so history stays whole."""
 
 import re
-from collections.abc import Collection
 from functools import partial
 from uuid import UUID
 
-from flask import json
 from sqlalchemy import delete, func, select, update
 
 from tezgah.auth.models import SignInCode
@@ -18,12 +16,12 @@ from tezgah.core.events import (
     publish_changes,
     publish_profile_change,
 )
-from tezgah.core.idempotency import IdempotencyRecord
 from tezgah.core.identity import Company, Invite, InviteStatus, Member, User
 from tezgah.core.records import get_record, update_record
 from tezgah.core.transaction import run_after_commit
 from tezgah.extensions import db
 from tezgah.members.services import check_has_admin
+from tezgah.members.stored_responses import replace_in_stored_responses
 from tezgah.notifications.models import Notification
 from tezgah.personnel.models import Person
 
@@ -49,7 +47,7 @@ def delete_current_user() -> None:
         .execution_options(all_companies=True)
     ).all()
     company_ids = {*inviting_company_ids, *(row.company_id for row in memberships)}
-    _redact_stored_responses(company_ids, user.email)
+    replace_in_stored_responses(company_ids, user.email, DELETED_USER_NAME)
     db.session.execute(delete(SignInCode).where(SignInCode.email == user.email))
     # Cascades to the user's sessions and idempotency records.
     db.session.execute(delete(User).where(User.id == user.id))
@@ -63,7 +61,7 @@ def _anonymize_member(member_id: UUID) -> None:
     db.session.execute(delete(Notification).where(Notification.member_id == member_id))
     for name in {member.name, *(person.name for person in persons)}:
         _redact_notifications(name)
-        _redact_stored_responses([company.id], name)
+        replace_in_stored_responses([company.id], name, DELETED_USER_NAME)
 
     anonymous_values = {"name": DELETED_USER_NAME, "active": False}
     for person in persons:
@@ -96,15 +94,3 @@ def _redact_notifications(name: str) -> None:
             .where(func.strpos(column, name) > 0)
             .values({column: column.regexp_replace(pattern, DELETED_USER_NAME, flags="g")})
         )
-
-
-def _redact_stored_responses(company_ids: Collection[UUID], value: str) -> None:
-    """Replace the JSON string value in place: deleting a record would let a retry post again."""
-    body = IdempotencyRecord.response_body
-    encoded_value = json.dumps(value)
-    pattern = rf"(?<!\\){re.escape(encoded_value)}(?!:)"  # An object key is followed by a colon.
-    db.session.execute(
-        update(IdempotencyRecord)
-        .where(IdempotencyRecord.company_id.in_(company_ids), func.strpos(body, encoded_value) > 0)
-        .values(response_body=body.regexp_replace(pattern, f'"{DELETED_USER_NAME}"', flags="g"))
-    )

@@ -16,6 +16,7 @@ from tezgah.core.records import get_record, update_record
 from tezgah.core.search import match_search
 from tezgah.core.transaction import mark_changed, run_after_commit
 from tezgah.extensions import db
+from tezgah.members.stored_responses import replace_in_stored_responses
 from tezgah.personnel.models import Person
 
 
@@ -44,7 +45,10 @@ def update_member(member_id: UUID, **values: Any) -> Member:
 
 
 def rename_current_member(name: str) -> Member:
-    member = update_record(get_member(), {"name": name})
+    member = get_member()
+    # A later deletion searches only for the current name.
+    replace_in_stored_responses([member.company_id], member.name, name)
+    update_record(member, {"name": name})
     db.session.execute(update(Person).where(Person.member_id == member.id).values(name=name))
     mark_changed(Resource.MEMBERS, Resource.PERSONNEL)
     return member
