@@ -87,3 +87,40 @@ test('deleting the account leaves nothing on the phone', async ({
     .poll(() => page.evaluate(() => ({ ...localStorage })))
     .toEqual({ session: '{"profile":null,"companyId":null}' });
 });
+
+test('a pressed system notification opens its record in its own company', async ({
+  page,
+  api,
+}) => {
+  const product = await createProduct(api, { stock: '25' });
+  const { id: companyId } = await api.get('/company');
+  await api.post('/companies', {
+    name: 'Örnek Plastik',
+    warehouseName: 'Kalıphane',
+  });
+  await page.addInitScript(recordSystemNotifications);
+  await openApp(page, api);
+  await getText(page, 'Örnek Metal').waitFor();
+  await page.evaluate(message => window.emitPushMessage(message), {
+    companyId,
+    refType: 'product',
+    refId: product.id,
+  });
+  await tap(page, 'Firma: Örnek Metal');
+  await tap(page, /^Örnek Plastik/, 'radio');
+  await expect(getText(page, 'Örnek Plastik')).toBeVisible();
+  await page.evaluate(() => window.lastNotification.onclick());
+
+  await expect(getText(page, 'Toplam stok')).toBeVisible();
+});
+
+/** Runs in the page: Playwright cannot press the browser's own notifications. */
+function recordSystemNotifications() {
+  window.Notification = class {
+    static permission = 'granted';
+    static requestPermission = async () => 'granted';
+    constructor() {
+      window.lastNotification = this;
+    }
+  };
+}

@@ -32,6 +32,7 @@ test('invites', async ({ page, api }) => {
   await tap(page, 'Daveti gönder');
   await getText(page, 'Bekliyor').waitFor();
   await capture(page, 'members-invites');
+  await getText(page, 'Davet gönderildi').waitFor({ state: 'hidden' });
   await tap(page, 'Daveti geri al');
   await capture(page, 'members-revoke');
 });

@@ -23,7 +23,11 @@ export function CompanySelector() {
         onPress={() => setIsOpen(true)}
         style={styles.selector}
       >
-        <Building2 size={18} color={colors.onBrandSecondary} />
+        <Building2
+          size={18}
+          color={colors.onBrandSecondary}
+          style={styles.icon}
+        />
         <AppText
           variant="button"
           color="onBrand"
@@ -32,7 +36,7 @@ export function CompanySelector() {
         >
           {name}
         </AppText>
-        <ChevronDown size={18} color={colors.onBrand} />
+        <ChevronDown size={18} color={colors.onBrand} style={styles.icon} />
         {hasInvites && (
           <StatusChip tone="warning" label={t('profile.pendingInvite')} />
         )}
@@ -49,5 +53,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
+  icon: { flexShrink: 0 },
   name: { flexShrink: 1 },
 });

@@ -14,7 +14,11 @@ import { countDaysUntil, formatDate } from '../../utils/dates';
 import { formatQuantity, joinParts } from '../../utils/format';
 
 const DOCUMENT_TYPES = {
-  order: { icon: CalendarClock, listRoute: 'Orders' },
+  order: {
+    icon: CalendarClock,
+    listRoute: 'Orders',
+    listParams: { overdue: true },
+  },
   purchase: { icon: Truck, listRoute: 'Purchases' },
   subcontract: { icon: Repeat2, listRoute: 'Subcontracts' },
 };
@@ -27,6 +31,7 @@ export function DueDocuments({ groups }) {
   }
 
   function renderGroup({ refType, totalCount, documents }) {
+    const { listRoute, listParams } = DOCUMENT_TYPES[refType];
     const documentCount = totalCount - documents.length;
     return [
       ...documents.map(document => (
@@ -38,7 +43,7 @@ export function DueDocuments({ groups }) {
           title={t(`home.due.more.${refType}`, { documentCount })}
           titleColor="info"
           hasChevron
-          onPress={() => navigation.navigate(DOCUMENT_TYPES[refType].listRoute)}
+          onPress={() => navigation.navigate(listRoute, listParams)}
         />
       ),
     ];

@@ -72,8 +72,13 @@ function InboxButton({ unreadCount }) {
       onPress={() => navigation.navigate('Notifications')}
     >
       {unreadCount > 0 && (
-        <View style={styles.badge}>
-          <AppText variant="badge" color="onBrand" maxFontSizeMultiplier={1}>
+        <View style={[styles.badge, countText.length > 2 && styles.wideBadge]}>
+          <AppText
+            variant="badge"
+            color="onBrand"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1}
+          >
             {countText}
           </AppText>
         </View>
@@ -110,4 +115,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.danger,
   },
+  wideBadge: { top: 2, right: -spacing.sm },
 });

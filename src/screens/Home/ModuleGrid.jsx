@@ -7,6 +7,7 @@ import { MODULES } from '../../config/modules';
 import { useAccess } from '../../hooks/useAccess';
 import { colors, radii, spacing } from '../../theme';
 
+const COLUMN_COUNT = 3;
 const TILE_MARGIN = 5;
 
 export function ModuleGrid() {
@@ -14,10 +15,15 @@ export function ModuleGrid() {
   const navigation = useNavigation();
   const { hasModule } = useAccess();
   const modules = MODULES.filter(module => hasModule(module.name));
+  // One or two tiles fill the row.
+  const cellStyle = [
+    styles.cell,
+    modules.length < COLUMN_COUNT && styles.wideCell,
+  ];
   return (
     <View style={styles.grid}>
       {modules.map(({ name, route, icon: Icon, color }) => (
-        <View key={name} style={styles.cell}>
+        <View key={name} style={cellStyle}>
           <Card onPress={() => navigation.navigate(route)} style={styles.tile}>
             <View style={[styles.icon, { backgroundColor: colors[color] }]}>
               <Icon size={20} color={colors.onBrand} />
@@ -35,6 +41,7 @@ export function ModuleGrid() {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -TILE_MARGIN },
   cell: { width: '33.33%', padding: TILE_MARGIN },
+  wideCell: { flexGrow: 1 },
   tile: {
     flexGrow: 1,
     alignItems: 'center',

@@ -8,6 +8,7 @@ import { SwitchField } from '../../components/forms/SwitchField';
 import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { ROLES } from '../../config/roles';
+import { spacing } from '../../theme';
 import { findRole } from '../../utils/permissions';
 import { ModuleChecklist } from './ModuleChecklist';
 
@@ -59,7 +60,7 @@ export function PermissionFields({ form }) {
           role="radiogroup"
           aria-label={t('members.role')}
           wrap
-          gap="sm"
+          gap="none"
           style={styles.roles}
         >
           {ROLES.map(role => (
@@ -98,4 +99,4 @@ export function PermissionFields({ form }) {
   );
 }
 
-const styles = StyleSheet.create({ roles: { rowGap: 0 } });
+const styles = StyleSheet.create({ roles: { columnGap: spacing.sm } });

@@ -1,6 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Factory from 'lucide-react-native/icons/factory';
 import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Truck from 'lucide-react-native/icons/truck';
@@ -21,6 +22,7 @@ const ICONS_BY_REF_TYPE = {
   production_entry: { icon: ClipboardCheck, tone: 'warning' },
   purchase: { icon: Truck, tone: 'success' },
   subcontract: { icon: Repeat2, tone: 'success' },
+  work_order: { icon: Factory, tone: 'danger' },
 };
 
 export function NotificationCard({ notification, onPress }) {
@@ -36,17 +38,19 @@ export function NotificationCard({ notification, onPress }) {
           <AppText variant="caption" numberOfLines={4}>
             {body}
           </AppText>
-        </Column>
-        <Column gap="sm" align="flex-end">
-          <AppText variant="caption">{formatTime(createdAt)}</AppText>
-          {!read && (
-            <View
-              accessible
-              role="img"
-              aria-label={t('notifications.unread')}
-              style={styles.dot}
-            />
-          )}
+          <Row gap="sm" style={styles.status}>
+            {!read && (
+              <View
+                accessible
+                role="img"
+                aria-label={t('notifications.unread')}
+                style={styles.dot}
+              />
+            )}
+            <AppText variant="badge" color="textSecondary">
+              {formatTime(createdAt)}
+            </AppText>
+          </Row>
         </Column>
       </Row>
     </Card>
@@ -55,9 +59,10 @@ export function NotificationCard({ notification, onPress }) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md, marginBottom: -spacing.xs },
+  status: { marginTop: spacing.xs },
   dot: {
-    width: 10,
-    height: 10,
+    width: 8,
+    height: 8,
     borderRadius: radii.pill,
     backgroundColor: colors.accent,
   },
