@@ -616,6 +616,12 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_maintenance_records_company_id_kind_resolved_at_id"),
+        "maintenance_records",
+        ["company_id", "kind", "resolved_at", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_maintenance_records_company_id_status_machine_id"),
         "maintenance_records",
         ["company_id", "status", "machine_id"],
@@ -632,6 +638,12 @@ def upgrade() -> None:
         op.f("ix_maintenance_records_machine_id_created_at_id"),
         "maintenance_records",
         ["machine_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_maintenance_records_machine_id_resolved_at_id"),
+        "maintenance_records",
+        ["machine_id", "resolved_at", "id"],
         unique=False,
     )
     op.create_table(

@@ -98,6 +98,16 @@ def test_fault_cannot_be_cancelled(api, machine):
     assert api.post(path, {"reason": "Yanlış"}, status=409)["code"] == "fault_not_cancellable"
 
 
+def test_history_lists_the_latest_resolution_first(api, machine):
+    older, newer = report_fault(api, machine), report_fault(api, machine)
+    resolve_record(api, newer)
+    resolve_record(api, older)
+
+    history = list_records(api, status="resolved")
+
+    assert [record["id"] for record in history] == [older["id"], newer["id"]]
+
+
 def test_search_finds_a_fault_by_its_machine(api, machine):
     report_fault(api, machine)
     fault = report_fault(api, create_machine(api, name="Giyotin Makas"))

@@ -47,7 +47,9 @@ class MaintenanceRecord(CompanyRecord):
         UniqueConstraint("company_id", "no"),
         Index(None, "company_id", "kind", "created_at", "id"),
         Index(None, "company_id", "status", "machine_id"),
+        Index(None, "company_id", "kind", "resolved_at", "id"),
         Index(None, "machine_id", "created_at", "id"),
+        Index(None, "machine_id", "resolved_at", "id"),
         Index(
             "ix_maintenance_records_due",
             "due_date",

@@ -23,7 +23,7 @@ def list_records(
     kind: MaintenanceKind | None = None,
     statuses: Collection[MaintenanceStatus] = (),
 ) -> Page[MaintenanceRecord]:
-    """List records newest first; a list of only unresolved planned ones, by due date."""
+    """List newest first; only closed records by closing time, only upcoming ones by due date."""
     statement = (
         select(MaintenanceRecord)
         .join(MaintenanceRecord.machine)
@@ -38,8 +38,9 @@ def list_records(
         statement = statement.where(MaintenanceRecord.status.in_(statuses))
     if kind == MaintenanceKind.PLANNED and statuses and set(statuses) <= set(UNRESOLVED_STATUSES):
         return paginate(statement, page, (MaintenanceRecord.due_date, MaintenanceRecord.no))
-    sort_keys = (MaintenanceRecord.created_at, MaintenanceRecord.id)
-    return paginate(statement, page, sort_keys, descending=True)
+    is_history = bool(statuses) and set(statuses).isdisjoint(UNRESOLVED_STATUSES)
+    timestamp = MaintenanceRecord.resolved_at if is_history else MaintenanceRecord.created_at
+    return paginate(statement, page, (timestamp, MaintenanceRecord.id), descending=True)
 
 
 def list_unresolved_records(machine_ids: Collection[UUID]) -> Sequence[MaintenanceRecord]:

@@ -14,7 +14,7 @@ import { MachineTile } from './MachineTile';
 import { MACHINE_STATUSES } from './statuses';
 
 const MIN_COLUMN_COUNT = 2;
-const TABLET_COLUMN_WIDTH = 200;
+const TABLET_COLUMN_WIDTH = 240;
 
 /** The factory twin: every active machine by location, in as many columns as fit. */
 export function FactoryGrid() {

@@ -85,6 +85,14 @@ test('the twin shows the progress of the active card', async () => {
   expect(await screen.findByText('148 / 200 adet')).toBeOnTheScreen();
 });
 
+test('the twin names the quantity that awaits approval', async () => {
+  const product = { name: 'Pano', unit: 'pcs' };
+  const card = { product, goodQty: '0', pendingQty: '24', targetQty: '200' };
+  renderTwin({ ...MACHINE, status: 'running', activeCards: [card] });
+
+  expect(await screen.findByText(/24\sonayda/)).toBeOnTheScreen();
+});
+
 test('a tile of the twin opens its machine', async () => {
   renderTwin(MACHINE);
   await press(/Abkant Pres/);
