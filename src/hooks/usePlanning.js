@@ -6,6 +6,8 @@ import {
 import { MAX_LINE_COUNT } from '../config/limits';
 import { useApiQuery, usePagedQuery } from './useApiQuery';
 
+const MASTER_RESOURCES = ['products', 'stock'];
+
 /**
  * Lists the documents that would cover the shortages of method, each as
  * { id, requirements }. Purchases are grouped by their last supplier.
@@ -15,6 +17,7 @@ export function useSuggestions(method) {
     queryKey: ['planning', 'requirements'],
     fetchPage: listRequirements,
     params: { method },
+    dependsOn: MASTER_RESOURCES,
     placeholderData: undefined,
     select: selectSuggestions,
   });
@@ -48,6 +51,7 @@ export function useProjection(productId) {
   return useApiQuery({
     queryKey: ['planning', 'projection', productId],
     queryFn: () => getProjection(productId),
+    dependsOn: MASTER_RESOURCES,
   });
 }
 
@@ -55,5 +59,6 @@ export function useRecipeCost(productId) {
   return useApiQuery({
     queryKey: ['planning', 'recipeCost', productId],
     queryFn: () => getRecipeCost(productId),
+    dependsOn: MASTER_RESOURCES,
   });
 }

@@ -50,6 +50,15 @@ def test_another_companys_change_is_not_received(other_api, receive_events):
     assert receive_events() == []
 
 
+def test_open_document_change_is_received_as_a_planning_change(app, api, receive_events):
+    with app.app_context():
+        set_company_id(UUID(api.company_id))
+        mark_changed(Resource.PURCHASES)
+        commit_transaction()
+
+    assert receive_events() == [["changed", {"resources": ["planning"]}]]
+
+
 def test_resource_of_a_missing_module_is_left_out(app, api, receive_events):
     with app.app_context():
         set_company_id(UUID(api.company_id))

@@ -29,6 +29,7 @@ class Resource(StrEnum):
     NOTIFICATIONS = "notifications"
     ORDERS = "orders"
     PERSONNEL = "personnel"
+    PLANNING = "planning"
     PRODUCTION = "production"
     PRODUCTS = "products"
     PURCHASES = "purchases"
@@ -40,11 +41,26 @@ class Resource(StrEnum):
 
 # Resources that are not listed reach every member, who reads them through lookups.
 READER_MODULES = {
-    Resource.ORDERS: (Module.ORDERS, Module.SALES, Module.PRODUCTION, Module.PURCHASING),
+    Resource.ORDERS: (Module.ORDERS, Module.SALES, Module.PRODUCTION),
+    Resource.PLANNING: (
+        Module.PRODUCTION,
+        Module.PURCHASING,
+        Module.SUBCONTRACTING,
+        Module.STOCK,
+        Module.PRODUCTS,
+    ),
     Resource.PRODUCTION: (Module.PRODUCTION, Module.ORDERS, Module.MACHINES, Module.REPORTS),
     Resource.PURCHASES: (Module.PURCHASING, Module.REPORTS),
     Resource.SALES: (Module.SALES, Module.ORDERS, Module.REPORTS),
     Resource.SUBCONTRACTS: (Module.SUBCONTRACTING,),
+}
+
+# Planning is computed from these documents, which its readers may not all read.
+PLANNED_RESOURCES = {
+    Resource.ORDERS,
+    Resource.PRODUCTION,
+    Resource.PURCHASES,
+    Resource.SUBCONTRACTS,
 }
 
 
@@ -100,6 +116,8 @@ def list_member_rooms() -> dict[Member, list[str]]:
 
 def list_recipient_rooms(resources: Collection[Resource]) -> dict[tuple[Resource, ...], list[str]]:
     """Group the current company's socket rooms by the resources that they may hear of."""
+    if not PLANNED_RESOURCES.isdisjoint(resources):
+        resources = {*resources, Resource.PLANNING}
     rooms_by_resources = defaultdict(list)
     for member, rooms in list_member_rooms().items():
         readable = tuple(resource for resource in sorted(resources) if _can_read(member, resource))

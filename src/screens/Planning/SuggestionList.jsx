@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../components/PagedList';
 import { useSuggestions } from '../../hooks/usePlanning';
-import { ShortageSheet } from './ShortageSheet';
+import { CausesSheet } from './CausesSheet';
 import { SuggestionCard } from './SuggestionCard';
 
 /** The suggestions of one method: work_order, subcontract or purchase. */
@@ -31,7 +31,7 @@ export function SuggestionList({ method }) {
         )}
       />
       {explainedRequirement && (
-        <ShortageSheet
+        <CausesSheet
           requirement={explainedRequirement}
           onClose={() => setExplainedRequirement(null)}
         />

@@ -9,6 +9,7 @@ import { TabBar } from '../../components/TabBar';
 import { useAccess } from '../../hooks/useAccess';
 import { usePendingCount } from '../../hooks/useProduction';
 import { FactoryGrid } from '../Machines/FactoryGrid';
+import { PlanningButton } from '../Planning/PlanningButton';
 import { ApprovalList } from './ApprovalList';
 import { ApprovalSelection } from './ApprovalSelection';
 import { CardList } from './CardList';
@@ -65,7 +66,7 @@ export function ProductionScreen({ navigation, route }) {
   return (
     <Screen
       title={t('modules.production')}
-      actions={isApproving && approvalActions}
+      actions={isApproving ? approvalActions : <PlanningButton />}
       tabBar={<TabBar tabs={tabs} value={tab} onChange={selectTab} />}
     >
       {tab === 'workOrders' && <WorkOrderList />}

@@ -8,7 +8,7 @@ import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { toBig } from '../../utils/decimals';
 
 /** The stock and the documents that add up to a product's shortage. */
-export function ShortageSheet({ requirement, onClose }) {
+export function CausesSheet({ requirement, onClose }) {
   const { t } = useTranslation();
   const getOpenHandler = useOpenRecord();
   const { product, stockQty, criticalLevel, flows, shortageQty } = requirement;
