@@ -33,5 +33,5 @@ test('a new company imports its products and sees their stock', async ({
 test('the template is shared under its Turkish name', async ({ page }) => {
   const { name } = await takeDownload(page, () => tap(page, 'Şablon'));
 
-  expect(name).toBe('Ürünler Şablonu.xlsx');
+  expect(name).toBe('Ürünler-Şablonu.xlsx');
 });

@@ -71,6 +71,5 @@ VALUE_LABELS: dict[Any, str] = {
     "fault": "Arıza",
     "dimension": "Ölçü hatası",
     "material": "Malzeme hatası",
-    "setup": "Ayar firesi",
     "other": "Diğer",
 }

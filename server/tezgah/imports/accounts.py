@@ -48,9 +48,11 @@ def import_accounts(table: Table, is_dry_run: bool) -> Outcome:
     if is_dry_run or table.errors:
         return outcome
 
+    changed_accounts = []
     for account in updated_accounts:
-        assign_values(account, entries[account.id].values, _FIELDS)
-    flush_in_bulk(updated_accounts, _FIELDS)
+        if assign_values(account, entries[account.id].values, _FIELDS):
+            changed_accounts.append(account)
+    flush_in_bulk(changed_accounts, _FIELDS)
     new_ids = entries.keys() - accounts.keys()
     insert_in_bulk(Account, [_build_row(new_id, entries[new_id]) for new_id in new_ids])
     post_opening_balances(amounts)

@@ -6,7 +6,6 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import select, union
 
-from tezgah.core.decimals import ZERO
 from tezgah.core.errors import ConflictError
 from tezgah.core.events import Resource
 from tezgah.core.records import flush_in_bulk, translate_violation
@@ -103,19 +102,19 @@ def _check_type_changes(table: Table, updates: list[tuple[Product, Entry]]) -> N
 def _build_row(product_id: UUID, entry: Entry) -> dict[str, Any]:
     values = {"type": ProductType.RAW, "active": True, **entry.values}
     row = {name: values.get(name) for name in ("code", *_UPDATED_FIELDS)}
-    product = Product(active=row["active"], critical_level=row["critical_level"], total_qty=ZERO)
-    refresh_critical_flag(product)
-    return {**row, "id": product_id, "is_critical": product.is_critical}
+    # A new product has no stock yet, so it is at or under any critical level.
+    is_critical = row["active"] and row["critical_level"] is not None
+    return {**row, "id": product_id, "is_critical": is_critical}
 
 
 def _update_products(updates: list[tuple[Product, Entry]]) -> list[Product]:
     """Return the products whose critical level has changed."""
-    products_with_new_level = []
+    changed_products, products_with_new_level = [], []
     for product, entry in updates:
         if entry.values.get("critical_level", product.critical_level) != product.critical_level:
             products_with_new_level.append(product)
-        assign_values(product, entry.values, _UPDATED_FIELDS)
-        refresh_critical_flag(product)
-    products = [product for product, _ in updates]
-    flush_in_bulk(products, [*_UPDATED_FIELDS, "is_critical", "is_alert_sent"])
+        if assign_values(product, entry.values, _UPDATED_FIELDS):
+            refresh_critical_flag(product)
+            changed_products.append(product)
+    flush_in_bulk(changed_products, [*_UPDATED_FIELDS, "is_critical", "is_alert_sent"])
     return products_with_new_level

@@ -20,7 +20,11 @@ def insert_in_bulk(model: type[CompanyRecord], rows: Sequence[Mapping[str, Any]]
     db.session.connection().execute(insert(table).from_select(names, select(source)))
 
 
-def assign_values(record: CompanyRecord, values: Mapping[str, Any], names: Sequence[str]) -> None:
-    """Set those of names that values has, so that a blank cell keeps the stored value."""
-    for name in values.keys() & names:
+def assign_values(record: CompanyRecord, values: Mapping[str, Any], names: Sequence[str]) -> bool:
+    """Set those of names that values has, and return whether any of them has changed."""
+    changed_names = [
+        name for name in values.keys() & names if values[name] != getattr(record, name)
+    ]
+    for name in changed_names:
         setattr(record, name, values[name])
+    return bool(changed_names)

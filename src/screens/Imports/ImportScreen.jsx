@@ -26,6 +26,7 @@ export function ImportScreen({ navigation, route }) {
     >
       {preview ? (
         <ImportPreview
+          key={preview.file.uri}
           kind={kind}
           preview={preview}
           isBusy={Boolean(progress)}

@@ -90,7 +90,7 @@ test('an ambiguous number asks for the decimal separator', async () => {
   server.onPost('/imports/products').reply(200, report);
   await pickFile();
 
-  await press('1.234,5', 'radio');
+  await press('Ondalık virgül: 1.234,5', 'radio');
 
   expect(getLastFormValue('decimalSeparator')).toBe('comma');
 });
