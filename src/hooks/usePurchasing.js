@@ -19,12 +19,13 @@ function getQueryKey({ id }) {
   return ['purchases', 'detail', id];
 }
 
-export function usePurchases(params) {
+export function usePurchases(params, options) {
   return usePagedQuery({
     queryKey: ['purchases', 'list'],
     fetchPage: listPurchases,
     params,
     dependsOn: ['accounts'],
+    ...options,
   });
 }
 

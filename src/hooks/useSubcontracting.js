@@ -18,12 +18,13 @@ function getQueryKey({ id }) {
   return ['subcontracts', 'detail', id];
 }
 
-export function useSubcontracts(params) {
+export function useSubcontracts(params, options) {
   return usePagedQuery({
     queryKey: ['subcontracts', 'list'],
     fetchPage: listSubcontracts,
     params,
     dependsOn: NAME_RESOURCES,
+    ...options,
   });
 }
 

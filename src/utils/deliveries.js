@@ -47,7 +47,9 @@ export function toStockQty(delivery, qty) {
 /** Returns the form values that a purchase and a subcontract share; order may be undefined. */
 export function buildOrderDefaults(order, company) {
   return {
-    account: order ? { id: order.accountId, name: order.accountName } : null,
+    account: order?.accountId
+      ? { id: order.accountId, name: order.accountName }
+      : null,
     dueDate: order?.dueDate ?? null,
     vatRate: order?.vatRate ?? company.defaultVatRate,
     note: order?.note ?? '',

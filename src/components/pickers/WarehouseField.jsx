@@ -11,8 +11,11 @@ export function WithWarehouses({ children }) {
   return <QueryContent query={useWarehouseLookup()}>{children}</QueryContent>;
 }
 
-/** Returns the id of the only warehouse, or null when the user has to choose. */
-export function getDefaultWarehouseId(warehouses) {
+/** Returns preferredId if it is active, else the only warehouse's id, else null. */
+export function getDefaultWarehouseId(warehouses, preferredId) {
+  if (warehouses.some(({ id }) => id === preferredId)) {
+    return preferredId;
+  }
   return warehouses.length === 1 ? warehouses[0].id : null;
 }
 

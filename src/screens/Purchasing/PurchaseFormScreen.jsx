@@ -20,6 +20,7 @@ import { computeTotal } from '../../utils/decimals';
 import { buildOrderDefaults, includeWarehouse } from '../../utils/deliveries';
 import { PurchaseLineFields } from './PurchaseLineFields';
 
+/** Edits the purchase of params.id, or creates one, starting from params.suggestion if given. */
 export function PurchaseFormScreen({ route }) {
   const { t } = useTranslation();
   const id = route.params?.id;
@@ -30,7 +31,10 @@ export function PurchaseFormScreen({ route }) {
           id ? (
             <SavedPurchaseForm id={id} warehouses={warehouses} />
           ) : (
-            <PurchaseForm warehouses={warehouses} />
+            <PurchaseForm
+              suggestion={route.params?.suggestion}
+              warehouses={warehouses}
+            />
           )
         }
       </WithWarehouses>
@@ -55,15 +59,16 @@ function SavedPurchaseForm({ id, warehouses }) {
   );
 }
 
-function PurchaseForm({ order, warehouses }) {
+function PurchaseForm({ order, suggestion, warehouses }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { company } = useAccess();
+  const source = order ?? suggestion;
   const form = useForm({
     defaultValues: {
-      ...buildOrderDefaults(order, company),
-      warehouseId: order?.warehouseId ?? getDefaultWarehouseId(warehouses),
-      lines: order?.lines ?? [],
+      ...buildOrderDefaults(source, company),
+      warehouseId: getDefaultWarehouseId(warehouses, source?.warehouseId),
+      lines: source?.lines ?? [],
     },
   });
   const { control } = form;

@@ -11,6 +11,7 @@ import { ShareFileButton } from '../../components/ShareFileButton';
 import { TabBar } from '../../components/TabBar';
 import { usePurchases } from '../../hooks/usePurchasing';
 import { useSearch } from '../../hooks/useSearch';
+import { SuggestionList } from '../Planning/SuggestionList';
 import {
   describePurchaseStatus,
   isPurchasePending,
@@ -23,13 +24,16 @@ const TAB_STATUSES = {
   cancelled: ['cancelled'],
 };
 
+const TABS = ['pending', 'received', 'suggestions', 'cancelled'];
+
 export function PurchaseListScreen({ navigation }) {
   const { t } = useTranslation();
   const [tab, setTab] = useState('pending');
+  const showsSuggestions = tab === 'suggestions';
   const search = useSearch();
   const filters = { status: TAB_STATUSES[tab], search: search.term };
-  const query = usePurchases(filters);
-  const tabs = Object.keys(TAB_STATUSES).map(value => ({
+  const query = usePurchases(filters, { enabled: !showsSuggestions });
+  const tabs = TABS.map(value => ({
     value,
     label: t(`purchasing.tabs.${value}`),
   }));
@@ -37,45 +41,51 @@ export function PurchaseListScreen({ navigation }) {
     <Screen
       title={t('modules.purchasing')}
       actions={
-        <ShareFileButton
-          icon={FileSpreadsheet}
-          label={t('purchasing.export')}
-          path="/exports/purchases"
-          params={filters}
-        />
+        !showsSuggestions && (
+          <ShareFileButton
+            icon={FileSpreadsheet}
+            label={t('purchasing.export')}
+            path="/exports/purchases"
+            params={filters}
+          />
+        )
       }
       tabBar={<TabBar tabs={tabs} value={tab} onChange={setTab} />}
     >
-      <PagedList
-        query={query}
-        variant="cards"
-        filters={
-          <SearchField
-            search={search}
-            placeholder={t('purchasing.search')}
-            canScan
-          />
-        }
-        isFiltered={Boolean(search.term)}
-        emptyState={{
-          icon: Truck,
-          badgeIcon: Plus,
-          title: t(`purchasing.empty.${tab}`),
-          hint: t('purchasing.emptyHint'),
-        }}
-        action={{
-          label: t('purchasing.create'),
-          onPress: () => navigation.navigate('PurchaseForm'),
-        }}
-        renderItem={order => (
-          <PurchaseCard
-            order={order}
-            onPress={() =>
-              navigation.navigate('PurchaseDetail', { id: order.id })
-            }
-          />
-        )}
-      />
+      {showsSuggestions ? (
+        <SuggestionList method="purchase" />
+      ) : (
+        <PagedList
+          query={query}
+          variant="cards"
+          filters={
+            <SearchField
+              search={search}
+              placeholder={t('purchasing.search')}
+              canScan
+            />
+          }
+          isFiltered={Boolean(search.term)}
+          emptyState={{
+            icon: Truck,
+            badgeIcon: Plus,
+            title: t(`purchasing.empty.${tab}`),
+            hint: t('purchasing.emptyHint'),
+          }}
+          action={{
+            label: t('purchasing.create'),
+            onPress: () => navigation.navigate('PurchaseForm'),
+          }}
+          renderItem={order => (
+            <PurchaseCard
+              order={order}
+              onPress={() =>
+                navigation.navigate('PurchaseDetail', { id: order.id })
+              }
+            />
+          )}
+        />
+      )}
     </Screen>
   );
 }

@@ -25,6 +25,7 @@ import { computeTotal, toBig } from '../../utils/decimals';
 import { buildOrderDefaults, includeWarehouse } from '../../utils/deliveries';
 import { useSubcontractPrefill } from './useSubcontractPrefill';
 
+/** Edits the subcontract of params.id, or creates one, starting from params.suggestion if given. */
 export function SubcontractFormScreen({ route }) {
   const { t } = useTranslation();
   const id = route.params?.id;
@@ -35,7 +36,10 @@ export function SubcontractFormScreen({ route }) {
           id ? (
             <SavedSubcontractForm id={id} warehouses={warehouses} />
           ) : (
-            <SubcontractForm warehouses={warehouses} />
+            <SubcontractForm
+              suggestion={route.params?.suggestion}
+              warehouses={warehouses}
+            />
           )
         }
       </WithWarehouses>
@@ -51,21 +55,23 @@ function SavedSubcontractForm({ id, warehouses }) {
   );
 }
 
-function SubcontractForm({ order, warehouses }) {
+function SubcontractForm({ order, suggestion, warehouses }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { company } = useAccess();
-  const defaultWarehouseId = getDefaultWarehouseId(warehouses);
+  const source = order ?? suggestion;
+  const getWarehouseId = name =>
+    order?.[name] ?? getDefaultWarehouseId(warehouses, suggestion?.[name]);
   const form = useForm({
     defaultValues: {
-      ...buildOrderDefaults(order, company),
-      sentProduct: order?.sentProduct ?? null,
-      sentQty: order?.sentQty ?? null,
-      warehouseId: order?.warehouseId ?? defaultWarehouseId,
-      returnProduct: order?.returnProduct ?? null,
-      expectedQty: order?.expectedQty ?? null,
-      returnWarehouseId: order?.returnWarehouseId ?? defaultWarehouseId,
-      unitFee: order?.unitFee ?? null,
+      ...buildOrderDefaults(source, company),
+      sentProduct: source?.sentProduct ?? null,
+      sentQty: source?.sentQty ?? null,
+      warehouseId: getWarehouseId('warehouseId'),
+      returnProduct: source?.returnProduct ?? null,
+      expectedQty: source?.expectedQty ?? null,
+      returnWarehouseId: getWarehouseId('returnWarehouseId'),
+      unitFee: source?.unitFee ?? null,
     },
   });
   const { control } = form;
@@ -80,7 +86,7 @@ function SubcontractForm({ order, warehouses }) {
         ? navigation.goBack()
         : navigation.replace('SubcontractDetail', { id }),
   });
-  useSubcontractPrefill(form, { warehouses, isEnabled: !order });
+  useSubcontractPrefill(form, { warehouses, isEnabled: !source });
   const hasDeliveries = order?.deliveries.length > 0;
   const hasReturns = toBig(order?.returnedQty).gt(0);
 

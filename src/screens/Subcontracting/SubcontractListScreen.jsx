@@ -11,6 +11,7 @@ import { useSearch } from '../../hooks/useSearch';
 import { useSubcontracts } from '../../hooks/useSubcontracting';
 import { computeRatio } from '../../utils/decimals';
 import { formatNumber, formatQuantity, joinParts } from '../../utils/format';
+import { SuggestionList } from '../Planning/SuggestionList';
 import {
   describeSubcontractStatus,
   PENDING_STATUSES,
@@ -21,15 +22,21 @@ const TAB_STATUSES = {
   closed: ['closed'],
 };
 
+const TABS = ['open', 'closed', 'suggestions'];
+
 export function SubcontractListScreen({ navigation }) {
   const { t } = useTranslation();
   const [tab, setTab] = useState('open');
+  const showsSuggestions = tab === 'suggestions';
   const search = useSearch();
-  const query = useSubcontracts({
-    status: TAB_STATUSES[tab],
-    search: search.term,
-  });
-  const tabs = Object.keys(TAB_STATUSES).map(value => ({
+  const query = useSubcontracts(
+    {
+      status: TAB_STATUSES[tab],
+      search: search.term,
+    },
+    { enabled: !showsSuggestions },
+  );
+  const tabs = TABS.map(value => ({
     value,
     label: t(`subcontracting.tabs.${value}`),
   }));
@@ -38,35 +45,39 @@ export function SubcontractListScreen({ navigation }) {
       title={t('modules.subcontracting')}
       tabBar={<TabBar tabs={tabs} value={tab} onChange={setTab} />}
     >
-      <PagedList
-        query={query}
-        variant="cards"
-        filters={
-          <SearchField
-            search={search}
-            placeholder={t('subcontracting.search')}
-          />
-        }
-        isFiltered={Boolean(search.term)}
-        emptyState={{
-          icon: Repeat2,
-          badgeIcon: Plus,
-          title: t(`subcontracting.empty.${tab}`),
-          hint: t('subcontracting.emptyHint'),
-        }}
-        action={{
-          label: t('subcontracting.create'),
-          onPress: () => navigation.navigate('SubcontractForm'),
-        }}
-        renderItem={order => (
-          <SubcontractCard
-            order={order}
-            onPress={() =>
-              navigation.navigate('SubcontractDetail', { id: order.id })
-            }
-          />
-        )}
-      />
+      {showsSuggestions ? (
+        <SuggestionList method="subcontract" />
+      ) : (
+        <PagedList
+          query={query}
+          variant="cards"
+          filters={
+            <SearchField
+              search={search}
+              placeholder={t('subcontracting.search')}
+            />
+          }
+          isFiltered={Boolean(search.term)}
+          emptyState={{
+            icon: Repeat2,
+            badgeIcon: Plus,
+            title: t(`subcontracting.empty.${tab}`),
+            hint: t('subcontracting.emptyHint'),
+          }}
+          action={{
+            label: t('subcontracting.create'),
+            onPress: () => navigation.navigate('SubcontractForm'),
+          }}
+          renderItem={order => (
+            <SubcontractCard
+              order={order}
+              onPress={() =>
+                navigation.navigate('SubcontractDetail', { id: order.id })
+              }
+            />
+          )}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,55 @@
+import { createProduct } from './support/api';
+import { getText, openApp, tap } from './support/app';
+import { expect, test } from './support/fixtures';
+
+async function arrangeOrder(api) {
+  const sheet = await createProduct(api, { stock: '50' });
+  const cabinet = await createProduct(api, {
+    code: 'MM-001',
+    name: 'Pano',
+    unit: 'pcs',
+    type: 'finished',
+    stock: '10',
+  });
+  await api.put(`/products/${cabinet.id}/recipe`, {
+    lines: [{ componentId: sheet.id, qtyPerUnit: '2' }],
+  });
+  const account = await api.post('/accounts', {
+    name: 'Örnek Ticaret',
+    kind: 'supplier',
+  });
+  await api.post('/purchases', {
+    accountId: account.id,
+    warehouseId: api.warehouseId,
+    lines: [{ productId: sheet.id, qty: '30', unitPrice: '28.45' }],
+  });
+  await api.post('/orders', {
+    accountId: account.id,
+    dueDate: '2099-01-01',
+    lines: [{ productId: cabinet.id, qty: '100', unitPrice: '750' }],
+  });
+}
+
+test('the suggestions of a customer order disappear once confirmed', async ({
+  page,
+  api,
+}) => {
+  await arrangeOrder(api);
+  await openApp(page, api);
+  await tap(page, 'Üretim');
+  await tap(page, 'Öneriler');
+  await tap(page, 'İş emri hazırla');
+  await tap(page, 'İş emrini aç');
+  await expect(page.getByRole('heading', { name: /^IE-/ })).toBeVisible();
+  await tap(page, 'Geri');
+  await expect(getText(page, 'Üretilmesi gereken ürün yok')).toBeVisible();
+
+  await tap(page, 'Satın Alma', 'tab');
+  await expect(getText(page, '₺2.845,00')).toBeVisible();
+  await tap(page, 'Sipariş hazırla');
+  await tap(page, 'Kaydet');
+  await expect(page.getByRole('heading', { name: /^SA-/ })).toBeVisible();
+  await tap(page, 'Geri');
+
+  await expect(getText(page, 'Alınması gereken malzeme yok')).toBeVisible();
+});

@@ -1,0 +1,36 @@
+import { openApp, tap } from '../support/app';
+import { test } from '../support/fixtures';
+import {
+  capture,
+  captureRoute,
+  captureStates,
+  openDemo,
+  openRoute,
+} from './capture';
+
+test('suggestions', async ({ page }) => {
+  const api = await openDemo(page);
+  await captureStates(page, 'planning-work-orders', 'Planning');
+  await tap(page, 'Fason', 'tab');
+  await capture(page, 'planning-subcontracts');
+  await openRoute(page, 'Purchases');
+  await tap(page, 'Öneriler', 'tab');
+  await capture(page, 'planning-purchases');
+  await page
+    .getByRole('button', { name: /Stokta/ })
+    .first()
+    .click();
+  await capture(page, 'planning-causes');
+
+  const { items } = await api.get('/products?search=MM-001');
+  await captureRoute(page, 'planning-projection', 'ProductDetail', {
+    id: items[0].id,
+  });
+  await page.getByText('Brüt kâr').scrollIntoViewIfNeeded();
+  await capture(page, 'planning-recipe-cost');
+});
+
+test('no suggestions', async ({ page, api }) => {
+  await openApp(page, api);
+  await captureRoute(page, 'planning-empty', 'Planning');
+});
