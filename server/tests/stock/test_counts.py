@@ -124,3 +124,14 @@ def test_statement_count_does_not_grow_with_counted_lines(app, api):
         return count_statements(app, lambda: post_count(api, *lines))
 
     assert count_posting_statements(3) == count_posting_statements(12)
+
+
+def test_movements_tell_a_count_difference_from_an_adjustment(api, sheet):
+    post_count(api, (sheet, "927.5", "921"))
+
+    movements = api.get("/stock/movements")["items"]
+
+    assert [(item["qty"], item["isCount"]) for item in movements] == [
+        ("-6.5", True),
+        ("927.5", False),
+    ]

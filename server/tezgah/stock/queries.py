@@ -16,7 +16,13 @@ from tezgah.core.pagination import Page, PageRequest, paginate
 from tezgah.core.search import match_search
 from tezgah.extensions import db
 from tezgah.products.models import Product
-from tezgah.stock.models import MovementType, StockBalance, StockMovement
+from tezgah.stock.models import (
+    MovementType,
+    StockBalance,
+    StockDocument,
+    StockDocumentType,
+    StockMovement,
+)
 from tezgah.warehouses.models import Warehouse
 
 
@@ -106,6 +112,8 @@ def list_movements(
     from_date: date | None = None,
     to_date: date | None = None,
 ) -> Page[Any]:
+    document_type = select(StockDocument.type).where(StockDocument.id == StockMovement.ref_id)
+    is_count = document_type.scalar_subquery().is_not_distinct_from(StockDocumentType.COUNT)
     statement = (
         select(
             StockMovement.id,
@@ -117,6 +125,7 @@ def list_movements(
             StockMovement.ref_id,
             StockMovement.ref_no,
             StockMovement.is_reversal,
+            is_count.label("is_count"),
             StockMovement.created_at,
             Product.code.label("product_code"),
             Product.name.label("product_name"),

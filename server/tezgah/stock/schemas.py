@@ -71,6 +71,7 @@ class MovementSchema(ProductQuantitySchema):
     ref_id = fields.UUID()
     ref_no = fields.String()
     is_reversal = fields.Boolean()
+    is_count = fields.Boolean(metadata={"description": "The difference that a count posted."})
     user_id = fields.UUID(allow_none=True)
     user_name = fields.String()
     created_at = fields.DateTime()

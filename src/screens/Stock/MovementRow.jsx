@@ -25,7 +25,7 @@ export function MovementRow({ movement, showsProduct }) {
   const getOpenHandler = useOpenRecord();
   const isIncrease = toBig(movement.qty).gt(0);
   const typeLabel = joinParts(
-    t(`stock.movementTypes.${movement.type}`),
+    t(`stock.movementTypes.${movement.isCount ? 'count' : movement.type}`),
     movement.isReversal && t('common.reversal'),
   );
   const hasIcon = movement.qty.length <= MAX_QTY_LENGTH_BESIDE_ICON;
