@@ -43,6 +43,12 @@ def test_cancellation_reopens_the_order(api, order, linked_work_order):
     assert get_order(api, order)["status"] == "open"
 
 
+def test_closing_without_output_reopens_the_order(api, order, linked_work_order):
+    close_work_order(api, linked_work_order)
+
+    assert get_order(api, order)["status"] == "open"
+
+
 def test_unlinking_reopens_the_order(api, order, linked_work_order):
     api.patch(f"/work-orders/{linked_work_order['id']}", {"orderLineId": None})
 

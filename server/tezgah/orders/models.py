@@ -110,7 +110,6 @@ class OrderLine(CompanyRecord):
     # What the line's work orders have produced or are still expected to produce.
     planned_qty: Mapped[Decimal] = mapped_column(QUANTITY, default=ZERO)
     produced_qty: Mapped[Decimal] = mapped_column(QUANTITY, default=ZERO)
-    has_live_work_order: Mapped[bool] = mapped_column(default=False)
 
     order: Mapped[CustomerOrder] = many_to_one(
         "OrderLine.order_id", "CustomerOrder", lazy="select", back_populates="lines"
@@ -120,6 +119,11 @@ class OrderLine(CompanyRecord):
     @property
     def amount(self) -> Decimal:
         return round_money(self.qty * self.unit_price)
+
+    @property
+    def has_live_work_order(self) -> bool:
+        """False if every work order was cancelled, or closed without output."""
+        return self.planned_qty > 0
 
     @property
     def remaining_qty(self) -> Decimal:

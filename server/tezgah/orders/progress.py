@@ -24,22 +24,19 @@ def lock_order_line(order_line_id: UUID) -> OrderLine:
     return lines[order_line_id]
 
 
-def set_line_production(
-    line: OrderLine, *, planned_qty: Decimal, produced_qty: Decimal, has_live_work_order: bool
-) -> None:
+def set_line_production(line: OrderLine, *, planned_qty: Decimal, produced_qty: Decimal) -> None:
     """Store the totals of the work orders of a line that lock_order_line returned."""
     line.planned_qty = planned_qty
     line.produced_qty = produced_qty
-    line.has_live_work_order = has_live_work_order
     refresh_order_status(line.order)
 
 
 def refresh_order_status(order: CustomerOrder) -> None:
-    order.status = _compute_status(order)
+    order.status = _derive_status(order)
     mark_changed(Resource.ORDERS)
 
 
-def _compute_status(order: CustomerOrder) -> OrderStatus:
+def _derive_status(order: CustomerOrder) -> OrderStatus:
     if order.status == OrderStatus.CANCELLED:
         return OrderStatus.CANCELLED
     if order.is_closed_short or all(line.shipped_qty >= line.qty for line in order.lines):

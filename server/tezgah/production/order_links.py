@@ -64,9 +64,8 @@ def refresh_order_lines(lines: Iterable[OrderLine]) -> None:
     """Store the totals of each locked line's work orders. A done one plans what it produced."""
     is_done = WorkOrder.status == WorkOrderStatus.DONE
     for line in lines:
-        work_order_count, planned_qty, produced_qty = db.session.execute(
+        planned_qty, produced_qty = db.session.execute(
             select(
-                func.count(WorkOrder.id),
                 func.sum(case((is_done, WorkOrder.produced_qty), else_=WorkOrder.qty)),
                 func.sum(WorkOrder.produced_qty),
             ).where(
@@ -74,8 +73,5 @@ def refresh_order_lines(lines: Iterable[OrderLine]) -> None:
             )
         ).one()
         set_line_production(
-            line,
-            planned_qty=planned_qty or ZERO,
-            produced_qty=produced_qty or ZERO,
-            has_live_work_order=work_order_count > 0,
+            line, planned_qty=planned_qty or ZERO, produced_qty=produced_qty or ZERO
         )
