@@ -1288,7 +1288,6 @@ def upgrade() -> None:
         sa.Column("shipped_qty", sa.Numeric(precision=38, scale=3), nullable=False),
         sa.Column("planned_qty", sa.Numeric(precision=38, scale=3), nullable=False),
         sa.Column("produced_qty", sa.Numeric(precision=38, scale=3), nullable=False),
-        sa.Column("has_live_work_order", sa.Boolean(), nullable=False),
         sa.CheckConstraint(
             "qty > 0 AND shipped_qty BETWEEN 0 AND qty",
             name=op.f("ck_order_lines_valid_quantities"),

@@ -2,10 +2,9 @@ import pytest
 
 from tests.support.api import create_member
 from tests.support.concurrency import run_concurrently
-from tests.support.master_data import adjust_stock, get_stock_qty, upload_photo
+from tests.support.master_data import adjust_stock, get_average_cost, get_stock_qty, upload_photo
 from tests.support.purchasing import (
     create_purchase,
-    get_average_cost,
     get_purchase,
     get_supplier_balance,
     receive_purchase,
@@ -91,6 +90,23 @@ def test_reversal_restores_the_average_cost(api, sheet):
     reverse_delivery(api, second_purchase["deliveries"][0])
 
     assert get_average_cost(api, sheet) == 20
+
+
+def test_reversed_price_does_not_stay_on_stock_of_unknown_cost(api, sheet):
+    adjust_stock(api, sheet, "300")
+    mistyped_purchase = receive_purchase(api, create_purchase(api, sheet, "10", "260"), "10")
+
+    reverse_delivery(api, mistyped_purchase["deliveries"][0])
+
+    assert get_average_cost(api, sheet) is None
+
+
+def test_reversal_of_the_only_receipt_keeps_the_opening_cost(api, sheet, purchase):
+    adjust_stock(api, sheet, "300", unitCost="10")
+
+    reverse_delivery(api, receive_purchase(api, purchase, "60")["deliveries"][0])
+
+    assert get_average_cost(api, sheet) == 10
 
 
 @pytest.mark.parametrize(("qty", "expected_status"), [("10", "received"), ("60", "open")])

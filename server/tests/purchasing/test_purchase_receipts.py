@@ -5,12 +5,11 @@ import time_machine
 from tests.support.api import create_company, create_member
 from tests.support.concurrency import run_concurrently
 from tests.support.database import count_statements, execute_sql
-from tests.support.master_data import create_product, get_stock_qty, upload_photo
+from tests.support.master_data import create_product, get_average_cost, get_stock_qty, upload_photo
 from tests.support.purchasing import (
     build_line,
     build_receipt,
     create_purchase,
-    get_average_cost,
     get_purchase,
     get_supplier_balance,
     list_notification_texts,

@@ -1,7 +1,13 @@
 import pytest
 
 from tests.support.api import create_member
-from tests.support.master_data import adjust_stock, create_product, create_warehouse, transfer_stock
+from tests.support.master_data import (
+    adjust_stock,
+    create_product,
+    create_warehouse,
+    get_average_cost,
+    transfer_stock,
+)
 
 
 @pytest.fixture
@@ -11,10 +17,6 @@ def sheet(api):
     return product
 
 
-def get_average_cost(api, product):
-    return api.get(f"/products/{product['id']}/overview")["averageCost"]
-
-
 def reverse_document(api, document):
     api.post(f"/stock/documents/{document['id']}/reverse", {"reason": "Yanlış giriş"})
 
@@ -22,13 +24,13 @@ def reverse_document(api, document):
 def test_receipts_are_averaged_by_quantity(api, sheet):
     adjust_stock(api, sheet, "50", unitCost="26")
 
-    assert get_average_cost(api, sheet) == "22.00"
+    assert get_average_cost(api, sheet) == 22
 
 
 def test_reversal_uses_the_original_cost(api, sheet):
     reverse_document(api, adjust_stock(api, sheet, "50", unitCost="26"))
 
-    assert get_average_cost(api, sheet) == "20.00"
+    assert get_average_cost(api, sheet) == 20
 
 
 @pytest.mark.parametrize("consumed_qty", ["-100", "-95"], ids=["no_quantity", "no_value"])
@@ -38,7 +40,7 @@ def test_reversal_keeps_the_average_when_nothing_positive_remains(api, sheet, co
 
     reverse_document(api, receipt)
 
-    assert get_average_cost(api, sheet) == "22.00"
+    assert get_average_cost(api, sheet) == 22
 
 
 @pytest.mark.parametrize("consumed_qty", ["-100", "-110"], ids=["zero", "negative"])
@@ -48,19 +50,19 @@ def test_incoming_cost_becomes_the_average_without_stock(api, sheet, consumed_qt
 
     adjust_stock(api, sheet, "30", unitCost="26")
 
-    assert get_average_cost(api, sheet) == "26.00"
+    assert get_average_cost(api, sheet) == 26
 
 
 def test_increase_without_a_cost_keeps_the_average(api, sheet):
     adjust_stock(api, sheet, "50")
 
-    assert get_average_cost(api, sheet) == "20.00"
+    assert get_average_cost(api, sheet) == 20
 
 
 def test_decrease_ignores_a_given_cost(api, sheet):
     adjust_stock(api, sheet, "-10", unitCost="90")
 
-    assert get_average_cost(api, sheet) == "20.00"
+    assert get_average_cost(api, sheet) == 20
 
 
 def test_reversed_transfer_keeps_the_average(api, sheet):
@@ -69,7 +71,7 @@ def test_reversed_transfer_keeps_the_average(api, sheet):
 
     reverse_document(api, transfer)
 
-    assert get_average_cost(api, sheet) == "22.00"
+    assert get_average_cost(api, sheet) == 22
 
 
 def test_unknown_cost_is_null(api):

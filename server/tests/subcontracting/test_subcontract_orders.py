@@ -2,8 +2,13 @@ import pytest
 
 from tests.support.api import create_member
 from tests.support.concurrency import run_concurrently
-from tests.support.master_data import create_product, create_warehouse, get_stock_qty
-from tests.support.purchasing import get_average_cost, get_supplier_balance, list_notification_texts
+from tests.support.master_data import (
+    create_product,
+    create_warehouse,
+    get_average_cost,
+    get_stock_qty,
+)
+from tests.support.purchasing import get_supplier_balance, list_notification_texts
 from tests.support.subcontracting import (
     close_subcontract,
     create_subcontract,

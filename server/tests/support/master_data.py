@@ -6,6 +6,7 @@ from uuid import uuid4
 from PIL import Image
 
 from tests.support.api import read_json
+from tests.support.database import execute_sql
 
 
 def create_product(api, *, stock=None, **values):
@@ -47,6 +48,12 @@ def transfer_stock(api, product, qty, to_warehouse, *, status=None):
 
 def get_stock_qty(api, product, **filters):
     return api.get("/stock", productId=product["id"], **filters)["items"][0]["qty"]
+
+
+def get_average_cost(api, product):
+    """Return the stored cost, which the API would round to two places."""
+    statement = "SELECT average_cost FROM products WHERE id = :id"
+    return execute_sql(api.app, statement, id=product["id"])[0][0]
 
 
 def get_account_balance(api, account):

@@ -1,7 +1,5 @@
 """Creates, receives and reverses purchase orders through the API."""
 
-from decimal import Decimal
-
 from tests.support.database import execute_sql
 from tests.support.master_data import create_account, create_product
 
@@ -45,11 +43,6 @@ def reverse_delivery(api, delivery, *qtys, status=None):
 
 def get_supplier_balance(api, order):
     return api.get(f"/accounts/{order['accountId']}")["balance"]
-
-
-def get_average_cost(api, product) -> Decimal | None:
-    statement = "SELECT average_cost FROM products WHERE id = :id"
-    return execute_sql(api.app, statement, id=product["id"])[0][0]
 
 
 def list_notification_texts(api):

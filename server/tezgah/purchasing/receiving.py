@@ -4,6 +4,8 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import exists, update
+
 from tezgah.core.decimals import compute_total
 from tezgah.core.errors import InvalidInputError
 from tezgah.core.fields import format_plain_decimal
@@ -18,8 +20,11 @@ from tezgah.deliveries.posting import (
     post_delivery_reversal,
     resolve_reversed_qtys,
 )
+from tezgah.extensions import db
+from tezgah.products.models import Product
 from tezgah.purchasing.models import PurchaseLine, PurchaseOrder
 from tezgah.purchasing.progress import has_received_goods, refresh_progress
+from tezgah.stock.models import MovementType, StockMovement
 
 
 def receive_purchase(
@@ -57,6 +62,7 @@ def reverse_purchase_delivery(
         order.close_reason = None
     amount = _save_received_qtys(order)
     post_delivery_reversal(order, delivery, qtys, -amount, reason)
+    _clear_reversed_costs({line.product_id for line in delivery.lines})
     return delivery
 
 
@@ -80,3 +86,26 @@ def _save_received_qtys(order: PurchaseOrder) -> Decimal:
     refresh_progress(order)
     received_total = compute_total((line.received_qty, line.unit_price) for line in order.lines)
     return update_posted_amount(order, received_total)
+
+
+def _clear_reversed_costs(product_ids: set[UUID]) -> None:
+    """Make the average cost unknown again where only reversed receipts had set it.
+
+    Stock of unknown cost takes the price of its first receipt, and would keep a mistyped one.
+    """
+    has_receipt = exists().where(
+        PurchaseLine.product_id == Product.id, PurchaseLine.received_qty > 0
+    )
+    has_other_costed_input = exists().where(
+        StockMovement.product_id == Product.id,
+        StockMovement.type.not_in([MovementType.PURCHASE_IN, MovementType.TRANSFER]),
+        StockMovement.qty > 0,
+        StockMovement.unit_cost.is_not(None),
+        ~StockMovement.is_reversal,
+    )
+    db.session.execute(
+        update(Product)
+        .where(Product.id.in_(product_ids), Product.total_qty > 0)
+        .where(~has_receipt, ~has_other_costed_input)
+        .values(average_cost=None)
+    )

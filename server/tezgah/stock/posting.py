@@ -46,6 +46,12 @@ class StockChange:
     is_reversal: bool = False
     reverses_id: UUID | None = None
 
+    @property
+    def has_unknown_cost(self) -> bool:
+        """Whether output or a subcontract return enters without the cost of its inputs."""
+        is_processed = self.type in (MovementType.PRODUCTION_IN, MovementType.SUBCONTRACT_IN)
+        return is_processed and self.unit_cost is None and not self.is_reversal
+
 
 def post_stock_movements(reference: DocumentReference, changes: Sequence[StockChange]) -> None:
     """Post changes, or raise insufficient_stock. Changes of zero are skipped."""
@@ -95,6 +101,9 @@ def _apply_change(
     reference: DocumentReference, change: StockChange, product: Product
 ) -> dict[str, Any]:
     """Update the product's total and average cost, and return the movement's row."""
+    if change.has_unknown_cost and product.total_qty <= 0:
+        # Without stock the incoming cost becomes the average, even when it is unknown.
+        product.average_cost = None
     unit_cost = product.average_cost if change.unit_cost is None else change.unit_cost
     product.average_cost = compute_average_cost(
         product.total_qty, product.average_cost, change.qty, change.unit_cost
