@@ -2,11 +2,13 @@ import { expect } from '@playwright/test';
 import testLogins from '../../dev/testLogins.json';
 import { signIn } from '../support/api';
 import { openApp } from '../support/app';
+import { auditScaledText, auditScreen } from './audit';
+import { runWithFontScale } from './fontScale';
+import { appendFindings } from './report';
 
-const VIEWPORTS = [
-  { width: 360, height: 740 },
-  { width: 390, height: 844 },
-];
+const SMALL_VIEWPORT = { width: 360, height: 740 };
+const LARGE_VIEWPORT = { width: 390, height: 844 };
+const LARGE_FONT_SCALE = 1.3;
 const LAYOUT_DELAY_MS = 300;
 const SIGN_IN_TIMEOUT_MS = 60000;
 const DATA_REQUESTS = /\/api\/(?!me$|health$|socket\.io)/;
@@ -37,19 +39,26 @@ export async function openRoute(page, name, params) {
   );
 }
 
-/** Saves the screen at both phone sizes, as screenshots/<width>/<name>.png. */
+/** Audits the screen, and saves <name>.png in screenshots/360, 360-large-text and 390. */
 export async function capture(page, name, { isLoading = false } = {}) {
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   if (!isLoading) {
     await expect(page.getByRole('progressbar')).toHaveCount(0);
   }
-  for (const viewport of VIEWPORTS) {
-    await page.setViewportSize(viewport);
-    await page.waitForTimeout(LAYOUT_DELAY_MS);
-    await page.screenshot({
-      path: `screenshots/${viewport.width}/${name}.png`,
-    });
-  }
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await saveScreenshot(page, `360/${name}`);
+  appendFindings(name, await auditScreen(page));
+  await runWithFontScale(page, LARGE_FONT_SCALE, async () => {
+    await saveScreenshot(page, `360-large-text/${name}`);
+    appendFindings(name, await auditScaledText(page));
+  });
+  await page.setViewportSize(LARGE_VIEWPORT);
+  await saveScreenshot(page, `390/${name}`);
+}
+
+async function saveScreenshot(page, relativePath) {
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await page.screenshot({ path: `screenshots/${relativePath}.png` });
 }
 
 export async function captureRoute(page, name, route, params) {
