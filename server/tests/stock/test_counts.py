@@ -92,7 +92,7 @@ def test_negative_counted_quantity_is_refused(api, bolt):
     assert error["details"]["fields"] == {"lines.0.countedQty": "negative"}
 
 
-def test_another_company_s_product_is_unknown(other_api, bolt):
+def test_product_of_another_company_is_unknown(other_api, bolt):
     assert post_count(other_api, (bolt, "0", "0"), status=404)["code"] == "not_found"
 
 

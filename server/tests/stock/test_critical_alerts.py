@@ -78,7 +78,7 @@ def test_critical_products_are_listed_first(api, product):
     assert [item["isCritical"] for item in api.get("/stock")["items"]] == [True, False]
 
 
-def test_summary_counts_the_company_s_critical_products(api, other_api, product):
+def test_summary_counts_only_the_critical_products_of_the_own_company(api, other_api, product):
     create_product(api, criticalLevel="1")
     create_product(other_api, criticalLevel="1")
 

@@ -1,9 +1,16 @@
+from decimal import Decimal
 from typing import Any
 
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
-from tezgah.core.context import get_company_id, get_user_session, set_company_id, set_member
+from tezgah.core.context import (
+    get_company_id,
+    get_member,
+    get_user_session,
+    set_company_id,
+    set_member,
+)
 from tezgah.core.events import Resource
 from tezgah.core.identity import Company, Invite, InviteStatus, Member, User
 from tezgah.core.records import add_record
@@ -27,7 +34,7 @@ def create_company(name: str, warehouse_name: str, member_name: str | None) -> C
 
 
 def lock_company() -> Company:
-    """Lock the current company until commit. Every change of its members takes this lock."""
+    """Lock the current company until commit. Changes of members and of recipes take this lock."""
     return db.session.get_one(
         Company, get_company_id(), with_for_update={"key_share": True}, populate_existing=True
     )
@@ -39,6 +46,11 @@ def update_company(**values: Any) -> Company:
         setattr(company, name, value)
     mark_changed(Resource.COMPANY)
     return company
+
+
+def resolve_vat_rate(vat_rate: Decimal | None) -> Decimal:
+    """Return a document's vat_rate, or else the company's default."""
+    return get_member().company.default_vat_rate if vat_rate is None else vat_rate
 
 
 def add_member(user: User, name: str | None, **permissions: Any) -> Member:

@@ -1,9 +1,8 @@
 from tezgah.core.context import get_member
-from tezgah.core.decimals import format_quantity
 from tezgah.core.modules import Module
 from tezgah.deliveries.models import Delivery, DeliveryType, SupplyOrder
 from tezgah.notifications.services import NotificationContent, notify_members
-from tezgah.products.models import UNIT_LABELS
+from tezgah.products.units import format_unit_quantity
 
 DELIVERY_MODULES = {
     DeliveryType.PURCHASE: Module.PURCHASING,
@@ -33,5 +32,5 @@ def notify_delivery(order: SupplyOrder, delivery: Delivery) -> None:
 
 def _describe_lines(delivery: Delivery) -> str:
     line, *other_lines = delivery.lines
-    text = f"{line.product.name} {format_quantity(line.qty)} {UNIT_LABELS[line.product.unit]}"
+    text = f"{line.product.name} {format_unit_quantity(line.qty, line.product.unit)}"
     return f"{text} ve {len(other_lines)} kalem daha" if other_lines else text

@@ -9,7 +9,6 @@ from sqlalchemy import Select, select
 from sqlalchemy.orm import contains_eager
 
 from tezgah.accounts.models import Account
-from tezgah.core.context import get_member
 from tezgah.core.decimals import add_vat
 from tezgah.core.errors import ConflictError
 from tezgah.core.search import match_search
@@ -29,10 +28,6 @@ def select_orders(
         .where(match_search(search, model.search_text, Account.search_text))
     )
     return statement.where(model.account_id == account_id) if account_id else statement
-
-
-def resolve_vat_rate(vat_rate: Decimal | None) -> Decimal:
-    return get_member().company.default_vat_rate if vat_rate is None else vat_rate
 
 
 def check_not_closed(order: SupplyOrder) -> None:

@@ -1,4 +1,4 @@
-"""Deletes a user's personal data. Their memberships remain, nameless, so history stays whole."""
+"""Deletes a user's personal data. Their memberships remain, anonymized, for the history."""
 
 import re
 from functools import partial

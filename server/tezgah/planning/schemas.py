@@ -1,6 +1,6 @@
 from marshmallow import fields
 
-from tezgah.core.fields import Choice, Money, Quantity
+from tezgah.core.fields import Choice, Money, Percentage, Quantity
 from tezgah.core.references import RefType
 from tezgah.core.schemas import ApiSchema, build_page_schema
 from tezgah.planning.netting import SupplyMethod
@@ -32,7 +32,7 @@ class LastSubcontractSchema(ApiSchema):
     warehouse_id = fields.UUID()
     return_warehouse_id = fields.UUID()
     unit_fee = Money(allow_none=True)
-    vat_rate = Quantity()
+    vat_rate = Percentage()
 
 
 class RequirementSchema(ApiSchema):

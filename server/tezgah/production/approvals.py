@@ -39,7 +39,7 @@ def approve_entries(entry_ids: Collection[UUID]) -> Sequence[ProductionEntry]:
     entries = lock_entries(entry_ids, EntryStatus.PENDING)
     work_orders = {entry.work_order for entry in entries}
     lines = lock_order_lines(work_order.order_line_id for work_order in work_orders)
-    # All products at once: this keeps the lock order, and holds the average costs still.
+    # All products at once: this keeps the lock order, and no average cost changes concurrently.
     lock_products(
         {work_order.product_id for work_order in work_orders}
         | {item.product_id for work_order in work_orders for item in work_order.components}

@@ -9,7 +9,7 @@ from sqlalchemy.orm import joinedload
 
 from tezgah.core.clock import get_current_time
 from tezgah.core.context import get_member
-from tezgah.core.decimals import ZERO, format_quantity
+from tezgah.core.decimals import ZERO
 from tezgah.core.errors import ConflictError, ForbiddenError, InvalidInputError
 from tezgah.core.pagination import Page, PageRequest, paginate
 from tezgah.core.records import add_record, check_all_found, get_record
@@ -20,7 +20,7 @@ from tezgah.personnel.models import Person
 from tezgah.production.cards import lock_open_card
 from tezgah.production.models import EntryStatus, ProductionEntry, ScrapReason, WorkOrder
 from tezgah.production.state import WORK_ORDER_CHILDREN, lock_work_orders, save_progress
-from tezgah.products.models import UNIT_LABELS
+from tezgah.products.units import format_unit_quantity
 
 _WITH_WORK_ORDER = joinedload(ProductionEntry.work_order).options(*WORK_ORDER_CHILDREN)
 
@@ -182,10 +182,10 @@ def _get_operator(operator_id: UUID | None) -> Person:
 
 
 def _describe_quantities(entry: ProductionEntry) -> str:
-    unit = UNIT_LABELS[entry.work_order.product.unit]
+    unit = entry.work_order.product.unit
     quantities = {"sağlam": entry.good_qty, "fire": entry.scrap_qty}
     return ", ".join(
-        f"{format_quantity(qty)} {unit} {label}" for label, qty in quantities.items() if qty
+        f"{format_unit_quantity(qty, unit)} {label}" for label, qty in quantities.items() if qty
     )
 
 

@@ -21,7 +21,6 @@ from tezgah.production import (
 from tezgah.production.models import OperationCard, ProductionEntry, WorkOrder
 
 blueprint = Blueprint("production", __name__)
-require_production = require_module(Module.PRODUCTION)
 
 
 @blueprint.get("/work-orders")
@@ -41,7 +40,7 @@ def create_work_order(values: dict[str, Any]) -> WorkOrder:
 
 
 @blueprint.get("/work-orders/availability")
-@require_production
+@require_module(Module.PRODUCTION)
 @blueprint.arguments(schemas.AvailabilityQuerySchema, location="query")
 @blueprint.response(200, schemas.AvailabilitySchema)
 def get_availability(query: dict[str, Any]) -> availability.Availability:
@@ -57,7 +56,7 @@ def list_linkable_lines(query: dict[str, Any]) -> Page[OrderLine]:
 
 
 @blueprint.get("/work-orders/<uuid:work_order_id>")
-@require_production
+@require_module(Module.PRODUCTION)
 @blueprint.response(200, schemas.WorkOrderDetailSchema)
 def get_work_order(work_order_id: UUID) -> WorkOrder:
     return work_orders.get_work_order(work_order_id)
@@ -88,7 +87,7 @@ def cancel_work_order(values: dict[str, Any], work_order_id: UUID) -> WorkOrder:
 
 
 @blueprint.get("/operation-cards")
-@require_production
+@require_module(Module.PRODUCTION)
 @blueprint.arguments(schemas.CardQuerySchema, location="query")
 @blueprint.response(200, schemas.CardPageSchema)
 def list_cards(query: dict[str, Any]) -> Page[OperationCard]:
@@ -96,14 +95,14 @@ def list_cards(query: dict[str, Any]) -> Page[OperationCard]:
 
 
 @blueprint.get("/operation-cards/<uuid:card_id>")
-@require_production
+@require_module(Module.PRODUCTION)
 @blueprint.response(200, schemas.CardDetailSchema)
 def get_card(card_id: UUID) -> OperationCard:
     return cards.get_card(card_id)
 
 
 @blueprint.patch("/operation-cards/<uuid:card_id>")
-@require_production
+@require_module(Module.PRODUCTION)
 @blueprint.arguments(schemas.CardMachineSchema)
 @blueprint.response(200, schemas.CardDetailSchema)
 def assign_machine(values: dict[str, Any], card_id: UUID) -> OperationCard:
@@ -111,21 +110,21 @@ def assign_machine(values: dict[str, Any], card_id: UUID) -> OperationCard:
 
 
 @blueprint.post("/operation-cards/<uuid:card_id>/start")
-@require_production
+@require_module(Module.PRODUCTION)
 @blueprint.response(200, schemas.CardDetailSchema)
 def start_card(card_id: UUID) -> OperationCard:
     return cards.start_card(card_id)
 
 
 @blueprint.post("/operation-cards/<uuid:card_id>/pause")
-@require_production
+@require_module(Module.PRODUCTION)
 @blueprint.response(200, schemas.CardDetailSchema)
 def pause_card(card_id: UUID) -> OperationCard:
     return cards.pause_card(card_id)
 
 
 @blueprint.get("/production-entries")
-@require_production
+@require_module(Module.PRODUCTION)
 @blueprint.arguments(schemas.EntryQuerySchema, location="query")
 @blueprint.response(200, schemas.ProductionEntryPageSchema)
 def list_entries(query: dict[str, Any]) -> Page[ProductionEntry]:
@@ -133,7 +132,7 @@ def list_entries(query: dict[str, Any]) -> Page[ProductionEntry]:
 
 
 @blueprint.post("/production-entries")
-@require_production
+@require_module(Module.PRODUCTION)
 @blueprint.arguments(schemas.EntryInputSchema)
 @blueprint.response(201, schemas.ProductionEntryDetailSchema)
 def submit_entry(values: dict[str, Any]) -> ProductionEntry:
@@ -141,7 +140,7 @@ def submit_entry(values: dict[str, Any]) -> ProductionEntry:
 
 
 @blueprint.get("/production-entries/pending-count")
-@require_production
+@require_module(Module.PRODUCTION)
 @blueprint.response(200, schemas.PendingCountSchema)
 def count_pending_entries() -> dict[str, int]:
     return {"count": entries.count_pending_entries()}
@@ -164,7 +163,7 @@ def approve_entries(values: dict[str, Any]) -> dict[str, Any]:
 
 
 @blueprint.get("/production-entries/<uuid:entry_id>")
-@require_production
+@require_module(Module.PRODUCTION)
 @blueprint.response(200, schemas.ProductionEntryDetailSchema)
 def get_entry(entry_id: UUID) -> ProductionEntry:
     return entries.get_entry(entry_id)
@@ -186,7 +185,7 @@ def reject_entry(values: dict[str, Any], entry_id: UUID) -> ProductionEntry:
 
 
 @blueprint.post("/production-entries/<uuid:entry_id>/withdraw")
-@require_production
+@require_module(Module.PRODUCTION)
 @blueprint.response(200, schemas.ProductionEntryDetailSchema)
 def withdraw_entry(entry_id: UUID) -> ProductionEntry:
     return entries.withdraw_entry(entry_id)

@@ -2,11 +2,12 @@
 
 from collections.abc import Iterable
 
-from tezgah.core.decimals import ZERO, format_quantity
+from tezgah.core.decimals import ZERO
 from tezgah.core.modules import Module
 from tezgah.core.references import RefType
 from tezgah.notifications.services import NotificationContent, notify_members
-from tezgah.products.models import UNIT_LABELS, Product
+from tezgah.products.models import Product
+from tezgah.products.units import format_unit_quantity
 
 
 def refresh_critical_flag(product: Product) -> None:
@@ -31,13 +32,11 @@ def send_critical_alerts(products: Iterable[Product]) -> None:
 
 
 def _build_alert(product: Product) -> NotificationContent:
-    unit = UNIT_LABELS[product.unit]
+    remaining_qty = format_unit_quantity(product.total_qty, product.unit)
+    level = format_unit_quantity(product.critical_level or ZERO, product.unit)
     return NotificationContent(
         title=f"Kritik stok: {product.name}",
-        body=(
-            f"Kalan {format_quantity(product.total_qty)} {unit} · "
-            f"Kritik seviye {format_quantity(product.critical_level or ZERO)} {unit}"
-        ),
+        body=f"Kalan {remaining_qty} · Kritik seviye {level}",
         ref_type=RefType.PRODUCT,
         ref_id=product.id,
     )

@@ -2,7 +2,7 @@ from collections.abc import Collection, Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import exists, or_, select
+from sqlalchemy import exists, or_, select, union
 
 from tezgah.core.errors import ConflictError, InvalidInputError
 from tezgah.core.events import Resource
@@ -90,7 +90,7 @@ def update_product(product_id: UUID, **values: Any) -> Product:
     db.session.refresh(product, with_for_update=True)
     if values.get("unit", product.unit) != product.unit and is_product_in_use(product_id):
         raise ConflictError("unit_locked", f"product {product_id} is in use", field="unit")
-    if values.get("type") == ProductType.RAW and _has_recipe(product_id):
+    if values.get("type") == ProductType.RAW and list_product_ids_with_recipe([product_id]):
         raise ConflictError(
             "raw_product_recipe", f"product {product_id} has a recipe", field="type"
         )
@@ -127,10 +127,12 @@ def list_product_ids_in_use(product_ids: Collection[UUID]) -> set[UUID]:
     return set(db.session.scalars(statement))
 
 
-def _has_recipe(product_id: UUID) -> bool:
-    has_lines = exists().where(RecipeLine.product_id == product_id)
-    has_steps = exists().where(RecipeStep.product_id == product_id)
-    return bool(db.session.scalar(select(or_(has_lines, has_steps))))
+def list_product_ids_with_recipe(product_ids: Collection[UUID]) -> set[UUID]:
+    statements = (
+        select(model.product_id).where(model.product_id.in_(product_ids))
+        for model in (RecipeLine, RecipeStep)
+    )
+    return set(db.session.scalars(union(*statements)))
 
 
 def _build_duplicate_error(code: str | None) -> ConflictError:

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from tezgah.core.decimals import ZERO
+from tezgah.core.decimals import ZERO, round_money
 from tezgah.core.models import (
     MONEY,
     QUANTITY,
@@ -49,6 +49,10 @@ class PurchaseLine(CompanyRecord):
     unit_price: Mapped[Decimal] = mapped_column(MONEY)
 
     product: Mapped[Product] = many_to_one("PurchaseLine.product_id", "Product")
+
+    @property
+    def amount(self) -> Decimal:
+        return round_money(self.qty * self.unit_price)
 
     @property
     def remaining_qty(self) -> Decimal:

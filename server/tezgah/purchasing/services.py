@@ -4,28 +4,24 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import delete
-
 from tezgah.accounts.models import Account
+from tezgah.companies.services import resolve_vat_rate
 from tezgah.core.decimals import ZERO
-from tezgah.core.errors import ConflictError, InvalidInputError
+from tezgah.core.errors import ConflictError
 from tezgah.core.numbering import DocumentPrefix, allocate_document_number
 from tezgah.core.records import (
     add_record,
-    check_all_found,
-    flush_in_bulk,
     get_record,
     lock_record,
     update_record,
 )
-from tezgah.deliveries.orders import check_not_closed, check_unchanged, resolve_vat_rate
+from tezgah.deliveries.orders import check_not_closed, check_unchanged
 from tezgah.extensions import db
 from tezgah.products.services import get_active_products
+from tezgah.purchasing.lines import replace_lines
 from tezgah.purchasing.models import PurchaseLine, PurchaseOrder, PurchaseStatus
 from tezgah.purchasing.progress import has_received_goods, refresh_progress
 from tezgah.warehouses.services import get_active_warehouse
-
-EDITABLE_LINE_COLUMNS = ("position", "product_id", "qty", "unit_price")
 
 
 def create_purchase(
@@ -70,8 +66,7 @@ def update_purchase(
     if values.get("warehouse_id", order.warehouse_id) != order.warehouse_id:
         get_active_warehouse(values["warehouse_id"])
     if lines:
-        _check_line_changes(order, lines)
-        _replace_lines(order, lines)
+        replace_lines(order, lines)
     update_record(order, values)
     db.session.expire_all()
     refresh_progress(order)
@@ -79,7 +74,7 @@ def update_purchase(
 
 
 def close_purchase(purchase_id: UUID, reason: str) -> PurchaseOrder:
-    """Give up the remainder of a partly received order."""
+    """Close a partly received order without its remainder."""
     order = lock_record(PurchaseOrder, purchase_id)
     if order.status != PurchaseStatus.PARTIAL:
         raise ConflictError("purchase_not_partial", f"order {order.no} is {order.status}")
@@ -106,49 +101,3 @@ def _set_close_reason(order: PurchaseOrder, reason: str | None) -> PurchaseOrder
     order.close_reason = reason
     refresh_progress(order)
     return order
-
-
-def _check_line_changes(order: PurchaseOrder, lines: list[dict[str, Any]]) -> None:
-    current_lines = {line.id: line for line in order.lines}
-    kept_ids = [values["id"] for values in lines if "id" in values]
-    check_all_found(PurchaseLine, kept_ids, current_lines)
-    get_active_products(
-        [values["product_id"] for values in lines],
-        already_selected_ids={line.product_id for line in order.lines},
-    )
-    delivered_ids = {line.line_id for delivery in order.deliveries for line in delivery.lines}
-    if not delivered_ids.issubset(kept_ids):
-        raise ConflictError(
-            "delivered_line_removed", "lines omits a line that has a delivery", field="lines"
-        )
-    for index, values in enumerate(lines):
-        if values.get("id") in delivered_ids:
-            _check_delivered_line(current_lines[values["id"]], values, f"lines.{index}")
-
-
-def _check_delivered_line(line: PurchaseLine, values: dict[str, Any], path: str) -> None:
-    check_unchanged(line, values, {"product_id": f"{path}.productId"}, "locked_by_delivery")
-    if line.received_qty:
-        check_unchanged(line, values, {"unit_price": f"{path}.unitPrice"}, "price_locked")
-    if values["qty"] < line.received_qty:
-        raise InvalidInputError(
-            "below_delivered_qty",
-            f"qty {values['qty']} is below receivedQty {line.received_qty}",
-            field=f"{path}.qty",
-        )
-
-
-def _replace_lines(order: PurchaseOrder, lines: list[dict[str, Any]]) -> None:
-    removed_lines = {line.id: line for line in order.lines}
-    kept_lines, new_lines = [], []
-    for position, values in enumerate(lines):
-        if "id" in values:
-            line = removed_lines.pop(values["id"])
-            line.position, line.product_id = position, values["product_id"]
-            line.qty, line.unit_price = values["qty"], values["unit_price"]
-            kept_lines.append(line)
-        else:
-            new_lines.append(PurchaseLine(**values, purchase_id=order.id, position=position))
-    flush_in_bulk(kept_lines, EDITABLE_LINE_COLUMNS)
-    db.session.execute(delete(PurchaseLine).where(PurchaseLine.id.in_(list(removed_lines))))
-    db.session.add_all(new_lines)

@@ -14,9 +14,9 @@ from tezgah.stock.models import StockBalance
 from tezgah.warehouses.models import Warehouse
 
 
-def _select_holdings(from_date: date, to_date: date) -> Select[*tuple[Any, ...]]:
+def _select_balances(from_date: date, to_date: date) -> Select[*tuple[Any, ...]]:
     """The date range does not apply."""
-    holdings = union_all(
+    balances = union_all(
         select(StockBalance.product_id, StockBalance.warehouse_id, StockBalance.qty),
         select(Product.id, null(), Product.at_subcontractor_qty),
     ).subquery()
@@ -27,13 +27,13 @@ def _select_holdings(from_date: date, to_date: date) -> Select[*tuple[Any, ...]]
             Product.id.label("ref_id"),
             Product.id.label("product_id"),
             Product.category,
-            holdings.c.warehouse_id,
-            func.round(holdings.c.qty * Product.average_cost, MONEY_PLACES).label("amount"),
-            holdings.c.qty,
+            balances.c.warehouse_id,
+            func.round(balances.c.qty * Product.average_cost, MONEY_PLACES).label("amount"),
+            balances.c.qty,
             cast(Product.average_cost.is_(None), Integer).label("unknown_cost_count"),
         )
-        .join(holdings, holdings.c.product_id == Product.id)
-        .where(holdings.c.qty != 0)
+        .join(balances, balances.c.product_id == Product.id)
+        .where(balances.c.qty != 0)
     )
 
 
@@ -42,7 +42,7 @@ def _select_products() -> Select[*tuple[Any, ...]]:
 
 
 STOCK_VALUE_REPORT = Report(
-    select_facts=_select_holdings,
+    select_facts=_select_balances,
     measures=("amount", "qty", "unknown_cost_count"),
     groupings={
         "warehouse": Grouping("warehouse_id", Warehouse),

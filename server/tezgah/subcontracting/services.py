@@ -6,18 +6,14 @@ from typing import Any
 from uuid import UUID
 
 from tezgah.accounts.models import Account
+from tezgah.companies.services import resolve_vat_rate
 from tezgah.core.errors import ConflictError, InvalidInputError
 from tezgah.core.events import Resource
 from tezgah.core.numbering import DocumentPrefix, allocate_document_number
 from tezgah.core.pagination import Page, PageRequest, paginate
 from tezgah.core.records import add_record, get_record, lock_record, update_record
 from tezgah.core.transaction import mark_changed
-from tezgah.deliveries.orders import (
-    check_not_closed,
-    check_unchanged,
-    resolve_vat_rate,
-    select_orders,
-)
+from tezgah.deliveries.orders import check_not_closed, check_unchanged, select_orders
 from tezgah.products.services import get_active_products
 from tezgah.subcontracting.models import SubcontractOrder, SubcontractStatus
 from tezgah.subcontracting.progress import compute_fee, refresh_progress
