@@ -39,7 +39,7 @@ test('the suggestions of a customer order disappear once confirmed', async ({
   await tap(page, 'Üretim');
   await tap(page, 'Öneriler');
   await tap(page, 'İş emri hazırla');
-  await tap(page, 'İş emrini aç');
+  await tap(page, 'İş emri aç');
   await expect(page.getByRole('heading', { name: /^IE-/ })).toBeVisible();
   await tap(page, 'Geri');
   await expect(getText(page, 'Üretilmesi gereken ürün yok')).toBeVisible();
