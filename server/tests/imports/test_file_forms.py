@@ -118,3 +118,9 @@ def test_byte_order_mark_does_not_hide_the_code_column(api):
     upload_file(api, "products", "\ufeffStok Kodu;Stok Adı;Birim;Miktar\nHM-001;Sac;kg;13,75")
 
     assert list_products(api) == {("HM-001", "Sac", "kg", "13.75", None, None)}
+
+
+def test_utf_8_with_a_symbol_and_no_turkish_letter_keeps_the_symbol(api):
+    upload_file(api, "products", "Stok Kodu;Ad;Birim\nHM-0;10€;kg\n")
+
+    assert list_products(api) == {("HM-0", "10€", "kg", "0", None, None)}

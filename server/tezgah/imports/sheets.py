@@ -69,7 +69,9 @@ def check_row_count(row_count: int, limit: int = MAX_ROW_COUNT) -> None:
 
 def _read_csv(content: bytes, score_head: HeadScorer) -> Sheet:
     # threshold=1 admits short files that consist mostly of codes and punctuation.
-    match = from_bytes(content, cp_isolation=_ENCODINGS, threshold=1).best()
+    matches = from_bytes(content, cp_isolation=_ENCODINGS, threshold=1)
+    # Valid UTF-8 ranks first: the library's own order reads "10€" in it as Windows-1254.
+    match = min(matches, key=lambda candidate: candidate.encoding != "utf_8", default=None)
     if match is None or "\0" in str(match):
         raise _build_unreadable_error("it is neither .xlsx nor text in a supported encoding")
     text = str(match)
