@@ -8,12 +8,8 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { QueryContent } from '../../components/QueryContent';
 import { useReport } from '../../hooks/useReports';
 import { computeRatio } from '../../utils/decimals';
-import {
-  describeFigures,
-  formatFigure,
-  getGroupLabel,
-  getMeasure,
-} from './subjects';
+import { FiguresCaption } from './FiguresCaption';
+import { formatFigure, getGroupLabel, getMeasure } from './subjects';
 
 /** The groups of params.groupBy, largest first; each opens its records. */
 export function RankedTable({ params }) {
@@ -43,7 +39,7 @@ function Ranking({ report, params }) {
             <ListRow
               key={group.key}
               title={title}
-              subtitle={describeFigures(group, measure)}
+
               trailing={
                 <AppText variant="heading">
                   {formatFigure(group, measure)}
@@ -56,6 +52,7 @@ function Ranking({ report, params }) {
                 })
               }
             >
+              <FiguresCaption figures={group} measure={measure} />
               <ProgressBar
                 color="brand"
                 ratio={computeRatio(group[measure], items[0][measure])}

@@ -8,7 +8,9 @@ import { toBig } from '../../utils/decimals';
 import { formatNumber } from '../../utils/format';
 
 const CHART_HEIGHT = 190;
-const MAX_BAR_WIDTH = 32;
+// A bar's share of its slot, and of the whole chart when there are few bars.
+const MAX_SLOT_SHARE = 0.66;
+const MAX_CHART_SHARE = 0.12;
 
 const CHART_THEME = {
   background: colors.card,
@@ -24,7 +26,8 @@ const CHART_THEME = {
 /** A bar chart of { label, value } bars, whose highest bar has the accent colour. */
 export function ReportChart({ bars, label }) {
   const [width, setWidth] = useState(0);
-  const maxValue = Math.max(...bars.map(bar => bar.value));
+  const values = bars.map(bar => bar.value);
+  const highestIndex = values.indexOf(Math.max(...values));
   return (
     <View
       style={styles.chart}
@@ -41,10 +44,16 @@ export function ReportChart({ bars, label }) {
           width={width}
           height={CHART_HEIGHT}
           theme={CHART_THEME}
+          barWidthRatio={Math.min(
+            MAX_SLOT_SHARE,
+            MAX_CHART_SHARE * bars.length,
+          )}
           yTickCount={4}
           formatXLabel={index => bars[index].label}
           formatYLabel={formatAxisValue}
-          renderBar={({ bar }) => renderBar(bar, bar.value === maxValue)}
+          renderBar={({ bar }) =>
+            renderBar(bar, bar.dataIndex === highestIndex)
+          }
           accessibilityLabel={label}
         />
       )}
@@ -53,15 +62,14 @@ export function ReportChart({ bars, label }) {
 }
 
 function renderBar({ key, x, y, width, height }, isHighest) {
-  const barWidth = Math.min(width, MAX_BAR_WIDTH);
   return (
     <Rect
       key={key}
-      x={x + (width - barWidth) / 2}
+      x={x}
       y={y}
-      width={barWidth}
+      width={width}
       height={height}
-      rx={Math.min(4, barWidth / 3)}
+      rx={Math.min(4, width / 3)}
       fill={isHighest ? colors.accent : colors.brand}
     />
   );

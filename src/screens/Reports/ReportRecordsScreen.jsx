@@ -9,7 +9,8 @@ import { useReportRecords } from '../../hooks/useReports';
 import { formatDateRange } from '../../utils/dateRanges';
 import { formatDate } from '../../utils/dates';
 import { joinParts } from '../../utils/format';
-import { describeFigures, formatFigure, getMeasure } from './subjects';
+import { FiguresCaption } from './FiguresCaption';
+import { formatFigure, getMeasure } from './subjects';
 
 /** The records behind one group of a report. */
 export function ReportRecordsScreen({ route }) {
@@ -33,16 +34,13 @@ export function ReportRecordsScreen({ route }) {
         emptyState={{ icon: ChartColumn, title: t('reports.emptyTitle') }}
         renderItem={record => {
           const openRecord = getOpenHandler(record.refType, record.refId);
-          const details = describeFigures(record, measure);
           return (
             <ListRow
               title={record.title}
-              subtitle={[
-                joinParts(record.no, hasDates && formatDate(record.date)),
-                details,
-              ]
-                .filter(Boolean)
-                .join('\n')}
+              subtitle={joinParts(
+                record.no,
+                hasDates && formatDate(record.date),
+              )}
               trailing={
                 <AppText variant="title">
                   {formatFigure(record, measure)}
@@ -50,7 +48,9 @@ export function ReportRecordsScreen({ route }) {
               }
               hasChevron={Boolean(openRecord)}
               onPress={openRecord}
-            />
+            >
+              <FiguresCaption figures={record} measure={measure} />
+            </ListRow>
           );
         }}
       />

@@ -13,7 +13,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { ShareFileButton } from '../../components/ShareFileButton';
 import { TabBar } from '../../components/TabBar';
 import { useReport } from '../../hooks/useReports';
-import { spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 import { getPresetRange } from '../../utils/dateRanges';
 import { RankedTable } from './RankedTable';
 import { SUBJECTS } from './subjects';
@@ -125,5 +125,12 @@ function Report({ params, range, onRangeChange }) {
 }
 
 const styles = StyleSheet.create({
-  filters: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  filters: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.sm,
+    marginBottom: -spacing.sm,
+    zIndex: 1,
+    backgroundColor: colors.page,
+  },
 });
