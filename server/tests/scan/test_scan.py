@@ -8,9 +8,9 @@ from tests.support.machines import create_machine, report_fault
 from tests.support.master_data import adjust_stock, create_account, create_product
 from tests.support.orders import build_line, create_order
 from tests.support.production import create_assembly, create_work_order
-from tests.support.purchasing import create_purchase
+from tests.support.purchasing import create_purchase, receive_purchase
 from tests.support.sales import create_sale
-from tests.support.subcontracting import create_subcontract
+from tests.support.subcontracting import create_subcontract, send_subcontract
 
 
 def scan_reference(api, value, **query):
@@ -58,6 +58,19 @@ def test_document_number_finds_its_record(api, ref_type):
     record = NUMBERED_DOCUMENTS[ref_type](api)
 
     assert scan_reference(api, record["no"]) == (ref_type, record["id"])
+
+
+def test_receipt_number_finds_its_purchase(api):
+    purchase = receive_purchase(api, create_purchase(api), "1")
+
+    assert scan_reference(api, purchase["deliveries"][0]["no"]) == ("purchase", purchase["id"])
+
+
+def test_dispatch_number_finds_its_subcontract(api):
+    sheet = create_product(api, stock="100")
+    order = send_subcontract(api, create_subcontract(api, sheet, create_product(api)))
+
+    assert scan_reference(api, order["deliveries"][0]["no"]) == ("subcontract", order["id"])
 
 
 @pytest.mark.parametrize("pattern", ["ie-{year}-0001", "İE {year} 1", "IE{year}0001"])

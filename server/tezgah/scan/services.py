@@ -15,6 +15,7 @@ from tezgah.core.modules import Module
 from tezgah.core.numbering import DocumentPrefix
 from tezgah.core.records import get_record
 from tezgah.core.references import RefType
+from tezgah.deliveries.models import Delivery, DeliveryType
 from tezgah.extensions import db
 from tezgah.machines.models import Machine
 from tezgah.maintenance.models import MaintenanceRecord
@@ -94,21 +95,34 @@ def resolve_code(
 
     With is_lookup, a product needs no module, as in the product picker.
     """
-    kind, ref_id = _find_record(value, preferred_types)
+    record = _find_record(value, preferred_types) or _find_delivered_order(value)
+    if record is None:
+        raise NotFoundError("unknown_code", "value is no QR value, code or number of this company")
+    kind, ref_id = record
     is_product = kind.ref_type == RefType.PRODUCT
     if not (is_product and is_lookup):
         check_module(*kind.modules)
     return ScanResult(kind.ref_type, ref_id, get_record(Product, ref_id) if is_product else None)
 
 
-def _find_record(value: str, preferred_types: Sequence[RefType]) -> tuple[RecordKind, UUID]:
+def _find_record(value: str, preferred_types: Sequence[RefType]) -> tuple[RecordKind, UUID] | None:
     for kind in sorted(RECORD_KINDS, key=lambda kind: kind.ref_type not in preferred_types):
         condition = _build_condition(kind, value)
         if condition is None:
             continue
         if ref_id := db.session.scalar(select(kind.model.id).where(condition)):
             return kind, ref_id
-    raise NotFoundError("unknown_code", "value is no QR value, code or number of this company")
+    return None
+
+
+def _find_delivered_order(value: str) -> tuple[RecordKind, UUID] | None:
+    """A delivery's number names its purchase or subcontract, whose screen lists the delivery."""
+    statement = select(Delivery.parent_type, Delivery.parent_id)
+    delivery = db.session.execute(statement.filter_by(no=_normalize_document_number(value))).first()
+    if delivery is None:
+        return None
+    model = PurchaseOrder if delivery.parent_type == DeliveryType.PURCHASE else SubcontractOrder
+    return next(kind for kind in RECORD_KINDS if kind.model is model), delivery.parent_id
 
 
 def _build_condition(kind: RecordKind, value: str) -> ColumnElement[bool] | None:
