@@ -13,10 +13,10 @@ from tezgah.accounts.models import LedgerEntryType
 from tezgah.accounts.posting import post_ledger_entry
 from tezgah.core.context import get_member
 from tezgah.core.decimals import ZERO
-from tezgah.core.errors import ConflictError, InvalidInputError, NotFoundError
+from tezgah.core.errors import ConflictError, InvalidInputError
 from tezgah.core.fields import format_plain_decimal
 from tezgah.core.numbering import DocumentPrefix, allocate_document_number
-from tezgah.core.records import add_record, flush_in_bulk
+from tezgah.core.records import add_record, check_all_found, flush_in_bulk
 from tezgah.core.references import DocumentReference
 from tezgah.deliveries.models import (
     Delivery,
@@ -114,10 +114,9 @@ def resolve_reversed_qtys(
     net_qtys = {line.line_id: line.net_qty for line in delivery.lines}
     if lines is None:
         return {line_id: qty for line_id, qty in net_qtys.items() if qty}
+    check_all_found(DeliveryLine, [line["line_id"] for line in lines], net_qtys)
     for index, line in enumerate(lines):
-        net_qty = net_qtys.get(line["line_id"])
-        if net_qty is None:
-            raise NotFoundError("not_found", f"{delivery.no} has no line {line['line_id']}")
+        net_qty = net_qtys[line["line_id"]]
         if line["qty"] > net_qty:
             raise InvalidInputError(
                 "exceeds_delivered_qty",

@@ -5,7 +5,6 @@ from marshmallow import ValidationError, fields
 from tezgah.core.fields import (
     MAX_CODE_LENGTH,
     MAX_NOTE_LENGTH,
-    NON_NEGATIVE,
     Choice,
     Date,
     Lines,
@@ -17,11 +16,7 @@ from tezgah.core.fields import (
 from tezgah.core.schemas import ApiSchema, ReasonSchema
 from tezgah.deliveries.models import DeliveryType
 from tezgah.products.schemas import ProductSummarySchema
-
-
-class LineQuantitySchema(ApiSchema):
-    line_id = fields.UUID(required=True)
-    qty = Quantity(required=True, validate=NON_NEGATIVE)
+from tezgah.stock.schemas import LineQuantitySchema
 
 
 class LineQuantities(Lines):
@@ -38,10 +33,6 @@ class LineQuantities(Lines):
 
 class DeliveryReversalRequestSchema(ReasonSchema):
     lines = LineQuantities(LineQuantitySchema, load_default=None)
-
-
-class DeliveryPhotosSchema(ApiSchema):
-    photo_keys = fields.List(fields.UUID(), required=True)
 
 
 class DeliveryAttachmentsSchema(ApiSchema):

@@ -13,12 +13,12 @@ from tezgah.maintenance.models import MaintenanceKind, MaintenanceRecord
 from tezgah.maintenance.schemas import (
     MaintenanceEditSchema,
     MaintenanceInputSchema,
-    MaintenancePhotosSchema,
     MaintenanceQuerySchema,
     MaintenanceRecordPageSchema,
     MaintenanceRecordSchema,
     ResolutionSchema,
 )
+from tezgah.media.schemas import PhotoKeysSchema
 
 blueprint = Blueprint("maintenance", __name__)
 blueprint.register_blueprint(machine_routes.blueprint)
@@ -60,7 +60,7 @@ def edit_record(values: dict[str, Any], record_id: UUID) -> MaintenanceRecord:
 
 @blueprint.post("/maintenance-records/<uuid:record_id>/photos")
 @require_module(Module.MACHINES, Module.PRODUCTION)
-@blueprint.arguments(MaintenancePhotosSchema)
+@blueprint.arguments(PhotoKeysSchema)
 @blueprint.response(200, MaintenanceRecordSchema)
 def add_photos(values: dict[str, Any], record_id: UUID) -> MaintenanceRecord:
     return records.add_photos(record_id, **values)

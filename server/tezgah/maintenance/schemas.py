@@ -26,10 +26,6 @@ class MaintenanceInputSchema(MaintenanceEditSchema):
     photo_keys = fields.List(fields.UUID())
 
 
-class MaintenancePhotosSchema(ApiSchema):
-    photo_keys = fields.List(fields.UUID(), required=True)
-
-
 class ResolutionSchema(ApiSchema):
     resolution = Text(MAX_NOTE_LENGTH, allow_none=True)
 

@@ -2,27 +2,17 @@ from uuid import UUID
 
 from flask import Response, request, send_file
 from flask_smorest import Blueprint
-from flask_smorest.fields import Upload
-from marshmallow import fields
 from werkzeug.datastructures import FileStorage
 
 from tezgah.core.access import require_member
 from tezgah.core.records import get_record
-from tezgah.core.schemas import ApiSchema
 from tezgah.media import services
 from tezgah.media.models import Photo
+from tezgah.media.schemas import PhotoSchema, PhotoUploadSchema
 
 blueprint = Blueprint("media", __name__)
 
 MAX_UPLOAD_BYTES = 10 * 1024 * 1024
-
-
-class PhotoUploadSchema(ApiSchema):
-    file = Upload(required=True)
-
-
-class PhotoSchema(ApiSchema):
-    key = fields.UUID(attribute="id")
 
 
 @blueprint.before_request

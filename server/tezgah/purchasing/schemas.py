@@ -8,12 +8,12 @@ from tezgah.deliveries.schemas import (
     DeliveryAttachmentsSchema,
     DeliverySchema,
     LineQuantities,
-    LineQuantitySchema,
     SupplyOrderFilterSchema,
     SupplyOrderSchema,
 )
 from tezgah.products.schemas import ProductSummarySchema
 from tezgah.purchasing.models import PurchaseStatus
+from tezgah.stock.schemas import LineQuantitySchema
 
 
 class PurchaseLineSchema(ApiSchema):

@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy.orm import selectinload
 
 from tezgah.accounts.models import Account
+from tezgah.companies.services import resolve_vat_rate
 from tezgah.core.clock import get_current_time
 from tezgah.core.context import get_member
 from tezgah.core.decimals import ZERO, add_vat, round_money
@@ -36,7 +37,7 @@ def create_draft(
         status=ReceiptStatus.DRAFT,
         account=get_record(Account, account_id),
         warehouse=get_active_warehouse(warehouse_id),
-        vat_rate=get_member().company.default_vat_rate if vat_rate is None else vat_rate,
+        vat_rate=resolve_vat_rate(vat_rate),
         reversals=[],
     )
     _replace_lines(draft, lines)

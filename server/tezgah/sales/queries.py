@@ -7,13 +7,11 @@ from sqlalchemy.orm import contains_eager, joinedload, selectinload
 
 from tezgah.accounts.models import Account
 from tezgah.core.clock import match_date_range
-from tezgah.core.decimals import ZERO
 from tezgah.core.pagination import Page, PageRequest, paginate
 from tezgah.core.records import get_record
 from tezgah.core.search import match_search
-from tezgah.extensions import db
 from tezgah.sales.models import ReceiptStatus, SalesReceipt
-from tezgah.stock.models import StockBalance
+from tezgah.stock.queries import get_available_qtys
 
 
 def list_receipts(
@@ -54,5 +52,4 @@ def get_receipt(receipt_id: UUID) -> SalesReceipt:
 
 
 def get_available_qty(product_id: UUID, warehouse_id: UUID) -> Decimal:
-    statement = select(StockBalance.qty).filter_by(product_id=product_id, warehouse_id=warehouse_id)
-    return db.session.scalar(statement) or ZERO
+    return get_available_qtys([product_id], warehouse_id)[product_id]

@@ -1,6 +1,6 @@
 from marshmallow import fields
 
-from tezgah.core.fields import NON_NEGATIVE, Choice, Lines, Money, Percentage, Quantity
+from tezgah.core.fields import Choice, Lines, Money, Percentage, Quantity
 from tezgah.core.schemas import (
     ApiSchema,
     DateRangeQuerySchema,
@@ -10,6 +10,7 @@ from tezgah.core.schemas import (
 )
 from tezgah.orders.schemas import PricedLineSchema
 from tezgah.sales.models import ReceiptStatus
+from tezgah.stock.schemas import LineQuantitySchema
 
 
 class SalesReceiptLineSchema(PricedLineSchema):
@@ -60,13 +61,8 @@ class SalesReceiptDetailSchema(SalesReceiptSchema):
     reversals = fields.Nested(SalesReceiptSchema, many=True)
 
 
-class SalesReversalLineSchema(ApiSchema):
-    line_id = fields.UUID(required=True)
-    qty = Quantity(required=True, validate=NON_NEGATIVE)
-
-
 class SalesReversalSchema(ReasonSchema):
-    lines = Lines(SalesReversalLineSchema)
+    lines = Lines(LineQuantitySchema)
 
 
 class SalesReceiptQuerySchema(SearchQuerySchema, DateRangeQuerySchema):

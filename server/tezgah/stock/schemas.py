@@ -91,6 +91,13 @@ class ProductOverviewSchema(ApiSchema):
     recent_movements = fields.Nested(MovementSchema, many=True)
 
 
+class LineQuantitySchema(ApiSchema):
+    """How much of a document's line to receive or reverse."""
+
+    line_id = fields.UUID(required=True)
+    qty = Quantity(required=True, validate=NON_NEGATIVE)
+
+
 class StockDocumentLineSchema(ApiSchema):
     product_id = fields.UUID(required=True)
     qty = Quantity(required=True, validate=NON_ZERO)
