@@ -1,27 +1,13 @@
 // npm run dev: prepares the development database, then runs everything until Ctrl-C.
 import concurrently from 'concurrently';
-import { mkdirSync } from 'node:fs';
-import path from 'node:path';
 import {
   buildServerCommand,
   listBackendCommands,
   runDatabaseScript,
 } from './stack/commands.mjs';
-import {
-  buildEnvironment,
-  DATABASE_URL,
-  DEVELOPMENT_PORTS,
-  ROOT_DIRECTORY,
-} from './stack/settings.mjs';
+import { buildDevelopmentEnvironment } from './stack/settings.mjs';
 
-const dataDirectory = path.join(ROOT_DIRECTORY, '.data');
-mkdirSync(dataDirectory, { recursive: true });
-const env = buildEnvironment({
-  name: 'tezgah-dev',
-  databaseUrl: DATABASE_URL,
-  dataDirectory,
-  ports: DEVELOPMENT_PORTS,
-});
+const env = buildDevelopmentEnvironment();
 
 if (!runDatabaseScript(['prepare', '--demo-data'], env)) {
   process.exit(1);

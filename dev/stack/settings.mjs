@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import path from 'node:path';
 
@@ -7,7 +7,7 @@ export const ROOT_DIRECTORY = process.cwd();
 export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
 export const SERVER_BIN = path.join(SERVER_DIRECTORY, '.venv', 'bin');
 
-export const DEVELOPMENT_PORTS = {
+const DEVELOPMENT_PORTS = {
   api: 8000,
   preview: 5173,
   inbox: 1080,
@@ -54,4 +54,16 @@ export function buildEnvironment({ name, databaseUrl, dataDirectory, ports }) {
     INBOX_PORT: String(ports.inbox),
     PREVIEW_PORT: String(ports.preview),
   };
+}
+
+/** Returns the environment of npm run dev, which keeps its files in .data. */
+export function buildDevelopmentEnvironment() {
+  const dataDirectory = path.join(ROOT_DIRECTORY, '.data');
+  mkdirSync(dataDirectory, { recursive: true });
+  return buildEnvironment({
+    name: 'tezgah-dev',
+    databaseUrl: DATABASE_URL,
+    dataDirectory,
+    ports: DEVELOPMENT_PORTS,
+  });
 }
