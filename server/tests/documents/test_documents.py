@@ -5,7 +5,7 @@ from tests.support.files import decode_qr_codes, read_page_texts
 from tests.support.machines import create_machine
 from tests.support.master_data import create_account, create_product
 from tests.support.production import create_assembly, create_work_order
-from tests.support.purchasing import build_line, create_purchase
+from tests.support.purchasing import build_purchase_line, create_purchase
 from tests.support.sales import create_draft, create_sale, reverse_receipt
 from tests.support.shifts import MONDAY, assign_shift, create_person, create_template
 from tests.support.subcontracting import create_subcontract, send_subcontract
@@ -21,7 +21,7 @@ def create_document_paths(api):
         f"/documents/work-orders/{create_work_order(api, create_assembly(api))['id']}",
         f"/documents/purchases/{create_purchase(api)['id']}",
         f"/documents/subcontracts/{create_subcontract(api, product, product)['id']}",
-        f"/documents/sales-receipts/{create_sale(api, build_line(product, '1'))['id']}",
+        f"/documents/sales-receipts/{create_sale(api, build_purchase_line(product, '1'))['id']}",
         f"/documents/accounts/{create_account(api)['id']}/statement",
         f"/documents/product-labels?productId={product['id']}",
         f"/documents/machine-labels?machineId={create_machine(api)['id']}",
@@ -91,7 +91,9 @@ def test_purchase_carries_its_qr_code(api):
 
 
 def test_every_page_repeats_the_company_the_number_and_the_column_headers(api):
-    purchase = create_purchase(api, lines=[build_line(create_product(api)) for _ in range(25)])
+    purchase = create_purchase(
+        api, lines=[build_purchase_line(create_product(api)) for _ in range(25)]
+    )
 
     texts = read_page_texts(api, f"/documents/purchases/{purchase['id']}")
 
@@ -109,7 +111,7 @@ def test_turkish_letters_and_markup_are_printed_as_typed(api):
 
 
 def test_sales_receipt_shows_its_total_with_vat_and_the_disclaimer(api):
-    line = build_line(create_product(api, stock="300"), "250", "10.01")
+    line = build_purchase_line(create_product(api, stock="300"), "250", "10.01")
     receipt = create_sale(api, line, vatRate="20")
 
     (text,) = read_page_texts(api, f"/documents/sales-receipts/{receipt['id']}")
@@ -119,7 +121,7 @@ def test_sales_receipt_shows_its_total_with_vat_and_the_disclaimer(api):
 
 
 def test_draft_receipt_is_marked(api):
-    draft = create_draft(api, build_line(create_product(api)))
+    draft = create_draft(api, build_purchase_line(create_product(api)))
 
     assert (
         "Satış Fişi Taslak" in read_page_texts(api, f"/documents/sales-receipts/{draft['id']}")[0]
@@ -127,7 +129,7 @@ def test_draft_receipt_is_marked(api):
 
 
 def test_reversing_receipt_names_its_original(api):
-    receipt = create_sale(api, build_line(create_product(api, stock="100")))
+    receipt = create_sale(api, build_purchase_line(create_product(api, stock="100")))
     reverse_receipt(api, receipt)
     (reversal,) = api.get(f"/sales-receipts/{receipt['id']}")["reversals"]
 

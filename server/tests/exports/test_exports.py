@@ -3,6 +3,7 @@ from datetime import datetime
 import pytest
 import time_machine
 
+from tests.support.accounts import record_payment
 from tests.support.api import create_member
 from tests.support.files import (
     download_file,
@@ -16,6 +17,7 @@ from tests.support.master_data import (
     create_account,
     create_product,
     create_warehouse,
+    post_count,
     transfer_stock,
 )
 from tests.support.purchasing import create_purchase, receive_purchase
@@ -27,11 +29,6 @@ PATHS_BY_MODULE = {
     "accounts": ["/exports/accounts"],
     "purchasing": ["/exports/purchases"],
 }
-
-
-def record_payment(api, account, direction, amount, date):
-    body = {"direction": direction, "amount": amount, "date": date}
-    return api.post(f"/accounts/{account['id']}/payments", body)
 
 
 def test_product_export_applies_the_list_filters(api):
@@ -74,7 +71,7 @@ def test_exported_products_import_into_another_company(api, other_api):
 
 
 def test_exported_accounts_import_back_without_doubling(api):
-    record_payment(api, create_account(api), "in", "400", "2020-01-05")
+    record_payment(api, create_account(api), "in", "400", date="2020-01-05")
 
     upload_file(api, "accounts", download_file(api, "/exports/accounts"))
 
@@ -99,6 +96,14 @@ def test_movement_time_is_a_date_in_istanbul_time(api):
     assert row["Tarih"] == datetime.fromisoformat("2020-02-18T01:30")
 
 
+def test_movement_export_names_a_count_difference(api):
+    post_count(api, (create_product(api, stock="10"), "10", "9"))
+
+    rows = download_rows(api, "/exports/movements")
+
+    assert [row["Hareket"] for row in rows] == ["Sayım düzeltmesi", "Stok düzeltme"]
+
+
 def test_export_has_every_page_and_continues_on_another_sheet(api, monkeypatch):
     monkeypatch.setattr(workbook, "BATCH_SIZE", 2)
     monkeypatch.setattr(workbook, "MAX_SHEET_ROW_COUNT", 3)
@@ -113,9 +118,9 @@ def test_export_has_every_page_and_continues_on_another_sheet(api, monkeypatch):
 
 def test_ledger_starts_with_the_balance_brought_forward(api):
     account = create_account(api)
-    record_payment(api, account, "out", "1000", "2020-01-05")
-    record_payment(api, account, "in", "250.50", "2020-02-05")
-    record_payment(api, account, "in", "1", "2020-03-05")
+    record_payment(api, account, "out", "1000", date="2020-01-05")
+    record_payment(api, account, "in", "250.50", date="2020-02-05")
+    record_payment(api, account, "in", "1", date="2020-03-05")
 
     date_range = {"from": "2020-02-01", "to": "2020-02-29"}
     rows = download_rows(api, f"/exports/accounts/{account['id']}/ledger", **date_range)

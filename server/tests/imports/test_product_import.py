@@ -3,9 +3,15 @@ from io import BytesIO
 
 from tests.support.api import create_member
 from tests.support.concurrency import run_concurrently
-from tests.support.database import count_statements, execute_sql
+from tests.support.database import count_statements
 from tests.support.files import download_workbook, list_issues, upload_file
-from tests.support.master_data import adjust_stock, create_product, create_warehouse, get_stock_qty
+from tests.support.master_data import (
+    adjust_stock,
+    create_product,
+    create_warehouse,
+    get_average_cost,
+    get_stock_qty,
+)
 
 HEADER = "Stok Kodu;Stok Adı;Birim;Miktar;Birim Maliyet\n"
 SHEET_METAL = f"{HEADER}HM-001;Sac;kg;300;20"
@@ -14,11 +20,6 @@ SHEET_METAL = f"{HEADER}HM-001;Sac;kg;300;20"
 def get_only_product(api):
     (product,) = api.get("/products")["items"]
     return product
-
-
-def get_average_cost(api):
-    statement = "SELECT average_cost FROM products WHERE id = :id"
-    return execute_sql(api.app, statement, id=get_only_product(api)["id"])[0][0]
 
 
 def test_preview_counts_new_and_updated_rows(api):
@@ -84,7 +85,7 @@ def test_new_product_at_its_critical_level_is_critical(api):
 def test_opening_stock_enters_at_its_cost(api):
     upload_file(api, "products", SHEET_METAL)
 
-    assert get_average_cost(api) == Decimal(20)
+    assert get_average_cost(api, get_only_product(api)) == Decimal(20)
 
 
 def test_importing_again_posts_no_movement(api):
@@ -106,7 +107,10 @@ def test_corrected_file_replaces_the_opening_stock_and_cost(api):
 
     upload_file(api, "products", f"{HEADER}HM-001;Sac;kg;280;22")
 
-    assert (get_only_product(api)["totalQty"], get_average_cost(api)) == ("280", Decimal(22))
+    assert (get_only_product(api)["totalQty"], get_average_cost(api, get_only_product(api))) == (
+        "280",
+        Decimal(22),
+    )
 
 
 def test_file_corrected_to_zero_removes_the_opening_stock(api):

@@ -9,9 +9,9 @@ from tests.support.machines import (
     queue_card,
     report_fault,
     resolve_record,
-    start_card,
     start_record,
 )
+from tests.support.production import start_card
 
 
 @pytest.fixture

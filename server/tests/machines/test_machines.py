@@ -3,7 +3,8 @@ import time_machine
 
 from tests.support.api import create_member
 from tests.support.database import count_statements
-from tests.support.machines import create_machine, queue_card, report_fault, start_card
+from tests.support.machines import create_machine, queue_card, report_fault
+from tests.support.production import start_card
 from tests.support.shifts import MONDAY, assign_shift, create_person, create_template
 
 

@@ -10,6 +10,9 @@ from tests.support.machines import (
     start_record,
 )
 from tests.support.master_data import upload_photo
+from tests.support.notifications import (
+    list_notifications,
+)
 
 
 @pytest.fixture
@@ -128,4 +131,4 @@ def test_fault_notifies_machines_and_approvers(api, machine, module, can_approve
 
     report_fault(api, machine)
 
-    assert [item["title"] for item in member.get("/notifications")["items"]] == expected_titles
+    assert [item["title"] for item in list_notifications(member)] == expected_titles

@@ -12,6 +12,9 @@ from tests.support.machines import (
     resolve_record,
     start_record,
 )
+from tests.support.notifications import (
+    count_notifications,
+)
 from tezgah.core.clock import get_business_date, get_day_start
 from tezgah.maintenance.alerts import send_due_alerts
 
@@ -33,10 +36,6 @@ def list_upcoming_dates(api):
 def cancel_record(api, record, *, status=None):
     path = f"/maintenance-records/{record['id']}/cancel"
     return api.post(path, {"reason": "Gerek kalmadı"}, status=status)
-
-
-def count_notifications(api):
-    return len(api.get("/notifications")["items"])
 
 
 def test_planning_needs_the_machines_module(api, machine):

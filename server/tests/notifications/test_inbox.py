@@ -2,6 +2,9 @@ import pytest
 
 from tests.support.api import create_member
 from tests.support.master_data import adjust_stock, create_product
+from tests.support.notifications import (
+    list_notifications,
+)
 
 
 def raise_critical_alert(api):
@@ -11,7 +14,7 @@ def raise_critical_alert(api):
 
 
 def list_read_flags(api):
-    return [item["read"] for item in api.get("/notifications")["items"]]
+    return [item["read"] for item in list_notifications(api)]
 
 
 @pytest.fixture
@@ -23,7 +26,7 @@ def test_inbox_lists_the_newest_notification_first(api):
     raise_critical_alert(api)
     product = raise_critical_alert(api)
 
-    newest = api.get("/notifications")["items"][0]
+    newest = list_notifications(api)[0]
 
     assert (newest["refType"], newest["refId"]) == ("product", product["id"])
 
@@ -33,13 +36,13 @@ def test_member_without_the_module_is_not_notified(api):
 
     raise_critical_alert(api)
 
-    assert planner.get("/notifications")["items"] == []
+    assert list_notifications(planner) == []
 
 
 def test_marking_one_read_leaves_the_others_unread(api):
     raise_critical_alert(api)
     raise_critical_alert(api)
-    newest, *older = api.get("/notifications")["items"]
+    newest, *older = list_notifications(api)
 
     api.post(f"/notifications/{newest['id']}/read")
 
@@ -56,6 +59,6 @@ def test_marking_all_read_changes_only_the_own_inbox(api, clerk):
 
 def test_another_members_notification_is_unknown(api, clerk):
     raise_critical_alert(api)
-    notification = clerk.get("/notifications")["items"][0]
+    notification = list_notifications(clerk)[0]
 
     api.post(f"/notifications/{notification['id']}/read", status=404)

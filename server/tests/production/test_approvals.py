@@ -5,6 +5,9 @@ import pytest
 from tests.support.concurrency import run_concurrently
 from tests.support.database import count_statements
 from tests.support.master_data import adjust_stock, create_product, create_warehouse, get_stock_qty
+from tests.support.notifications import (
+    list_notifications,
+)
 from tests.support.production import (
     approve_entry,
     close_work_order,
@@ -57,7 +60,7 @@ def test_two_hundred_bodies_leave_the_sheet_above_its_critical_level(api):
 
     assert (get_stock_qty(api, body), get_stock_qty(api, sheet)) == ("200", "927.5")
     assert get_work_order(api, work_order)["status"] == "done"
-    assert api.get("/notifications")["items"] == []
+    assert list_notifications(api) == []
 
 
 def test_small_quantity_per_unit_is_exact(api, sheet):

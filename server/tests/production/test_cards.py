@@ -7,6 +7,7 @@ from tests.support.production import (
     create_work_order,
     get_work_order,
     produce_output,
+    start_card,
 )
 
 
@@ -25,18 +26,14 @@ def get_card_path(work_order, seq=1):
     return f"/operation-cards/{work_order['cards'][seq - 1]['id']}"
 
 
-def start_card(api, work_order, seq=1, **options):
-    return api.post(f"{get_card_path(work_order, seq)}/start", **options)
-
-
 def test_start_puts_the_work_order_in_progress(operator, machine_order):
-    card = start_card(operator, machine_order)
+    card = start_card(operator, machine_order["cards"][0])
 
     assert (card["status"], card["workOrderStatus"]) == ("active", "in_progress")
 
 
 def test_pause_returns_the_card_to_waiting(operator, machine_order):
-    start_card(operator, machine_order)
+    start_card(operator, machine_order["cards"][0])
 
     card = operator.post(f"{get_card_path(machine_order)}/pause")
 
@@ -46,18 +43,18 @@ def test_pause_returns_the_card_to_waiting(operator, machine_order):
 def test_card_at_its_target_cannot_start(api, machine_order):
     produce_output(api, machine_order, "10")
 
-    assert start_card(api, machine_order, status=409)["code"] == "card_done"
+    assert start_card(api, machine_order["cards"][0], status=409)["code"] == "card_done"
 
 
 def test_card_cannot_start_on_a_faulted_machine(api, machine, machine_order):
     report_fault(api, machine)
 
-    assert start_card(api, machine_order, status=409)["code"] == "machine_faulted"
+    assert start_card(api, machine_order["cards"][0], status=409)["code"] == "machine_faulted"
 
 
 def test_active_card_cannot_move_to_a_faulted_machine(api, machine, work_order):
     report_fault(api, machine)
-    start_card(api, work_order)
+    start_card(api, work_order["cards"][0])
 
     error = api.patch(get_card_path(work_order), {"machineId": machine["id"]}, status=409)
 
@@ -65,7 +62,7 @@ def test_active_card_cannot_move_to_a_faulted_machine(api, machine, work_order):
 
 
 def test_closing_ends_active_cards(api, machine_order):
-    start_card(api, machine_order)
+    start_card(api, machine_order["cards"][0])
 
     close_work_order(api, machine_order)
 
@@ -79,7 +76,7 @@ def test_detail_shows_the_previous_card(api, machine_order):
 
 
 def test_list_puts_active_cards_first(api, machine_order):
-    start_card(api, machine_order, 2)
+    start_card(api, machine_order["cards"][1])
 
     items = api.send("GET", "/operation-cards?status=active&status=waiting").json["items"]
 

@@ -6,6 +6,9 @@ import time_machine
 from tests.support.database import count_statements, execute_sql
 from tests.support.machines import create_machine
 from tests.support.master_data import get_stock_qty
+from tests.support.notifications import (
+    list_notifications,
+)
 from tests.support.production import (
     approve_entry,
     close_work_order,
@@ -26,7 +29,7 @@ def withdraw_entry(api, entry, **options):
 
 
 def list_notification_bodies(api):
-    return [item["body"] for item in api.get("/notifications")["items"]]
+    return [item["body"] for item in list_notifications(api)]
 
 
 def test_submitter_is_the_default_operator(operator, work_order):

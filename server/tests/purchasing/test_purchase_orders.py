@@ -7,7 +7,12 @@ from tests.support.api import create_company, create_member
 from tests.support.concurrency import run_concurrently
 from tests.support.database import count_statements, execute_sql
 from tests.support.master_data import create_account, create_product, create_warehouse
-from tests.support.purchasing import build_line, create_purchase, receive_purchase, reverse_delivery
+from tests.support.purchasing import (
+    build_purchase_line,
+    create_purchase,
+    receive_purchase,
+    reverse_delivery,
+)
 
 REASON = {"reason": "Gelmeyecek"}
 
@@ -19,7 +24,7 @@ def update_first_line(api, purchase, *, status=None, **changes):
 
 
 def test_total_rounds_each_line_half_up(api, sheet):
-    purchase = create_purchase(api, lines=[build_line(sheet, "2.5", "10.01")] * 2)
+    purchase = create_purchase(api, lines=[build_purchase_line(sheet, "2.5", "10.01")] * 2)
 
     assert purchase["total"] == "50.06"
 
@@ -104,9 +109,11 @@ def test_last_price_falls_back_to_any_supplier(api, sheet, purchase):
 
 
 def test_edit_updates_adds_and_removes_lines(api, sheet):
-    purchase = create_purchase(api, lines=[build_line(sheet), build_line(sheet, "5")])
-    kept_line = {"id": purchase["lines"][1]["id"], **build_line(sheet, "7")}
-    lines = [build_line(create_product(api, name="Cıvata"), "3", "2"), kept_line]
+    purchase = create_purchase(
+        api, lines=[build_purchase_line(sheet), build_purchase_line(sheet, "5")]
+    )
+    kept_line = {"id": purchase["lines"][1]["id"], **build_purchase_line(sheet, "7")}
+    lines = [build_purchase_line(create_product(api, name="Cıvata"), "3", "2"), kept_line]
 
     updated = api.patch(f"/purchases/{purchase['id']}", {"lines": lines})
 
@@ -156,7 +163,9 @@ def test_price_can_be_corrected_after_a_full_reversal(api, purchase):
 def test_delivered_line_cannot_be_removed(api, sheet, purchase):
     receive_purchase(api, purchase, "40")
 
-    error = api.patch(f"/purchases/{purchase['id']}", {"lines": [build_line(sheet)]}, status=409)
+    error = api.patch(
+        f"/purchases/{purchase['id']}", {"lines": [build_purchase_line(sheet)]}, status=409
+    )
 
     assert error["code"] == "delivered_line_removed"
 

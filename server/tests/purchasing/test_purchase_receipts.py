@@ -6,13 +6,15 @@ from tests.support.api import create_company, create_member
 from tests.support.concurrency import run_concurrently
 from tests.support.database import count_statements, execute_sql
 from tests.support.master_data import create_product, get_average_cost, get_stock_qty, upload_photo
+from tests.support.notifications import (
+    list_notification_texts,
+)
 from tests.support.purchasing import (
-    build_line,
+    build_purchase_line,
     build_receipt,
     create_purchase,
     get_purchase,
     get_supplier_balance,
-    list_notification_texts,
     receive_purchase,
     reverse_delivery,
 )
@@ -55,7 +57,9 @@ def test_partial_credits_add_up_to_the_total_with_vat(api):
 
 
 def test_two_lines_of_one_product_are_received_apart(api, sheet):
-    purchase = create_purchase(api, lines=[build_line(sheet), build_line(sheet, "50", "12")])
+    purchase = create_purchase(
+        api, lines=[build_purchase_line(sheet), build_purchase_line(sheet, "50", "12")]
+    )
 
     received = receive_purchase(api, purchase, "0", "50")
 
@@ -175,7 +179,7 @@ def test_receipt_notifies_the_other_purchasing_members(api, purchase):
 
 def test_statement_count_does_not_grow_with_lines(api):
     def count_flow_statements(line_count):
-        lines = [build_line(create_product(api)) for _ in range(line_count)]
+        lines = [build_purchase_line(create_product(api)) for _ in range(line_count)]
 
         def run_flow():
             purchase = create_purchase(api, lines=lines)

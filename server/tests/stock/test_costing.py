@@ -6,6 +6,7 @@ from tests.support.master_data import (
     create_product,
     create_warehouse,
     get_average_cost,
+    reverse_document,
     transfer_stock,
 )
 
@@ -15,10 +16,6 @@ def sheet(api):
     product = create_product(api)
     adjust_stock(api, product, "100", unitCost="20")
     return product
-
-
-def reverse_document(api, document):
-    api.post(f"/stock/documents/{document['id']}/reverse", {"reason": "Yanlış giriş"})
 
 
 def test_receipts_are_averaged_by_quantity(api, sheet):

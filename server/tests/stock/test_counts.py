@@ -4,22 +4,14 @@ import pytest
 
 from tests.support.concurrency import run_concurrently
 from tests.support.database import count_statements
-from tests.support.master_data import adjust_stock, create_product, get_stock_qty
-
-
-def build_count(api, *lines):
-    """Each line is (product, based_on_qty, counted_qty)."""
-    return {
-        "warehouseId": api.warehouse_id,
-        "lines": [
-            {"productId": product["id"], "basedOnQty": based_on_qty, "countedQty": counted_qty}
-            for product, based_on_qty, counted_qty in lines
-        ],
-    }
-
-
-def post_count(api, *lines, status=None):
-    return api.post("/stock/counts", build_count(api, *lines), status=status)
+from tests.support.master_data import (
+    adjust_stock,
+    build_count,
+    create_product,
+    get_stock_qty,
+    post_count,
+    reverse_document,
+)
 
 
 @pytest.fixture
@@ -99,15 +91,15 @@ def test_product_of_another_company_is_unknown(other_api, bolt):
 def test_reversal_of_a_count_restores_the_balance(api, bolt):
     document = post_count(api, (bolt, "10", "0"))
 
-    api.post(f"/stock/documents/{document['id']}/reverse", {"reason": "Yanlış raf"})
+    reverse_document(api, document)
 
     assert get_stock_qty(api, bolt) == "10"
 
 
 def test_count_without_differences_has_nothing_to_reverse(api, bolt):
-    path = f"/stock/documents/{post_count(api, (bolt, '10', '10'))['id']}/reverse"
+    document = post_count(api, (bolt, "10", "10"))
 
-    assert api.post(path, {"reason": "Yanlış raf"}, status=409)["code"] == "no_movements"
+    assert reverse_document(api, document, status=409)["code"] == "no_movements"
 
 
 def test_list_gives_the_numbers_of_lines_and_differences(api, sheet, bolt):

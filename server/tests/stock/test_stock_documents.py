@@ -7,6 +7,7 @@ from tests.support.master_data import (
     create_product,
     create_warehouse,
     get_stock_qty,
+    reverse_document,
     transfer_stock,
 )
 
@@ -49,17 +50,16 @@ def test_reversal_restores_the_balance(api):
     product = create_product(api, stock="10")
     document = adjust_stock(api, product, "-4")
 
-    api.post(f"/stock/documents/{document['id']}/reverse", {"reason": "Yanlış ürün"})
+    reverse_document(api, document)
 
     assert get_stock_qty(api, product) == "10"
 
 
 def test_document_is_reversed_once(api):
     document = adjust_stock(api, create_product(api, stock="10"), "1")
-    path = f"/stock/documents/{document['id']}/reverse"
-    api.post(path, {"reason": "Yanlış ürün"})
+    reverse_document(api, document)
 
-    assert api.post(path, {"reason": "Yanlış ürün"}, status=409)["code"] == "already_reversed"
+    assert reverse_document(api, document, status=409)["code"] == "already_reversed"
 
 
 def test_movement_pages_run_from_newest_to_oldest(api):

@@ -8,7 +8,10 @@ from tests.support.master_data import (
     get_average_cost,
     get_stock_qty,
 )
-from tests.support.purchasing import get_supplier_balance, list_notification_texts
+from tests.support.notifications import (
+    list_notification_texts,
+)
+from tests.support.purchasing import get_supplier_balance
 from tests.support.subcontracting import (
     close_subcontract,
     create_subcontract,

@@ -42,7 +42,3 @@ def queue_card(api, machine):
     """Return the only card of a new work order of 10 on machine."""
     product = create_assembly(api, (create_product(api), "2"))
     return create_work_order(api, product, machineId=machine["id"])["cards"][0]
-
-
-def start_card(api, card, *, status=None):
-    return api.post(f"/operation-cards/{card['id']}/start", status=status)

@@ -46,6 +46,26 @@ def transfer_stock(api, product, qty, to_warehouse, *, status=None):
     return api.post("/stock/movements", body, status=status)
 
 
+def post_count(api, *lines, status=None):
+    return api.post("/stock/counts", build_count(api, *lines), status=status)
+
+
+def build_count(api, *lines):
+    """Each line is (product, based_on_qty, counted_qty)."""
+    return {
+        "warehouseId": api.warehouse_id,
+        "lines": [
+            {"productId": product["id"], "basedOnQty": based_on_qty, "countedQty": counted_qty}
+            for product, based_on_qty, counted_qty in lines
+        ],
+    }
+
+
+def reverse_document(api, document, *, status=None):
+    path = f"/stock/documents/{document['id']}/reverse"
+    return api.post(path, {"reason": "Yanlış giriş"}, status=status)
+
+
 def get_stock_qty(api, product, **filters):
     return api.get("/stock", productId=product["id"], **filters)["items"][0]["qty"]
 

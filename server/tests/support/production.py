@@ -30,6 +30,10 @@ def get_work_order(api, work_order):
     return api.get(f"/work-orders/{work_order['id']}")
 
 
+def start_card(api, card, *, status=None):
+    return api.post(f"/operation-cards/{card['id']}/start", status=status)
+
+
 def submit_entry(api, work_order, good_qty, scrap_qty="0", *, seq=1, status=None, **values):
     card_id = work_order["cards"][seq - 1]["id"]
     body = {"cardId": card_id, "goodQty": good_qty, "scrapQty": scrap_qty} | values

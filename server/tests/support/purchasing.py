@@ -1,17 +1,16 @@
 """Creates, receives and reverses purchase orders through the API."""
 
-from tests.support.database import execute_sql
 from tests.support.master_data import create_account, create_product
 
 
-def build_line(product, qty="100", unit_price="10"):
+def build_purchase_line(product, qty="100", unit_price="10"):
     return {"productId": product["id"], "qty": qty, "unitPrice": unit_price}
 
 
 def create_purchase(api, product=None, qty="100", unit_price="10", *, status=None, **values):
     """Order one line, or the given lines, from a new supplier unless values has accountId."""
     if "lines" not in values:
-        values["lines"] = [build_line(product or create_product(api), qty, unit_price)]
+        values["lines"] = [build_purchase_line(product or create_product(api), qty, unit_price)]
     if "accountId" not in values:
         values["accountId"] = create_account(api)["id"]
     return api.post("/purchases", {"warehouseId": api.warehouse_id} | values, status=status)
@@ -43,8 +42,3 @@ def reverse_delivery(api, delivery, *qtys, status=None):
 
 def get_supplier_balance(api, order):
     return api.get(f"/accounts/{order['accountId']}")["balance"]
-
-
-def list_notification_texts(api):
-    statement = "SELECT title, body FROM notifications WHERE member_id = :id ORDER BY created_at"
-    return [tuple(row) for row in execute_sql(api.app, statement, id=api.member_id)]

@@ -13,8 +13,7 @@ from reportlab.pdfbase.ttfonts import TTFont
 from reportlab.platypus import Paragraph
 
 from tezgah.core.clock import BUSINESS_TIME_ZONE
-from tezgah.core.decimals import format_money, format_quantity
-from tezgah.products.models import UNIT_LABELS, Unit
+from tezgah.core.decimals import format_money
 
 MEDIUM_FONT = "Mulish-Medium"
 BOLD_FONT = "Mulish-Bold"
@@ -42,7 +41,6 @@ SECTION = ParagraphStyle("section", HEADING, fontSize=11, spaceBefore=14, spaceA
 TITLE = ParagraphStyle("title", HEADING, fontSize=16, leading=20, alignment=TA_RIGHT)
 SUBTITLE = ParagraphStyle("subtitle", VALUE, alignment=TA_RIGHT)
 NUMBER = ParagraphStyle("number", BODY, alignment=TA_RIGHT)
-STRONG_NUMBER = ParagraphStyle("strong_number", STRONG, alignment=TA_RIGHT)
 NUMBER_HEADER = ParagraphStyle("number_column", COLUMN_HEADER, alignment=TA_RIGHT)
 CENTERED_CAPTION = ParagraphStyle("centered_caption", CAPTION, alignment=TA_CENTER)
 
@@ -60,7 +58,3 @@ def format_date(value: date | None) -> str | None:
 
 def format_lira(amount: Decimal) -> str:
     return f"{'-' if amount < 0 else ''}₺{format_money(abs(amount))}"
-
-
-def format_unit_quantity(qty: Decimal, unit: Unit) -> str:
-    return f"{format_quantity(qty)} {UNIT_LABELS[unit]}"

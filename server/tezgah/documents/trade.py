@@ -8,16 +8,17 @@ from reportlab.lib.units import mm
 from reportlab.platypus import Flowable
 
 from tezgah.accounts.models import Account
-from tezgah.core.decimals import format_quantity, round_money
+from tezgah.core.decimals import format_quantity
 from tezgah.core.records import get_record
 from tezgah.deliveries.models import DeliveryType
 from tezgah.documents import blocks
 from tezgah.documents.blocks import Fact, TableColumn
 from tezgah.documents.page import DISCLAIMER, render_document
-from tezgah.documents.styles import format_date, format_lira, format_unit_quantity
+from tezgah.documents.styles import format_date, format_lira
 from tezgah.exports.files import GeneratedFile
 from tezgah.exports.labels import VALUE_LABELS
 from tezgah.products.models import Product
+from tezgah.products.units import format_unit_quantity
 from tezgah.purchasing.models import PurchaseLine, PurchaseOrder
 from tezgah.sales.models import SalesReceipt, SalesReceiptLine
 from tezgah.subcontracting.models import SubcontractOrder
@@ -112,7 +113,7 @@ def _build_priced_lines(
             blocks.build_named_cell(line.product.name, line.product.code),
             format_unit_quantity(line.qty, line.product.unit),
             format_lira(line.unit_price),
-            format_lira(_get_amount(line)),
+            format_lira(line.amount),
         ]
         for number, line in enumerate(lines, 1)
     ]
@@ -122,13 +123,6 @@ def _build_priced_lines(
     ]
     totals = [*(vat_totals if vat_rate else []), ("Toplam", format_lira(total_with_vat))]
     return [blocks.build_table(_LINE_COLUMNS, rows), blocks.build_totals(totals)]
-
-
-def _get_amount(line: PurchaseLine | SalesReceiptLine) -> Decimal:
-    # A partial reversal stores what remains of the original's rounded amount.
-    if isinstance(line, SalesReceiptLine):
-        return line.amount
-    return round_money(line.qty * line.unit_price)
 
 
 def _build_goods(title: str, product: Product, qty: Decimal) -> list[Flowable]:

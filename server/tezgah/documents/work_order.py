@@ -1,4 +1,4 @@
-"""The work order that travels with the parts, with a QR code for each operation card."""
+"""The printed work order, with a QR code for each operation card."""
 
 from typing import Any
 from uuid import UUID
@@ -9,11 +9,12 @@ from tezgah.core.decimals import round_quantity
 from tezgah.documents import blocks, styles
 from tezgah.documents.blocks import TableColumn
 from tezgah.documents.page import render_document
-from tezgah.documents.styles import build_text, format_date, format_unit_quantity
+from tezgah.documents.styles import build_text, format_date
 from tezgah.exports.files import GeneratedFile
 from tezgah.exports.labels import VALUE_LABELS
 from tezgah.production.models import OperationCard, WorkOrder, WorkOrderComponent
 from tezgah.production.work_orders import get_work_order
+from tezgah.products.units import format_unit_quantity
 
 # The last three are filled in by hand.
 _CARD_COLUMNS = (

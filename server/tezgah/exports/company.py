@@ -20,7 +20,7 @@ from tezgah.extensions import db
 _OMITTED_TABLES = ("document_counters", "idempotency_records", "notifications")
 _OMITTED_COLUMNS = (
     *("company_id", "user_id", "is_alert_sent", "is_due_notified", "is_attached", "order_no"),
-    *("has_entries", "has_live_work_order", "has_open_fault", "has_postings"),
+    *("has_entries", "has_open_fault", "has_postings"),
     *("line_count", "pending_line_count", "received_percent"),
 )
 # A reference is shown by the first of these that its table has.

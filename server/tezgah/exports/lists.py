@@ -44,7 +44,12 @@ STOCK_COLUMNS = (
 MOVEMENT_COLUMNS = (
     SheetColumn("Tarih", "created_at", CellType.TIMESTAMP, width=17),
     SheetColumn("Belge No", "ref_no"),
-    SheetColumn("Hareket", "type", width=18, labels=VALUE_LABELS),
+    SheetColumn(
+        "Hareket",
+        lambda movement: "Sayım düzeltmesi" if movement.is_count else movement.type,
+        width=18,
+        labels=VALUE_LABELS,
+    ),
     *PRODUCT_QUANTITY_COLUMNS,
     SheetColumn("Depo", "warehouse_name", width=20),
     SheetColumn("Ters Kayıt", "is_reversal", width=12, labels=VALUE_LABELS),
