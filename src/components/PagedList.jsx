@@ -12,6 +12,7 @@ import { FloatingButton } from './FloatingButton';
 import { QueryContent } from './QueryContent';
 
 const NO_ANCHORING = { disabled: true };
+const IMMEDIATE_VIEWABILITY = { minimumViewTime: 0 };
 
 /**
  * The virtualised list of a usePagedQuery, with all of its states.
@@ -106,6 +107,12 @@ function ItemList({
     }
   }
 
+  function reportVisibleRow({ viewableItems: [firstRow] }) {
+    if (firstRow) {
+      query.setVisibleRowIndex?.(firstRow.index);
+    }
+  }
+
   return (
     <FlashList
       data={items}
@@ -114,6 +121,8 @@ function ItemList({
         <View style={getItemStyle(index)}>{renderItem(item, index)}</View>
       )}
       onEndReached={fetchNextPage}
+      onViewableItemsChanged={reportVisibleRow}
+      viewabilityConfig={IMMEDIATE_VIEWABILITY}
       maintainVisibleContentPosition={NO_ANCHORING}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={padding}

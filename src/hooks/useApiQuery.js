@@ -4,6 +4,7 @@ import {
   useInfiniteQuery,
   useQuery,
 } from '@tanstack/react-query';
+import { usePageWindow } from './usePageWindow';
 
 /**
  * Reads one response. queryKey starts with the server's resource name, and
@@ -15,7 +16,10 @@ export function useApiQuery({ dependsOn = [], ...options }) {
   return useQuery({ subscribed, meta: { dependsOn }, ...options });
 }
 
-/** Reads a keyset-paginated list; data is the items of all loaded pages. */
+/**
+ * Reads a keyset-paginated list; data is the items of all loaded pages. A
+ * refetch requests only the pages around the row given to setVisibleRowIndex.
+ */
 export function usePagedQuery({
   queryKey,
   fetchPage,
@@ -24,17 +28,29 @@ export function usePagedQuery({
   ...options
 }) {
   const subscribed = useIsFocused();
-  return useInfiniteQuery({
-    queryKey: [...queryKey, params],
-    queryFn: ({ pageParam }) => fetchPage({ ...params, cursor: pageParam }),
+  const listKey = [...queryKey, params];
+  const pageWindow = usePageWindow(listKey);
+  const query = useInfiniteQuery({
+    queryKey: listKey,
+    queryFn: ({ pageParam: cursor }) =>
+      pageWindow.findSkippedPage(cursor) ?? fetchPage({ ...params, cursor }),
     initialPageParam: null,
-    getNextPageParam: page => page.nextCursor,
+    getNextPageParam: pageWindow.getNextCursor,
     select: selectItems,
     placeholderData: keepPreviousData,
     subscribed,
     meta: { dependsOn },
     ...options,
   });
+
+  function setVisibleRowIndex(rowIndex) {
+    const page = pageWindow.moveToRow(rowIndex);
+    if (page?.isSkipped && !query.isFetching && !query.isError) {
+      query.refetch();
+    }
+  }
+
+  return { ...query, setVisibleRowIndex };
 }
 
 function selectItems(data) {

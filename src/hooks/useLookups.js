@@ -8,7 +8,7 @@ import {
 } from '../api/lookups';
 import { createProduct } from '../api/products';
 import { usePagedQuery } from './useApiQuery';
-import { getCatalogOptions, useOfflineCatalog } from './useOfflineCatalog';
+import { prefetchCatalog, useOfflineCatalog } from './useOfflineCatalog';
 import { useSave } from './useSave';
 
 const ALL_WAREHOUSES = { limit: 200 };
@@ -23,7 +23,7 @@ const PRODUCT_CATALOG = {
 /** Caches what the product and warehouse pickers need offline. */
 export function prefetchLookups(queryClient) {
   return Promise.all([
-    queryClient.prefetchQuery(getCatalogOptions(PRODUCT_CATALOG)),
+    prefetchCatalog(queryClient, PRODUCT_CATALOG),
     queryClient.prefetchInfiniteQuery({
       queryKey: ['warehouses', 'lookup', ALL_WAREHOUSES],
       queryFn: () => lookUpWarehouses(ALL_WAREHOUSES),

@@ -17,12 +17,22 @@ const SEARCH_OPTIONS = {
  * Returns the query options of a catalog, a whole list kept for offline search.
  * catalog is { resource, fetchPage, searchKeys, filterItems(items, params) }.
  */
-export function getCatalogOptions({ resource, fetchPage }) {
+function getCatalogOptions({ resource, fetchPage }) {
   return {
     queryKey: [resource, 'catalog'],
     queryFn: () => fetchCatalog(fetchPage),
     staleTime: CATALOG_STALE_TIME_MS,
   };
+}
+
+/** Downloads a catalog at most once in its stale time, even if a change invalidated it. */
+export async function prefetchCatalog(queryClient, catalog) {
+  const options = getCatalogOptions(catalog);
+  const updatedAt =
+    queryClient.getQueryState(options.queryKey)?.dataUpdatedAt ?? 0;
+  if (Date.now() - updatedAt >= CATALOG_STALE_TIME_MS) {
+    await queryClient.prefetchQuery(options);
+  }
 }
 
 /** Returns the paged query, or offline and without its own data, the catalog's matches. */

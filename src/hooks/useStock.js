@@ -11,7 +11,7 @@ import { toBig } from '../utils/decimals';
 import { getWarehouseQty } from '../utils/stock';
 import { useApiQuery, usePagedQuery } from './useApiQuery';
 import { prefetchLookups } from './useLookups';
-import { getCatalogOptions, useOfflineCatalog } from './useOfflineCatalog';
+import { prefetchCatalog, useOfflineCatalog } from './useOfflineCatalog';
 import { useSave } from './useSave';
 
 const NAME_RESOURCES = ['products', 'warehouses'];
@@ -30,12 +30,10 @@ const STOCK_CATALOG = {
 export async function prefetchStock(queryClient) {
   const member = selectMember(useSessionStore.getState());
   const hasStockModule = member.isAdmin || member.modules.includes('stock');
-  const stockQueries = hasStockModule
-    ? [getCatalogOptions(STOCK_CATALOG), SUMMARY_OPTIONS]
-    : [];
   await Promise.all([
     prefetchLookups(queryClient),
-    ...stockQueries.map(options => queryClient.prefetchQuery(options)),
+    hasStockModule && prefetchCatalog(queryClient, STOCK_CATALOG),
+    hasStockModule && queryClient.prefetchQuery(SUMMARY_OPTIONS),
   ]);
 }
 

@@ -4,15 +4,20 @@ import { selectMember, useSessionStore } from '../store/sessionStore';
 import { useOnForeground } from './useOnForeground';
 import { prefetchStock } from './useStock';
 
+// The catalogs take up to 30 requests, which must not delay Home's own.
+const START_DELAY_MS = 1500;
+
 /** Caches stock before it is opened, so that it can be read offline. */
 export function useStockPrefetch() {
   const queryClient = useQueryClient();
   const isMember = useSessionStore(session => Boolean(selectMember(session)));
 
   useEffect(() => {
-    if (isMember) {
-      prefetchStock(queryClient);
+    if (!isMember) {
+      return undefined;
     }
+    const timer = setTimeout(() => prefetchStock(queryClient), START_DELAY_MS);
+    return () => clearTimeout(timer);
   }, [isMember, queryClient]);
   useOnForeground(() => isMember && prefetchStock(queryClient));
 }

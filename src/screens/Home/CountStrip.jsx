@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Row } from '../../components/Layout';
 import { Touchable } from '../../components/Touchable';
-import { colors, radii, shadows, spacing } from '../../theme';
+import { colors, radii, shadows, spacing, typography } from '../../theme';
 import { formatNumber } from '../../utils/format';
 
 const COUNTS = [
@@ -66,7 +66,7 @@ function CountButton({ item, count, hasDivider }) {
       onPress={() => navigation.navigate(route.name, route.params)}
       style={[styles.count, hasDivider && styles.divided]}
     >
-      <Row gap="sm">
+      <Row gap="sm" style={styles.figure}>
         <Icon size={20} color={colors[count > 0 ? color : 'slate']} />
         <AppText
           variant={countText.length > 3 ? 'header' : 'figure'}
@@ -93,8 +93,8 @@ const styles = StyleSheet.create({
   count: {
     flex: 1,
     alignItems: 'center',
-    justifyContent: 'flex-end',
     paddingHorizontal: spacing.xs,
   },
+  figure: { minHeight: typography.figure.lineHeight },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.border },
 });
