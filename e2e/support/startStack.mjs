@@ -42,7 +42,11 @@ export default async function startStack(config) {
   const { commands, result } = concurrently(
     [
       ...listBackendCommands(env, '--workers 2'),
-      buildPreviewCommand(env, path.join(dataDirectory, 'preview')),
+      buildPreviewCommand(
+        env,
+        path.join(dataDirectory, 'preview'),
+        config.metadata.buildMode,
+      ),
     ],
     { killOthersOn: ['failure', 'success'] },
   );
@@ -65,13 +69,13 @@ export default async function startStack(config) {
   return stopStack;
 }
 
-/** A development build, so that React's warnings reach the console. */
-function buildPreviewCommand(env, outputDirectory) {
+/** A development build by default, so that React's warnings reach the console. */
+function buildPreviewCommand(env, outputDirectory, buildMode = 'development') {
   const options = `--config dev/vite.config.mjs --outDir "${outputDirectory}"`;
   return {
     name: 'preview',
-    command: `vite build --mode development --emptyOutDir ${options} && vite preview ${options}`,
-    env: { ...env, NODE_ENV: 'development' },
+    command: `vite build --mode ${buildMode} --emptyOutDir ${options} && vite preview ${options}`,
+    env: { ...env, NODE_ENV: buildMode },
   };
 }
 
