@@ -185,3 +185,15 @@ def test_availability_counts_only_the_work_order_warehouse(api, work_order):
     updated = update_work_order(api, work_order, warehouseId=create_warehouse(api)["id"])
 
     assert updated["availability"]["components"][0]["shortQty"] == "20"
+
+
+def test_inactive_machine_of_a_step_is_replaced_by_the_default(api):
+    product = create_assembly(api)
+    step_machine, default_machine = create_machine(api), create_machine(api)
+    steps = [{"name": "Kesim", "machineId": step_machine["id"]}]
+    api.put(f"/products/{product['id']}/recipe", {"lines": [], "steps": steps})
+    api.patch(f"/machines/{step_machine['id']}", {"active": False})
+
+    work_order = create_work_order(api, product, machineId=default_machine["id"])
+
+    assert work_order["cards"][0]["machineId"] == default_machine["id"]

@@ -1,3 +1,4 @@
+from tests.support.machines import create_machine
 from tests.support.master_data import create_product
 
 
@@ -45,3 +46,12 @@ def test_product_with_a_recipe_cannot_become_a_raw_material(api):
     error = api.patch(f"/products/{product['id']}", {"type": "raw"}, status=409)
 
     assert error["details"]["fields"] == {"type": "raw_product_recipe"}
+
+
+def test_inactive_machine_cannot_be_selected_for_a_step(api):
+    product = create_product(api, type="finished")
+    steps = [{"name": "Kesim", "machineId": create_machine(api, active=False)["id"]}]
+
+    error = api.put(f"/products/{product['id']}/recipe", {"lines": [], "steps": steps}, status=422)
+
+    assert error["code"] == "machine_inactive"

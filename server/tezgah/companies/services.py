@@ -34,7 +34,7 @@ def create_company(name: str, warehouse_name: str, member_name: str | None) -> C
 
 
 def lock_company() -> Company:
-    """Lock the current company until commit. Changes of members and of recipes take this lock."""
+    """Lock the current company until commit. Member changes, recipe edits and imports take it."""
     return db.session.get_one(
         Company, get_company_id(), with_for_update={"key_share": True}, populate_existing=True
     )

@@ -4,6 +4,7 @@ from collections.abc import Callable, Mapping, Sequence
 from dataclasses import asdict, dataclass
 from typing import Any
 
+from tezgah.companies.services import lock_company
 from tezgah.core.errors import InvalidInputError
 from tezgah.core.threads import run_in_thread
 from tezgah.imports.account_columns import ACCOUNT_COLUMNS
@@ -16,7 +17,6 @@ from tezgah.imports.products import import_products
 from tezgah.imports.recipes import import_recipes
 from tezgah.imports.schemas import IssueSchema
 from tezgah.imports.table import Issue, read_table
-from tezgah.products.recipes import lock_recipes
 
 MAX_LISTED_ISSUE_COUNT = 100
 
@@ -47,8 +47,8 @@ def run_import(
         raise InvalidInputError("invalid", f"unknown fields: {unknown_names}", field="mapping")
     table = run_in_thread(lambda: read_table(content, importer.columns, mapping, decimal_separator))
     if not is_dry_run:
-        # This lock is company-wide, so two imports of one file run one after the other.
-        lock_recipes()
+        # Serialises imports with each other and with recipe edits.
+        lock_company()
     outcome = importer.import_table(table, is_dry_run, **options)
 
     errors = _list_first_issues(table.errors)

@@ -193,7 +193,10 @@ def _copy_recipe(work_order: WorkOrder, product_id: UUID) -> None:
             "raw_product_work_order", f"product {product_id} has type raw", field="productId"
         )
     recipe = get_recipe(product_id)
-    steps = [(step.name, step.machine_id) for step in recipe.steps] or [(DEFAULT_STEP_NAME, None)]
+    steps = [
+        (step.name, step.machine_id if step.machine and step.machine.active else None)
+        for step in recipe.steps
+    ] or [(DEFAULT_STEP_NAME, None)]
     created_at = get_current_time()  # One value keeps the cards together in list_cards.
     work_order.product = product
     work_order.cards = [

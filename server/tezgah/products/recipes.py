@@ -7,14 +7,15 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 
+from tezgah.companies.services import lock_company
 from tezgah.core.context import get_company_id
 from tezgah.core.errors import InvalidInputError
 from tezgah.core.events import Resource
-from tezgah.core.identity import Company
 from tezgah.core.records import get_record, get_records
 from tezgah.core.transaction import mark_changed
 from tezgah.extensions import db
 from tezgah.machines.models import Machine
+from tezgah.machines.services import check_machine_active
 from tezgah.products.models import Product, ProductType, RecipeLine, RecipeStep
 from tezgah.products.services import get_active_products
 
@@ -36,14 +37,14 @@ def get_recipe(product_id: UUID) -> Recipe:
 def replace_recipe(
     product_id: UUID, lines: list[dict[str, Any]], steps: list[dict[str, Any]]
 ) -> Recipe:
-    lock_recipes()
+    lock_company()  # Two concurrent edits could together form a cycle.
     current_recipe = get_recipe(product_id)
     if current_recipe.product.type == ProductType.RAW and (lines or steps):
         raise InvalidInputError("raw_product_recipe", f"product {product_id} has type raw")
     component_ids = [line["component_id"] for line in lines]
     current_component_ids = {line.component_id for line in current_recipe.lines}
     get_active_products(component_ids, "lines.{index}.componentId", current_component_ids)
-    get_records(Machine, [step["machine_id"] for step in steps if step["machine_id"]])
+    _check_machines(steps, {step.machine_id for step in current_recipe.steps})
     _check_lines(product_id, lines, len(steps))
 
     db.session.execute(delete(RecipeLine).filter_by(product_id=product_id))
@@ -59,11 +60,11 @@ def replace_recipe(
     return get_recipe(product_id)
 
 
-def lock_recipes() -> None:
-    """Serialise the company's recipe edits: two concurrent edits could together form a cycle."""
-    db.session.execute(
-        select(Company.id).where(Company.id == get_company_id()).with_for_update(key_share=True)
-    )
+def _check_machines(steps: list[dict[str, Any]], already_selected_ids: set[UUID | None]) -> None:
+    machine_ids = {step["machine_id"] for step in steps if step["machine_id"]}
+    for machine in get_records(Machine, machine_ids).values():
+        if machine.id not in already_selected_ids:
+            check_machine_active(machine)
 
 
 def _check_lines(product_id: UUID, lines: list[dict[str, Any]], step_count: int) -> None:
