@@ -1,6 +1,12 @@
 import { getField, openApp, tap } from '../support/app';
 import { test } from '../support/fixtures';
-import { capture, captureRoute, captureStates, openDemo } from './capture';
+import {
+  capture,
+  captureRoute,
+  captureStates,
+  openDemo,
+  openRoute,
+} from './capture';
 
 const LONG_NAME =
   'Örnek Endüstriyel Otomasyon ve Elektrik Pano Sistemleri Sanayi Ticaret Ltd. Şti.';
@@ -17,9 +23,10 @@ test('accounts', async ({ page }) => {
   await tap(page, 'Vazgeç');
   await tap(page, 'Diğer işlemler');
   await capture(page, 'accounts-menu');
-  await captureRoute(page, 'accounts-form', 'AccountForm', {
-    account: { ...items[0], taxNo: '1234' },
-  });
+  await openRoute(page, 'AccountForm', { id: items[0].id });
+  await getField(page, 'Vergi no veya TC kimlik no').fill('1234');
+  await page.getByText('Numara hatalı görünüyor').waitFor();
+  await capture(page, 'accounts-form');
 });
 
 test('payments with long text', async ({ page, api }) => {

@@ -1,8 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import X from 'lucide-react-native/icons/x';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { colors, radii, shadows, sizes, spacing } from '../theme';
@@ -25,13 +26,32 @@ const TOAST_TYPES = {
 /** Shows toasts above the footer, so that its buttons stay within reach. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   return (
-    <Toast
-      config={TOAST_TYPES}
-      position="bottom"
-      bottomOffset={insets.bottom + FOOTER_HEIGHT + spacing.sm}
-    />
+    <View style={[styles.host, { bottom: keyboardHeight }]}>
+      <Toast
+        config={TOAST_TYPES}
+        position="bottom"
+        avoidKeyboard={false}
+        bottomOffset={insets.bottom + FOOTER_HEIGHT + spacing.sm}
+      />
+    </View>
   );
+}
+
+// The library avoids the keyboard only on iOS, and an edge-to-edge Android window does not resize.
+function useKeyboardHeight() {
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', event =>
+        setHeight(event.endCoordinates.height),
+      ),
+      Keyboard.addListener('keyboardDidHide', () => setHeight(0)),
+    ];
+    return () => subscriptions.forEach(subscription => subscription.remove());
+  }, []);
+  return height;
 }
 
 function Message({ icon: Icon, iconColor, isVisible, hide, ...toast }) {
@@ -70,6 +90,13 @@ function Message({ icon: Icon, iconColor, isVisible, hide, ...toast }) {
 }
 
 const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    pointerEvents: 'box-none',
+  },
   toast: {
     alignSelf: 'stretch',
     marginHorizontal: spacing.lg,

@@ -10,6 +10,8 @@ import {
 import { useApiQuery, usePagedQuery } from './useApiQuery';
 import { useSave } from './useSave';
 
+const NAME_RESOURCES = ['accounts', 'products'];
+
 function getQueryKey({ id }) {
   return ['orders', 'detail', id];
 }
@@ -19,6 +21,7 @@ export function useOrders(params) {
     queryKey: ['orders', 'list'],
     fetchPage: listOrders,
     params,
+    dependsOn: NAME_RESOURCES,
   });
 }
 
@@ -26,6 +29,7 @@ export function useOrder(id) {
   return useApiQuery({
     queryKey: getQueryKey({ id }),
     queryFn: () => getOrder(id),
+    dependsOn: NAME_RESOURCES,
   });
 }
 

@@ -21,7 +21,7 @@ export function useWorkOrder(id) {
   return useApiQuery({
     queryKey: getWorkOrderKey({ id }),
     queryFn: () => api.getWorkOrder(id),
-    dependsOn: ['stock'],
+    dependsOn: ['machines', 'stock', 'warehouses'],
   });
 }
 
@@ -72,7 +72,7 @@ export function useCards(params) {
     queryKey: ['production', 'cards'],
     fetchPage: api.listCards,
     params,
-    dependsOn: ['products'],
+    dependsOn: ['machines', 'products'],
   });
 }
 
@@ -80,7 +80,7 @@ export function useCard(id) {
   return useApiQuery({
     queryKey: getCardKey({ id }),
     queryFn: () => api.getCard(id),
-    dependsOn: ['machines'],
+    dependsOn: ['machines', 'personnel', 'products'],
   });
 }
 

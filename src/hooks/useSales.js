@@ -11,6 +11,8 @@ import {
 import { useApiQuery, usePagedQuery } from './useApiQuery';
 import { useSave } from './useSave';
 
+const NAME_RESOURCES = ['accounts', 'products', 'warehouses'];
+
 function getQueryKey({ id }) {
   return ['sales', 'detail', id];
 }
@@ -20,6 +22,7 @@ export function useReceipts(params) {
     queryKey: ['sales', 'list'],
     fetchPage: listReceipts,
     params,
+    dependsOn: NAME_RESOURCES,
   });
 }
 
@@ -27,6 +30,7 @@ export function useReceipt(id) {
   return useApiQuery({
     queryKey: getQueryKey({ id }),
     queryFn: () => getReceipt(id),
+    dependsOn: NAME_RESOURCES,
   });
 }
 

@@ -5,7 +5,11 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { ApiError } from '../api/client';
 import { useConnectionStore } from '../store/connectionStore';
 import { describeError } from '../utils/errors';
-import { applyFieldErrors, validateForm } from '../utils/forms';
+import {
+  applyFieldErrors,
+  getChangedValues,
+  validateForm,
+} from '../utils/forms';
 import {
   hideErrorToast,
   showErrorToast,
@@ -20,10 +24,19 @@ import {
  *   values, and field errors appear in it. Without it, call submit(values).
  * @param options.getQueryKey (result) => the key of a query that result replaces.
  * @param options.isDeletion Skips refetching the open screen, whose record is gone.
+ * @param options.isPartial Sends only the form's changed values. For a form that
+ *   opens from a list row or the profile, which may be older than the server's record.
  */
 export function useSave(sendRequest, options = {}) {
-  const { form, onSuccess, onError, successMessage, getQueryKey, isDeletion } =
-    options;
+  const {
+    form,
+    onSuccess,
+    onError,
+    successMessage,
+    getQueryKey,
+    isDeletion,
+    isPartial,
+  } = options;
   const queryClient = useQueryClient();
   const sendOnce = useIdempotentSender(sendRequest);
   const isSending = useRef(false);
@@ -73,7 +86,11 @@ export function useSave(sendRequest, options = {}) {
     mutation.mutate(values);
   }
 
-  const submit = form ? () => validateForm(form, send) : send;
+  function sendForm(values) {
+    send(isPartial ? getChangedValues(form, values) : values);
+  }
+
+  const submit = form ? () => validateForm(form, sendForm) : send;
   const retry = useRef(submit);
   useEffect(() => {
     retry.current = submit;

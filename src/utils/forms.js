@@ -12,6 +12,17 @@ export function validateForm(form, onValid) {
   )();
 }
 
+/** Returns the values that differ from those that the form opened with. */
+export function getChangedValues(form, values) {
+  const { defaultValues } = form.formState;
+  return Object.fromEntries(
+    Object.entries(values).filter(
+      ([name, value]) =>
+        JSON.stringify(value) !== JSON.stringify(defaultValues[name]),
+    ),
+  );
+}
+
 /**
  * Shows the server's field errors beside their fields. A picker holds a record
  * under the name without "Id", so "accountId" falls back to "account".

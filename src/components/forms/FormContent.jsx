@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, spacing } from '../../theme';
 import { Button } from '../Button';
 import { Footer } from '../Footer';
 import { ScrollContent } from '../ScrollContent';
@@ -7,7 +9,7 @@ import { DiscardGuard } from './DiscardGuard';
 /**
  * The body of a form screen: scrolling fields, the submit button and the discard
  * question. save is the form's useSave, whose submit is the default onSubmit.
- * summary stays fixed above the footer, so that it is visible at the tap.
+ * summary is an EffectList, fixed above the footer so that it is visible at the tap.
  */
 export function FormContent({
   form,
@@ -22,7 +24,7 @@ export function FormContent({
   return (
     <>
       <ScrollContent>{children}</ScrollContent>
-      {summary}
+      <View style={styles.summary}>{summary}</View>
       <Footer>
         {extraButton}
         <Button
@@ -36,3 +38,8 @@ export function FormContent({
     </>
   );
 }
+
+// With the EffectList's own padding, its text lines up with the footer's buttons.
+const styles = StyleSheet.create({
+  summary: { backgroundColor: colors.tint, paddingHorizontal: spacing.xs },
+});

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
@@ -5,17 +6,41 @@ import { Card } from '../../components/Card';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { FormContent } from '../../components/forms/FormContent';
 import { TextField } from '../../components/forms/TextField';
+import { FreshQueryContent } from '../../components/FreshQueryContent';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { MAX_CODE_LENGTH } from '../../config/limits';
-import { useSaveAccount, useTaxNoCheck } from '../../hooks/useAccounts';
+import {
+  useAccount,
+  useSaveAccount,
+  useTaxNoCheck,
+} from '../../hooks/useAccounts';
 import { listKindOptions } from './accountKinds';
 
 const TAX_NO_CHECK_DELAY_MS = 800;
 
-export function AccountFormScreen({ navigation, route }) {
+export function AccountFormScreen({ route }) {
   const { t } = useTranslation();
-  const account = route.params?.account;
+  const id = route.params?.id;
+  return (
+    <Screen title={t(id ? 'accounts.edit' : 'accounts.create')}>
+      {id ? <SavedAccountForm id={id} /> : <AccountForm />}
+    </Screen>
+  );
+}
+
+function SavedAccountForm({ id }) {
+  return (
+    <FreshQueryContent query={useAccount(id)}>
+      {account => <AccountForm account={account} />}
+    </FreshQueryContent>
+  );
+}
+
+function AccountForm({ account }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
   const form = useForm({
     defaultValues: {
       name: account?.name ?? '',
@@ -34,43 +59,41 @@ export function AccountFormScreen({ navigation, route }) {
   });
   const { control } = form;
   return (
-    <Screen title={t(account ? 'accounts.edit' : 'accounts.create')}>
-      <FormContent form={form} save={save}>
-        <Card>
-          <TextField
-            control={control}
-            name="name"
-            label={t('pickers.accountName')}
-            isRequired
-            autoCapitalize="words"
-          />
-          <ChoiceField
-            control={control}
-            name="kind"
-            label={t('accounts.kind')}
-            hint={t('accounts.kindHint')}
-            options={listKindOptions()}
-          />
-        </Card>
-        <Card>
-          <TextField
-            control={control}
-            name="phone"
-            label={t('accounts.phone')}
-            maxLength={MAX_CODE_LENGTH}
-            inputMode="tel"
-          />
-          <TextField
-            control={control}
-            name="taxNo"
-            label={t('accounts.taxNo')}
-            maxLength={MAX_CODE_LENGTH}
-            inputMode="numeric"
-          />
-          <TaxNoWarning control={control} />
-        </Card>
-      </FormContent>
-    </Screen>
+    <FormContent form={form} save={save}>
+      <Card>
+        <TextField
+          control={control}
+          name="name"
+          label={t('pickers.accountName')}
+          isRequired
+          autoCapitalize="words"
+        />
+        <ChoiceField
+          control={control}
+          name="kind"
+          label={t('accounts.kind')}
+          hint={t('accounts.kindHint')}
+          options={listKindOptions()}
+        />
+      </Card>
+      <Card>
+        <TextField
+          control={control}
+          name="phone"
+          label={t('accounts.phone')}
+          maxLength={MAX_CODE_LENGTH}
+          inputMode="tel"
+        />
+        <TextField
+          control={control}
+          name="taxNo"
+          label={t('accounts.taxNo')}
+          maxLength={MAX_CODE_LENGTH}
+          inputMode="numeric"
+        />
+        <TaxNoWarning control={control} />
+      </Card>
+    </FormContent>
   );
 }
 

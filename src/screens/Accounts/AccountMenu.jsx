@@ -50,7 +50,7 @@ export function AccountMenu({ account, range }) {
       <HeaderButton
         icon={Pencil}
         label={t('common.edit')}
-        onPress={() => navigation.navigate('AccountForm', { account })}
+        onPress={() => navigation.navigate('AccountForm', { id: account.id })}
       />
       <HeaderMenu
         actions={[

@@ -53,9 +53,10 @@ test('an account that we owe offers money out first', async () => {
 
 test('a tax number with a bad checksum shows a warning', async () => {
   server.onGet('/tax-number-check').reply(200, { isValid: false });
-  renderScreen(AccountFormScreen, {
-    params: { account: { ...SUPPLIER, taxNo: '123' } },
-  });
+  server
+    .onGet(`/accounts/${SUPPLIER.id}`)
+    .reply(200, { ...SUPPLIER, taxNo: '123' });
+  renderScreen(AccountFormScreen, { params: { id: SUPPLIER.id } });
 
   expect(await screen.findByText('Numara hatalı görünüyor')).toBeOnTheScreen();
 });

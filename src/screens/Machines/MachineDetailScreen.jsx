@@ -39,8 +39,7 @@ export function MachineDetailScreen({ navigation, route }) {
             machine={query.data}
             onEdit={
               canManage &&
-              (() =>
-                navigation.navigate('MachineForm', { machine: query.data }))
+              (() => navigation.navigate('MachineForm', { id: query.data.id }))
             }
           />
         )

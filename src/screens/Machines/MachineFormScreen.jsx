@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
@@ -6,14 +7,38 @@ import { FormContent } from '../../components/forms/FormContent';
 import { SuggestionChips } from '../../components/forms/SuggestionChips';
 import { SwitchField } from '../../components/forms/SwitchField';
 import { TextField } from '../../components/forms/TextField';
+import { FreshQueryContent } from '../../components/FreshQueryContent';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { MAX_CODE_LENGTH, MAX_NOTE_LENGTH } from '../../config/limits';
-import { useMachineLocations, useSaveMachine } from '../../hooks/useMachines';
+import {
+  useMachine,
+  useMachineLocations,
+  useSaveMachine,
+} from '../../hooks/useMachines';
 
-export function MachineFormScreen({ navigation, route }) {
+export function MachineFormScreen({ route }) {
   const { t } = useTranslation();
-  const machine = route.params?.machine;
+  const id = route.params?.id;
+  return (
+    <Screen title={t(id ? 'machines.edit' : 'machines.create')}>
+      {id ? <SavedMachineForm id={id} /> : <MachineForm />}
+    </Screen>
+  );
+}
+
+function SavedMachineForm({ id }) {
+  return (
+    <FreshQueryContent query={useMachine(id)}>
+      {machine => <MachineForm machine={machine} />}
+    </FreshQueryContent>
+  );
+}
+
+function MachineForm({ machine }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
   // Only a card makes a machine run, so the control shows running as idle.
   const initialStatus = machine?.downtimeRecords.length
     ? machine.status
@@ -37,60 +62,54 @@ export function MachineFormScreen({ navigation, route }) {
     onSuccess: () => navigation.goBack(),
   });
   return (
-    <Screen title={t(machine ? 'machines.edit' : 'machines.create')}>
-      <FormContent form={form} save={save}>
-        <Card>
-          <TextField
+    <FormContent form={form} save={save}>
+      <Card>
+        <TextField
+          control={control}
+          name="code"
+          label={t('machines.form.code')}
+          isRequired
+          maxLength={MAX_CODE_LENGTH}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        <TextField
+          control={control}
+          name="name"
+          label={t('machines.form.name')}
+          isRequired
+          autoCapitalize="words"
+        />
+        <TextField
+          control={control}
+          name="model"
+          label={t('machines.form.model')}
+          autoCorrect={false}
+        />
+        <TextField
+          control={control}
+          name="location"
+          label={t('machines.form.location')}
+          hint={t('machines.form.locationHint')}
+        />
+        <SuggestionChips form={form} name="location" suggestions={locations} />
+      </Card>
+      <Card>
+        <StatusControl
+          control={control}
+          initialStatus={initialStatus}
+          records={machine?.downtimeRecords ?? []}
+        />
+        {machine && (
+          <SwitchField
             control={control}
-            name="code"
-            label={t('machines.form.code')}
-            isRequired
-            maxLength={MAX_CODE_LENGTH}
-            autoCapitalize="characters"
-            autoCorrect={false}
+            name="active"
+            label={t('common.active')}
+            hint={t('machines.form.activeHint')}
           />
-          <TextField
-            control={control}
-            name="name"
-            label={t('machines.form.name')}
-            isRequired
-            autoCapitalize="words"
-          />
-          <TextField
-            control={control}
-            name="model"
-            label={t('machines.form.model')}
-            autoCorrect={false}
-          />
-          <TextField
-            control={control}
-            name="location"
-            label={t('machines.form.location')}
-            hint={t('machines.form.locationHint')}
-          />
-          <SuggestionChips
-            form={form}
-            name="location"
-            suggestions={locations}
-          />
-        </Card>
-        <Card>
-          <StatusControl
-            control={control}
-            initialStatus={initialStatus}
-            records={machine?.downtimeRecords ?? []}
-          />
-          {machine && (
-            <SwitchField
-              control={control}
-              name="active"
-              label={t('common.active')}
-              hint={t('machines.form.activeHint')}
-            />
-          )}
-        </Card>
-      </FormContent>
-    </Screen>
+        )}
+      </Card>
+    </FormContent>
   );
 }
 

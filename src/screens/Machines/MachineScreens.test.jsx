@@ -66,7 +66,8 @@ function renderRecord(record, member) {
 
 function renderMachineForm(machine) {
   server.onPatch().reply(200, machine);
-  renderScreen(MachineFormScreen, { params: { machine } });
+  server.onGet(`/machines/${machine.id}`).reply(200, machine);
+  renderScreen(MachineFormScreen, { params: { id: machine.id } });
 }
 
 test('the twin shows the age of a fault', async () => {
@@ -190,7 +191,8 @@ test('cancelling maintenance sends its reason', async () => {
 
 test('the repeat interval is sent as a number', async () => {
   server.onPatch().reply(200, PLANNED);
-  renderScreen(MaintenanceFormScreen, { params: { record: PLANNED } });
+  server.onGet(`/maintenance-records/${PLANNED.id}`).reply(200, PLANNED);
+  renderScreen(MaintenanceFormScreen, { params: { id: PLANNED.id } });
   await enterText('Tekrar aralığı', '45');
   await press('Kaydet');
   await screen.findByText('route: Home');

@@ -45,7 +45,7 @@ export function MaintenanceDetailScreen({ navigation, route }) {
     canEdit && {
       label: t('machines.planned.edit'),
       icon: Pencil,
-      onPress: () => navigation.navigate('MaintenanceForm', { record }),
+      onPress: () => navigation.navigate('MaintenanceForm', { id: record.id }),
     },
     canEdit &&
       record.status === 'open' && {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
@@ -5,18 +6,45 @@ import { DateField } from '../../components/forms/DateField';
 import { DecimalField } from '../../components/forms/DecimalField';
 import { FormContent } from '../../components/forms/FormContent';
 import { TextField } from '../../components/forms/TextField';
+import { FreshQueryContent } from '../../components/FreshQueryContent';
 import { MachineField } from '../../components/pickers/MachineField';
 import { Screen } from '../../components/Screen';
 import { MAX_NOTE_LENGTH } from '../../config/limits';
-import { useSavePlannedMaintenance } from '../../hooks/useMaintenance';
+import {
+  useMaintenanceRecord,
+  useSavePlannedMaintenance,
+} from '../../hooks/useMaintenance';
 import { getToday } from '../../utils/dates';
 
 const MAX_REPEAT_DAYS = 3650;
 
-/** Plans maintenance, for route.params.machine if given, or edits route.params.record. */
-export function MaintenanceFormScreen({ navigation, route }) {
+/** Edits the planned maintenance of params.id, or plans one, for params.machine if given. */
+export function MaintenanceFormScreen({ route }) {
   const { t } = useTranslation();
-  const { record, machine = record?.machine ?? null } = route.params ?? {};
+  const id = route.params?.id;
+  return (
+    <Screen title={t(id ? 'machines.planned.edit' : 'machines.planned.create')}>
+      {id ? (
+        <SavedMaintenanceForm id={id} />
+      ) : (
+        <MaintenanceForm machine={route.params?.machine} />
+      )}
+    </Screen>
+  );
+}
+
+function SavedMaintenanceForm({ id }) {
+  return (
+    <FreshQueryContent query={useMaintenanceRecord(id)}>
+      {record => <MaintenanceForm record={record} />}
+    </FreshQueryContent>
+  );
+}
+
+function MaintenanceForm({ record, machine = record?.machine ?? null }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
   const form = useForm({
     defaultValues: {
       machine,
@@ -41,41 +69,32 @@ export function MaintenanceFormScreen({ navigation, route }) {
   }
 
   return (
-    <Screen
-      title={t(record ? 'machines.planned.edit' : 'machines.planned.create')}
-      subtitle={record?.no}
-    >
-      <FormContent form={form} save={save}>
-        <Card>
-          <MachineField
-            control={control}
-            isRequired
-            disabled={Boolean(record)}
-          />
-          <TextField
-            control={control}
-            name="description"
-            label={t('machines.planned.description')}
-            isRequired
-            multiline
-            maxLength={MAX_NOTE_LENGTH}
-          />
-          <DateField
-            control={control}
-            name="dueDate"
-            label={t('machines.records.dueDate')}
-            isRequired
-          />
-          <DecimalField
-            control={control}
-            name="repeatDays"
-            label={t('machines.planned.repeatDays')}
-            hint={t('machines.planned.repeatHint')}
-            suffix={t('machines.planned.repeatUnit')}
-            validate={validateRepeatDays}
-          />
-        </Card>
-      </FormContent>
-    </Screen>
+    <FormContent form={form} save={save}>
+      <Card>
+        <MachineField control={control} isRequired disabled={Boolean(record)} />
+        <TextField
+          control={control}
+          name="description"
+          label={t('machines.planned.description')}
+          isRequired
+          multiline
+          maxLength={MAX_NOTE_LENGTH}
+        />
+        <DateField
+          control={control}
+          name="dueDate"
+          label={t('machines.records.dueDate')}
+          isRequired
+        />
+        <DecimalField
+          control={control}
+          name="repeatDays"
+          label={t('machines.planned.repeatDays')}
+          hint={t('machines.planned.repeatHint')}
+          suffix={t('machines.planned.repeatUnit')}
+          validate={validateRepeatDays}
+        />
+      </Card>
+    </FormContent>
   );
 }

@@ -14,6 +14,7 @@ export function PersonFormScreen({ navigation, route }) {
   const form = useForm({ defaultValues: { name, role: role ?? '', active } });
   const save = useSavePerson(id, {
     form,
+    isPartial: Boolean(id),
     successMessage: t('common.saved'),
     onSuccess: () => navigation.goBack(),
   });

@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
+import { getSentBody } from '../../../jest/sentRequests';
 import { press } from '../../../jest/userActions';
 import { PersonFormScreen } from './PersonFormScreen';
 import { PersonnelScreen } from './PersonnelScreen';
@@ -130,14 +131,14 @@ test('the template form says that a night shift ends the next day', async () => 
   ).toBeOnTheScreen();
 });
 
-test('a person can be deactivated', async () => {
+test('deactivating a person sends no other field', async () => {
   server.onPatch('/persons/person-1').reply(200, PERSON);
   renderScreen(PersonFormScreen, { params: { person: PERSON } });
   await press('Aktif', 'switch');
   await press('Kaydet');
   await screen.findByText('route: Home');
 
-  expect(JSON.parse(server.history.patch[0].data).active).toBe(false);
+  expect(await getSentBody('patch')).toEqual({ active: false });
 });
 
 test.each([

@@ -23,6 +23,7 @@ export function ShiftTemplateFormScreen({ navigation, route }) {
   const values = useWatch({ control });
   const save = useSaveShiftTemplate(id, {
     form,
+    isPartial: Boolean(id),
     successMessage: t('common.saved'),
     onSuccess: () => navigation.goBack(),
   });

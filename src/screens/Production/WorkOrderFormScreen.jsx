@@ -6,6 +6,7 @@ import { DateField } from '../../components/forms/DateField';
 import { DecimalField } from '../../components/forms/DecimalField';
 import { FormContent } from '../../components/forms/FormContent';
 import { TextField } from '../../components/forms/TextField';
+import { FreshQueryContent } from '../../components/FreshQueryContent';
 import { MachineField } from '../../components/pickers/MachineField';
 import { ProductField } from '../../components/pickers/ProductPicker';
 import {
@@ -14,7 +15,7 @@ import {
 } from '../../components/pickers/WarehouseField';
 import { Screen } from '../../components/Screen';
 import { MAX_NOTE_LENGTH } from '../../config/limits';
-import { useSaveWorkOrder } from '../../hooks/useProduction';
+import { useSaveWorkOrder, useWorkOrder } from '../../hooks/useProduction';
 import {
   OrderLineField,
   RecipeAvailability,
@@ -23,30 +24,39 @@ import {
 
 const PRODUCT_PARAMS = { type: ['finished', 'semi'] };
 
-/** Edits params.workOrder, or opens one from the optional product, qty and orderLineId. */
+/** Edits the work order of params.id, or opens one from the optional product, qty and orderLineId. */
 export function WorkOrderFormScreen({ route }) {
   const { t } = useTranslation();
-  const { workOrder, ...initialValues } = route.params ?? {};
+  const { id, ...initialValues } = route.params ?? {};
   return (
     <Screen
       title={t(
-        workOrder ? 'production.workOrder.edit' : 'production.workOrder.create',
+        id ? 'production.workOrder.edit' : 'production.workOrder.create',
       )}
-      subtitle={workOrder?.no}
     >
       <WithWarehouses>
-        {warehouses => (
-          <WorkOrderForm
-            workOrder={workOrder}
-            defaultValues={buildDefaultValues(
-              workOrder ?? initialValues,
-              warehouses,
-            )}
-            warehouses={warehouses}
-          />
-        )}
+        {warehouses =>
+          id ? (
+            <SavedWorkOrderForm id={id} warehouses={warehouses} />
+          ) : (
+            <WorkOrderForm
+              initialValues={initialValues}
+              warehouses={warehouses}
+            />
+          )
+        }
       </WithWarehouses>
     </Screen>
+  );
+}
+
+function SavedWorkOrderForm({ id, warehouses }) {
+  return (
+    <FreshQueryContent query={useWorkOrder(id)}>
+      {workOrder => (
+        <WorkOrderForm workOrder={workOrder} warehouses={warehouses} />
+      )}
+    </FreshQueryContent>
   );
 }
 
@@ -64,10 +74,12 @@ function buildDefaultValues(source, warehouses) {
   };
 }
 
-function WorkOrderForm({ workOrder, defaultValues, warehouses }) {
+function WorkOrderForm({ workOrder, initialValues, warehouses }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const form = useForm({ defaultValues });
+  const form = useForm({
+    defaultValues: buildDefaultValues(workOrder ?? initialValues, warehouses),
+  });
   const { control } = form;
   const [product, warehouseId] = useWatch({
     control,

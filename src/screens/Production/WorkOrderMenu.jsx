@@ -30,7 +30,7 @@ export function WorkOrderMenu({ workOrder }) {
     canChange && {
       label: t('common.edit'),
       icon: Pencil,
-      onPress: () => navigation.navigate('WorkOrderForm', { workOrder }),
+      onPress: () => navigation.navigate('WorkOrderForm', { id: workOrder.id }),
     },
     canChange && {
       label: t('production.workOrder.close'),

@@ -11,7 +11,7 @@ import { ProductIdentityFields } from '../../components/forms/ProductIdentityFie
 import { SuggestionChips } from '../../components/forms/SuggestionChips';
 import { SwitchField } from '../../components/forms/SwitchField';
 import { TextField } from '../../components/forms/TextField';
-import { QueryContent } from '../../components/QueryContent';
+import { FreshQueryContent } from '../../components/FreshQueryContent';
 import { Screen } from '../../components/Screen';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import {
@@ -27,16 +27,16 @@ export function ProductFormScreen({ route }) {
   const id = route.params?.id;
   return (
     <Screen title={t(id ? 'products.edit' : 'pickers.newProduct')}>
-      {id ? <StoredProductForm id={id} /> : <ProductForm />}
+      {id ? <SavedProductForm id={id} /> : <ProductForm />}
     </Screen>
   );
 }
 
-function StoredProductForm({ id }) {
+function SavedProductForm({ id }) {
   return (
-    <QueryContent query={useProduct(id)}>
+    <FreshQueryContent query={useProduct(id)}>
       {product => <ProductForm product={product} />}
-    </QueryContent>
+    </FreshQueryContent>
   );
 }
 
@@ -56,11 +56,7 @@ function getFormValues(product) {
 function ProductForm({ product }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  // A refetch replaces cached values in the fields that the user has not changed.
-  const form = useForm({
-    values: getFormValues(product),
-    resetOptions: { keepDirtyValues: true },
-  });
+  const form = useForm({ defaultValues: getFormValues(product) });
   const { control } = form;
   const unit = useWatch({ control, name: 'unit' });
   const categories = useCategories();
@@ -123,7 +119,7 @@ function DeleteButton({ product, form }) {
 
   function deleteProduct() {
     // Unsaved edits would raise the discard question after the deletion.
-    form.reset(getFormValues(product), { keepDirtyValues: false });
+    form.reset();
     deletion.submit();
   }
 

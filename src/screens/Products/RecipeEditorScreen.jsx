@@ -6,8 +6,8 @@ import { DecimalField } from '../../components/forms/DecimalField';
 import { Field } from '../../components/forms/Field';
 import { FormContent } from '../../components/forms/FormContent';
 import { ProductLines } from '../../components/forms/ProductLines';
+import { FreshQueryContent } from '../../components/FreshQueryContent';
 import { Notice } from '../../components/Notice';
-import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import {
   getStepIndex,
@@ -26,9 +26,9 @@ export function RecipeEditorScreen({ route }) {
       title={t('products.recipe.title')}
       subtitle={query.data?.product.name}
     >
-      <QueryContent query={query}>
+      <FreshQueryContent query={query}>
         {recipe => <RecipeForm recipe={recipe} />}
-      </QueryContent>
+      </FreshQueryContent>
     </Screen>
   );
 }

@@ -22,6 +22,7 @@ export function CompanySettingsScreen({ navigation }) {
   });
   const save = useUpdateCompany({
     form,
+    isPartial: true,
     successMessage: t('common.saved'),
     onSuccess: () => navigation.goBack(),
   });

@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import { SupplyOrderTermsFields } from '../../components/deliveries/SupplyOrderTermsFields';
 import { FormContent } from '../../components/forms/FormContent';
 import { ProductLines } from '../../components/forms/ProductLines';
+import { FreshQueryContent } from '../../components/FreshQueryContent';
 import { Notice } from '../../components/Notice';
 import { AccountField } from '../../components/pickers/AccountField';
 import {
@@ -12,7 +13,6 @@ import {
   WarehouseField,
   WithWarehouses,
 } from '../../components/pickers/WarehouseField';
-import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { useAccess } from '../../hooks/useAccess';
 import { usePurchase, useSavePurchase } from '../../hooks/usePurchasing';
@@ -44,7 +44,7 @@ export function PurchaseFormScreen({ route }) {
 
 function SavedPurchaseForm({ id, warehouses }) {
   return (
-    <QueryContent query={usePurchase(id)}>
+    <FreshQueryContent query={usePurchase(id)}>
       {order => (
         <PurchaseForm
           order={order}
@@ -55,7 +55,7 @@ function SavedPurchaseForm({ id, warehouses }) {
           )}
         />
       )}
-    </QueryContent>
+    </FreshQueryContent>
   );
 }
 

@@ -4,14 +4,13 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DeliveryAttachmentFields } from '../../components/deliveries/DeliveryAttachmentFields';
-import { DeliveryEffectBar } from '../../components/deliveries/DeliveryEffectBar';
 import { listCreditEffects } from '../../components/deliveries/deliveryEffects';
 import { DeliveryResultSheet } from '../../components/deliveries/DeliveryResultSheet';
 import { SupplyOrderUnavailable } from '../../components/deliveries/SupplyOrderUnavailable';
-import { buildStockEffect } from '../../components/EffectList';
+import { buildStockEffect, EffectList } from '../../components/EffectList';
 import { FormContent } from '../../components/forms/FormContent';
+import { FreshQueryContent } from '../../components/FreshQueryContent';
 import { HeaderButton } from '../../components/IconButton';
-import { QueryContent } from '../../components/QueryContent';
 import { ScanButton } from '../../components/scan/ScanButton';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -72,7 +71,7 @@ export function PurchaseReceiveScreen({ route }) {
         )
       }
     >
-      <QueryContent query={query}>
+      <FreshQueryContent query={query}>
         {() => (
           <ReceiptForm
             key={order.lines.map(line => line.id).join()}
@@ -81,7 +80,7 @@ export function PurchaseReceiveScreen({ route }) {
             scan={scan}
           />
         )}
-      </QueryContent>
+      </FreshQueryContent>
     </Screen>
   );
 }
@@ -181,7 +180,7 @@ function ReceiptEffect({ control, order }) {
           color: 'success',
         };
   return (
-    <DeliveryEffectBar
+    <EffectList
       effects={[
         stockEffect,
         ...listCreditEffects(

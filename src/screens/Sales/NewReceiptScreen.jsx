@@ -57,10 +57,10 @@ function NewReceiptContent({ order }) {
             <NewReceiptForm
               order={order}
               warehouses={warehouses}
-              defaultWarehouseId={
-                warehouses.find(({ id }) => id === latestReceipt?.warehouseId)
-                  ?.id ?? getDefaultWarehouseId(warehouses)
-              }
+              defaultWarehouseId={getDefaultWarehouseId(
+                warehouses,
+                latestReceipt?.warehouseId,
+              )}
             />
           )}
         </QueryContent>

@@ -1,4 +1,4 @@
-import { QueryContent } from '../../components/QueryContent';
+import { FreshQueryContent } from '../../components/FreshQueryContent';
 import { Screen } from '../../components/Screen';
 import { useSubcontract } from '../../hooks/useSubcontracting';
 import { joinParts } from '../../utils/format';
@@ -12,7 +12,7 @@ export function SubcontractDeliveryFrame({ id, title, children }) {
       title={title}
       subtitle={order && joinParts(order.no, order.accountName)}
     >
-      <QueryContent query={query}>{children}</QueryContent>
+      <FreshQueryContent query={query}>{children}</FreshQueryContent>
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import { SupplyOrderTermsFields } from '../../components/deliveries/SupplyOrderTermsFields';
 import { DecimalField, MoneyField } from '../../components/forms/DecimalField';
 import { FormContent } from '../../components/forms/FormContent';
+import { FreshQueryContent } from '../../components/FreshQueryContent';
 import { Notice } from '../../components/Notice';
 import { AccountField } from '../../components/pickers/AccountField';
 import { ProductField } from '../../components/pickers/ProductPicker';
@@ -13,7 +14,6 @@ import {
   WarehouseField,
   WithWarehouses,
 } from '../../components/pickers/WarehouseField';
-import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useAccess } from '../../hooks/useAccess';
@@ -49,9 +49,9 @@ export function SubcontractFormScreen({ route }) {
 
 function SavedSubcontractForm({ id, warehouses }) {
   return (
-    <QueryContent query={useSubcontract(id)}>
+    <FreshQueryContent query={useSubcontract(id)}>
       {order => <SubcontractForm order={order} warehouses={warehouses} />}
-    </QueryContent>
+    </FreshQueryContent>
   );
 }
 

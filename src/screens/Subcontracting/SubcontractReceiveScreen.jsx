@@ -3,12 +3,11 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { DeliveryAttachmentFields } from '../../components/deliveries/DeliveryAttachmentFields';
-import { DeliveryEffectBar } from '../../components/deliveries/DeliveryEffectBar';
 import { listCreditEffects } from '../../components/deliveries/deliveryEffects';
 import { DeliveryResultSheet } from '../../components/deliveries/DeliveryResultSheet';
 import { SupplyOrderUnavailable } from '../../components/deliveries/SupplyOrderUnavailable';
 import { CardHeader } from '../../components/DocumentCard';
-import { buildStockEffect } from '../../components/EffectList';
+import { buildStockEffect, EffectList } from '../../components/EffectList';
 import { FormContent } from '../../components/forms/FormContent';
 import { StepperField } from '../../components/forms/StepperField';
 import { Notice } from '../../components/Notice';
@@ -67,7 +66,7 @@ function ReturnForm({ order: liveOrder }) {
       form={form}
       save={save}
       submitLabel={t('deliveries.receive')}
-      summary={toBig(qty).gt(0) && <DeliveryEffectBar effects={effects} />}
+      summary={toBig(qty).gt(0) && <EffectList effects={effects} />}
     >
       <Section
         title={t('deliveries.inboundWarehouse', {

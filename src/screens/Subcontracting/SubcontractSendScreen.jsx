@@ -3,10 +3,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/Card';
 import { DeliveryAttachmentFields } from '../../components/deliveries/DeliveryAttachmentFields';
-import { DeliveryEffectBar } from '../../components/deliveries/DeliveryEffectBar';
 import { DeliveryResultSheet } from '../../components/deliveries/DeliveryResultSheet';
 import { SupplyOrderUnavailable } from '../../components/deliveries/SupplyOrderUnavailable';
-import { buildStockEffect } from '../../components/EffectList';
+import { buildStockEffect, EffectList } from '../../components/EffectList';
 import { FormContent } from '../../components/forms/FormContent';
 import { ListRow } from '../../components/ListRow';
 import { ShortfallNotice } from '../../components/Notice';
@@ -66,7 +65,7 @@ function SendForm({ order: liveOrder }) {
       form={form}
       save={save}
       submitLabel={t('subcontracting.confirmSend')}
-      summary={<DeliveryEffectBar effects={effects} />}
+      summary={<EffectList effects={effects} />}
     >
       <Section
         title={t('deliveries.outboundWarehouse', { name: order.warehouseName })}

@@ -18,6 +18,7 @@ export function WarehouseFormScreen({ navigation, route }) {
   });
   const save = useSaveWarehouse(warehouse?.id, {
     form,
+    isPartial: Boolean(warehouse),
     successMessage: t('common.saved'),
     onSuccess: () => navigation.goBack(),
   });
