@@ -1,5 +1,6 @@
 """gunicorn settings. A gevent worker holds many sockets without a thread for each."""
 
+import gc
 from typing import Any
 
 wsgi_app = "wsgi:app"
@@ -11,3 +12,6 @@ def post_worker_init(worker: Any) -> None:
     from tezgah.core.database_wait import install_wait_callback
 
     install_wait_callback(worker.wsgi.config["DATABASE_TIMEOUT_SECONDS"])
+    # The loaded application lives as long as the worker, so no collection needs to scan it.
+    gc.freeze()
+    worker.log.info("Worker is ready")

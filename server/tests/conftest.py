@@ -28,6 +28,7 @@ def server_environment(mailbox, tmp_path_factory):
             "REDIS_PREFIX": f"tezgah-test-{uuid4().hex}",
             "SECRET_KEY": uuid4().hex + uuid4().hex,
             "REQUIRE_HTTPS": "false",
+            "LOG_LEVEL": "warning",
             "REQUEST_LIMIT_PER_SESSION": "100000/minute",
             "MEDIA_DIRECTORY": str(tmp_path_factory.mktemp("media")),
             "MAIL_SERVER": "127.0.0.1",

@@ -16,6 +16,7 @@ from tezgah.core.events import init_event_publisher
 from tezgah.core.https import init_https
 from tezgah.core.logs import init_logging
 from tezgah.core.openapi import create_api
+from tezgah.core.openapi_details import mark_required_response_fields
 from tezgah.core.tasks import init_celery
 from tezgah.delivery_actions.routes import blueprint as delivery_actions_blueprint
 from tezgah.documents.routes import blueprint as documents_blueprint
@@ -44,6 +45,7 @@ from tezgah.scan.routes import blueprint as scan_blueprint
 from tezgah.shifts.routes import blueprint as shifts_blueprint
 from tezgah.stock.routes import blueprint as stock_blueprint
 from tezgah.subcontracting.routes import blueprint as subcontracting_blueprint
+from tezgah.verification.commands import verify_balances
 from tezgah.warehouses.routes import blueprint as warehouses_blueprint
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -110,5 +112,7 @@ def create_app() -> Flask:
     api = create_api(app)
     for blueprint in BLUEPRINTS:
         api.register_blueprint(blueprint)
+    mark_required_response_fields(api.spec)
     register_error_handlers(app)
+    app.cli.add_command(verify_balances)
     return app

@@ -6,6 +6,7 @@ from functools import wraps
 from typing import Any
 
 from flask import Response, make_response, request
+from werkzeug.exceptions import BadRequest
 
 from tezgah.core.authentication import authenticate_member, authenticate_user
 from tezgah.core.context import get_member
@@ -35,6 +36,7 @@ class AccessRule:
             self._check_caller()
             if request.method in ("GET", "HEAD"):
                 return make_response(view(**arguments))
+            _check_json_body()
             key = request.headers.get(IDEMPOTENCY_HEADER)
             if key and self.needs_user and request.method == "POST":
                 response = run_idempotently(key, lambda: make_response(view(**arguments)))
@@ -58,6 +60,15 @@ class AccessRule:
             raise ForbiddenError("admin_required", "member is not an admin")
         if self.needs_approver and not get_member().is_approver:
             raise ForbiddenError("approver_required", "member does not have canApprove")
+
+
+def _check_json_body() -> None:
+    """webargs handles syntax errors, but not nesting or a number beyond the parser's limits."""
+    if request.is_json and request.get_data():
+        try:
+            request.get_json()
+        except RecursionError as error:
+            raise BadRequest("the JSON body is nested too deeply") from error
 
 
 allow_anonymous = AccessRule(needs_user=False, needs_member=False)

@@ -21,6 +21,10 @@ MAX_NOTE_LENGTH = 500
 MIN_DATE = date(2000, 1, 1)
 MAX_DATE = date(2100, 12, 31)
 
+# Metadata of a field that a response may omit. OpenAPI describes every other one as required.
+OPTIONAL_KEY = "x-optional"
+OPTIONAL = {OPTIONAL_KEY: True}
+
 POSITIVE = validate.Range(min=0, min_inclusive=False, error="not_positive: expected more than 0")
 NON_NEGATIVE = validate.Range(min=0, error="negative: expected 0 or more")
 NON_ZERO = validate.NoneOf([0], error="zero: expected a value other than 0")
@@ -76,6 +80,8 @@ class DecimalString(fields.Field[Decimal]):
     def __init__(self, *, visible_to: Collection[Module] = (), **options: Any) -> None:
         super().__init__(**options)
         self.visible_to = visible_to
+        if visible_to:
+            self.metadata = {**self.metadata, **OPTIONAL}
 
     def serialize(self, *args: Any, **kwargs: Any) -> Any:
         if self.visible_to and not get_member().has_module(*self.visible_to):

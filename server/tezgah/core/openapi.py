@@ -6,6 +6,11 @@ from flask_smorest import Api
 from marshmallow import Schema
 
 from tezgah.core.fields import DecimalString
+from tezgah.core.openapi_details import (
+    ErrorResponsePlugin,
+    FormFieldPlugin,
+    register_error_responses,
+)
 from tezgah.core.schemas import ErrorSchema
 
 DESCRIPTION = (
@@ -22,11 +27,13 @@ def create_api(app: Flask) -> Api:
     spec_options = {
         "info": {"description": DESCRIPTION},
         "security": [{"bearer": []}],
+        "extra_plugins": [ErrorResponsePlugin(app), FormFieldPlugin()],
         "marshmallow_plugin": MarshmallowPlugin(schema_name_resolver=_resolve_schema_name),
     }
     api = TezgahApi(app, spec_kwargs=spec_options)
     api.spec.components.security_scheme("bearer", {"type": "http", "scheme": "bearer"})
     api.register_field(DecimalString, "string", "decimal")
+    register_error_responses(api.spec)
     return api
 
 

@@ -1,6 +1,6 @@
 from marshmallow import fields
 
-from tezgah.core.fields import Choice, Quantity
+from tezgah.core.fields import OPTIONAL, Choice, Quantity
 from tezgah.core.references import RefType
 from tezgah.core.schemas import ApiSchema
 from tezgah.products.models import Unit
@@ -9,9 +9,9 @@ from tezgah.products.models import Unit
 class HomeCountsSchema(ApiSchema):
     """A count is omitted unless the member may open its list."""
 
-    critical_stock = fields.Integer()
-    pending_approvals = fields.Integer()
-    open_faults = fields.Integer()
+    critical_stock = fields.Integer(metadata=OPTIONAL)
+    pending_approvals = fields.Integer(metadata=OPTIONAL)
+    open_faults = fields.Integer(metadata=OPTIONAL)
 
 
 class DueDocumentSchema(ApiSchema):
@@ -22,8 +22,8 @@ class DueDocumentSchema(ApiSchema):
     account_name = fields.String()
     due_date = fields.Date()
     remaining_line_count = fields.Integer()
-    remaining_qty = Quantity()
-    unit = Choice(Unit)
+    remaining_qty = Quantity(metadata=OPTIONAL)
+    unit = Choice(Unit, metadata=OPTIONAL)
 
 
 class DueGroupSchema(ApiSchema):

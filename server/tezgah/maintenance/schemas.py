@@ -1,6 +1,6 @@
 from marshmallow import fields, validate
 
-from tezgah.core.fields import MAX_NOTE_LENGTH, Choice, Date, Text
+from tezgah.core.fields import MAX_NOTE_LENGTH, OPTIONAL, Choice, Date, Text
 from tezgah.core.schemas import ApiSchema, SearchQuerySchema, build_page_schema
 from tezgah.machines.schemas import MachineLookupSchema
 from tezgah.maintenance.models import MaintenanceKind, MaintenanceStatus
@@ -40,7 +40,7 @@ class MaintenanceRecordSchema(MaintenanceInputSchema, ResolutionSchema):
     started_at = fields.DateTime(allow_none=True)
     resolved_at = fields.DateTime(allow_none=True)
     member_name = fields.String(attribute="member.name")
-    resolved_by_name = fields.String(attribute="resolved_by.name")
+    resolved_by_name = fields.String(attribute="resolved_by.name", metadata=OPTIONAL)
 
 
 class MaintenanceQuerySchema(SearchQuerySchema):

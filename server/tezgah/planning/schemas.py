@@ -1,6 +1,6 @@
 from marshmallow import fields
 
-from tezgah.core.fields import Choice, Money, Percentage, Quantity
+from tezgah.core.fields import OPTIONAL, Choice, Money, Percentage, Quantity
 from tezgah.core.references import RefType
 from tezgah.core.schemas import ApiSchema, build_page_schema
 from tezgah.planning.netting import SupplyMethod
@@ -49,8 +49,8 @@ class RequirementSchema(ApiSchema):
         allow_none=True, metadata={"description": "Set when one order line needs the product."}
     )
     last_purchase = fields.Nested(LastPurchaseSchema, allow_none=True)
-    last_subcontract = fields.Nested(LastSubcontractSchema)
-    sent_qty = Quantity()
+    last_subcontract = fields.Nested(LastSubcontractSchema, metadata=OPTIONAL)
+    sent_qty = Quantity(metadata=OPTIONAL)
 
 
 class ProjectionSchema(ApiSchema):

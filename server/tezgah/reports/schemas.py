@@ -3,7 +3,7 @@ from typing import Any
 from marshmallow import ValidationError, fields, post_load
 
 from tezgah.core.clock import get_business_date
-from tezgah.core.fields import Choice, Money, Percentage, Quantity, Text
+from tezgah.core.fields import OPTIONAL, Choice, Money, Percentage, Quantity, Text
 from tezgah.core.references import RefType
 from tezgah.core.schemas import ApiSchema, DateRangeQuerySchema, PageQuerySchema, build_page_schema
 from tezgah.products.models import Unit
@@ -40,18 +40,18 @@ class RecordQuerySchema(SubjectQuerySchema, PageQuerySchema):
 class FiguresSchema(ApiSchema):
     """Each report has its own figures. A null cost or margin is unknown."""
 
-    unit = Choice(Unit, allow_none=True)
-    qty = Quantity()
-    scrap_qty = Quantity()
-    scrap_rate = Percentage(allow_none=True)
-    scrap_cost = Money(allow_none=True)
-    amount = Money(allow_none=True)
-    margin = Money(allow_none=True)
-    margin_rate = Quantity(allow_none=True)
-    unknown_cost_count = fields.Integer()
-    downtime_minutes = fields.Integer()
-    fault_count = fields.Integer()
-    mean_repair_minutes = fields.Integer(allow_none=True)
+    unit = Choice(Unit, allow_none=True, metadata=OPTIONAL)
+    qty = Quantity(metadata=OPTIONAL)
+    scrap_qty = Quantity(metadata=OPTIONAL)
+    scrap_rate = Percentage(allow_none=True, metadata=OPTIONAL)
+    scrap_cost = Money(allow_none=True, metadata=OPTIONAL)
+    amount = Money(allow_none=True, metadata=OPTIONAL)
+    margin = Money(allow_none=True, metadata=OPTIONAL)
+    margin_rate = Quantity(allow_none=True, metadata=OPTIONAL)
+    unknown_cost_count = fields.Integer(metadata=OPTIONAL)
+    downtime_minutes = fields.Integer(metadata=OPTIONAL)
+    fault_count = fields.Integer(metadata=OPTIONAL)
+    mean_repair_minutes = fields.Integer(allow_none=True, metadata=OPTIONAL)
 
 
 class GroupSchema(FiguresSchema):

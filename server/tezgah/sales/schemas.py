@@ -1,6 +1,6 @@
 from marshmallow import fields
 
-from tezgah.core.fields import Choice, Lines, Money, Percentage, Quantity
+from tezgah.core.fields import OPTIONAL, Choice, Lines, Money, Percentage, Quantity
 from tezgah.core.schemas import (
     ApiSchema,
     DateRangeQuerySchema,
@@ -56,7 +56,7 @@ class SalesReceiptSchema(SalesReceiptDraftSchema):
 
 
 class SalesReceiptDetailSchema(SalesReceiptSchema):
-    order_no = fields.String(attribute="order.no")
+    order_no = fields.String(attribute="order.no", metadata=OPTIONAL)
     reverses_no = fields.String(allow_none=True)
     reversals = fields.Nested(SalesReceiptSchema, many=True)
 

@@ -7,6 +7,7 @@ from tezgah.core.fields import (
     MAX_NOTE_LENGTH,
     NON_NEGATIVE,
     NON_ZERO,
+    OPTIONAL,
     Choice,
     Lines,
     Money,
@@ -88,7 +89,7 @@ class ProductOverviewSchema(ApiSchema):
         attribute="product.average_cost", allow_none=True, visible_to=(Module.REPORTS,)
     )
     warehouses = fields.Nested(WarehouseBalanceSchema, many=True)
-    recent_movements = fields.Nested(MovementSchema, many=True)
+    recent_movements = fields.Nested(MovementSchema, many=True, metadata=OPTIONAL)
 
 
 class LineQuantitySchema(ApiSchema):
@@ -179,7 +180,7 @@ class StockDocumentSchema(ApiSchema):
     warehouse_id = fields.UUID()
     warehouse_name = fields.String(attribute="warehouse.name")
     to_warehouse_id = fields.UUID(allow_none=True)
-    to_warehouse_name = fields.String(attribute="to_warehouse.name")
+    to_warehouse_name = fields.String(attribute="to_warehouse.name", metadata=OPTIONAL)
     reason = fields.String(allow_none=True)
     reversal_reason = fields.String(allow_none=True)
     user_name = fields.String(attribute="member.name")
