@@ -1,0 +1,1 @@
+"""Fault drills against a stack of their own. Run: python -m drills"""
