@@ -11,6 +11,7 @@ from demo_data import (
     catalog,
     machines,
     personnel,
+    planning,
     production,
     purchasing,
     sales,
@@ -32,6 +33,7 @@ DAILY_STEPS: list[Step] = [
     stock.simulate_day,
     sales.simulate_day,
     accounts.simulate_day,
+    planning.simulate_day,
 ]
 SET_UP_STEPS: list[Step] = [machines.set_up, personnel.set_up, catalog.set_up, accounts.set_up]
 STEP_INTERVAL = timedelta(minutes=47)

@@ -7,10 +7,12 @@ const LARGE_CHARACTER_COUNT = 18;
 const SMALL_CHARACTER_COUNT = 30;
 
 /** Figures side by side; each is { label, value, color } with value as text. */
-export function FigureStrip({ figures }) {
+export function FigureStrip({ figures, maxColumnCount = 4 }) {
   const maxLength = Math.max(...figures.map(({ value }) => `${value}`.length));
   const isCompact = maxLength * figures.length > LARGE_CHARACTER_COUNT;
-  const isWrapped = maxLength * figures.length > SMALL_CHARACTER_COUNT;
+  const isWrapped =
+    figures.length > maxColumnCount ||
+    maxLength * figures.length > SMALL_CHARACTER_COUNT;
   const columnCount = isWrapped ? 2 : figures.length;
   const width = `${Math.floor(10000 / columnCount) / 100}%`;
   return (

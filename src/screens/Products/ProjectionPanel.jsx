@@ -41,6 +41,7 @@ export function ProjectionPanel({ product }) {
   return (
     <Panel>
       <FigureStrip
+        maxColumnCount={3}
         figures={[
           ...flowNames.map(buildFigure),
           { ...buildFigure('projectedQty'), color },
