@@ -137,6 +137,18 @@ def test_joint_approval_posts_what_its_preview_showed(api, three_step_order):
     assert list_qtys(preview["effects"]) == list_qtys(result["effects"]) == ["10", "-20"]
 
 
+def test_joint_approval_posts_a_component_before_its_earlier_submitted_assembly(api, work_order):
+    assembly = create_assembly(api, (work_order["product"], "1"))
+    assembly_entry = submit_entry(api, create_work_order(api, assembly), "5")
+    component_entry = submit_entry(api, work_order, "5")
+
+    api.post(
+        "/production-entries/approve", {"entryIds": [assembly_entry["id"], component_entry["id"]]}
+    )
+
+    assert (get_stock_qty(api, assembly), get_stock_qty(api, work_order["product"])) == ("5", "0")
+
+
 def test_joint_approval_posts_nothing_when_one_entry_is_short(api, sheet, work_order):
     entry_ids = [submit_entry(api, work_order, qty)["id"] for qty in ("5", "46")]
 

@@ -58,12 +58,15 @@ def get_entry(entry_id: UUID) -> ProductionEntry:
 
 
 def lock_entries(entry_ids: Collection[UUID], status: EntryStatus) -> Sequence[ProductionEntry]:
-    """Lock the entries' work orders and read the entries, each of which must have status."""
+    """Lock the entries' work orders, and return the entries in posting order.
+
+    Each entry must have status.
+    """
     work_order_ids = select(ProductionEntry.work_order_id).where(ProductionEntry.id.in_(entry_ids))
     lock_work_orders(WorkOrder.id.in_(work_order_ids))
     entries = get_entries(entry_ids)
     check_status(entries, status)
-    return entries
+    return _sort_producers_first(entries)
 
 
 def check_status(entries: Sequence[ProductionEntry], status: EntryStatus) -> None:
@@ -166,6 +169,22 @@ def reject_pending_entries(work_order: WorkOrder, reason: str) -> None:
 
 def record_review(entry: ProductionEntry, status: EntryStatus) -> None:
     entry.status, entry.reviewer, entry.reviewed_at = status, get_member(), get_current_time()
+
+
+def _sort_producers_first(entries: Sequence[ProductionEntry]) -> list[ProductionEntry]:
+    """Put each entry after those that make its components, and otherwise keep their order."""
+    sorted_entries: list[ProductionEntry] = []
+    while entries:
+        output_ids = {entry.product_id for entry in entries}
+        ready_entries = [
+            entry
+            for entry in entries
+            if output_ids.isdisjoint(item.product_id for item in entry.work_order.components)
+        ]
+        # Work orders that copied their recipes at different times can form a cycle.
+        sorted_entries += ready_entries or entries
+        entries = [entry for entry in entries if entry not in sorted_entries]
+    return sorted_entries
 
 
 def _get_operator(operator_id: UUID | None) -> Person:
