@@ -1,19 +1,25 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, spacing } from '../theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { colors, MAX_FONT_SCALE, spacing } from '../theme';
 import { AppText } from './AppText';
 
 // The characters that fit side by side at 360 dp, in the large and in the small size.
 const LARGE_CHARACTER_COUNT = 18;
 const SMALL_CHARACTER_COUNT = 30;
+// A larger label would break inside a word in a third of the width.
+const MAX_LABEL_FONT_SCALE = 1.15;
 
 /** Figures side by side; each is { label, value, color } with value as text. */
 export function FigureStrip({ figures, maxColumnCount = 4 }) {
+  const { fontScale } = useWindowDimensions();
   const maxLength = Math.max(...figures.map(({ value }) => `${value}`.length));
-  const isCompact = maxLength * figures.length > LARGE_CHARACTER_COUNT;
-  const isWrapped =
-    figures.length > maxColumnCount ||
-    maxLength * figures.length > SMALL_CHARACTER_COUNT;
-  const columnCount = isWrapped ? 2 : figures.length;
+  const scaledLength = maxLength * Math.min(fontScale, MAX_FONT_SCALE);
+  const isCompact = scaledLength * figures.length > LARGE_CHARACTER_COUNT;
+  const columnCount =
+    [figures.length, 2].find(
+      count =>
+        count <= maxColumnCount &&
+        scaledLength * count <= SMALL_CHARACTER_COUNT,
+    ) ?? 1;
   const width = `${Math.floor(10000 / columnCount) / 100}%`;
   return (
     <View style={styles.strip}>
@@ -33,7 +39,11 @@ export function FigureStrip({ figures, maxColumnCount = 4 }) {
           >
             {value}
           </AppText>
-          <AppText variant="caption" align="center">
+          <AppText
+            variant="caption"
+            align="center"
+            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          >
             {label}
           </AppText>
         </View>

@@ -18,6 +18,7 @@ const IMMEDIATE_VIEWABILITY = { minimumViewTime: 0 };
  * The virtualised list of a usePagedQuery, with all of its states.
  *
  * @param props.variant "rows" joins the items into one card; "cards" spaces them.
+ * @param props.gutter The space on each side of the items, in dp.
  * @param props.filters Search field and chips, fixed above the list.
  * @param props.header Content that scrolls with the items.
  * @param props.emptyState EmptyState's props, shown unless isFiltered.
@@ -77,6 +78,7 @@ function ItemList({
   renderItem,
   getKey = item => item.id,
   variant = 'rows',
+  gutter = spacing.lg,
   header,
   emptyContent,
   hasFilters,
@@ -86,7 +88,7 @@ function ItemList({
   const refresh = usePullToRefresh();
   const actionHeight = hasAction ? sizes.control + spacing.lg : 0;
   const padding = {
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: gutter,
     paddingTop: hasFilters ? 0 : spacing.lg,
     paddingBottom: insets.bottom + spacing.lg + actionHeight,
   };

@@ -12,7 +12,7 @@ export function DayPicker({ dates, selection }) {
   const { t } = useTranslation();
   return (
     <Field label={t('personnel.assign.days')} error={selection.error}>
-      <Row gap="none" style={styles.days}>
+      <Row wrap gap="none" style={styles.days}>
         {dates.map(date => {
           const isSelected = selection.isSelected(date);
           return (
@@ -40,7 +40,8 @@ export function DayPicker({ dates, selection }) {
 
 const styles = StyleSheet.create({
   days: { marginHorizontal: -2 },
-  target: { flex: 1, padding: 2 },
+  // Seven touch targets do not fit in one row, so the weekend wraps.
+  target: { width: '20%', padding: 2 },
   day: {
     paddingVertical: 6,
     borderRadius: radii.field,

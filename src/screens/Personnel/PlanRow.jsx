@@ -9,6 +9,9 @@ import { formatNumber } from '../../utils/format';
 import { ShiftBadge } from './ShiftBadge';
 import { formatWeekday, listWeekDates } from './weeks';
 
+// Leaves seven 48 dp cells at a width of 360 dp.
+export const PLAN_GUTTER = spacing.sm;
+
 /** A person's week: their total hours, and a cell for each day. */
 export function PlanRow({
   person,
@@ -79,13 +82,13 @@ function PlanCell({ person, date, templates, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
+  row: { paddingHorizontal: 3, paddingBottom: spacing.sm },
   person: {
-    minHeight: 44,
+    minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.sm,
     paddingTop: spacing.xs,
   },
   name: { flexShrink: 1 },

@@ -10,6 +10,7 @@ import { Touchable } from '../../components/Touchable';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { getToday } from '../../utils/dates';
 import { DayLabel } from './DayLabel';
+import { PLAN_GUTTER } from './PlanRow';
 import { formatTemplateLabel, getTemplateTone } from './shiftTemplates';
 import {
   addWeeks,
@@ -106,7 +107,8 @@ const styles = StyleSheet.create({
   },
   days: {
     flexDirection: 'row',
-    paddingHorizontal: spacing.sm,
+    marginHorizontal: PLAN_GUTTER - spacing.lg,
+    paddingHorizontal: 3,
     paddingVertical: spacing.xs,
     borderRadius: radii.card,
     borderWidth: 1,

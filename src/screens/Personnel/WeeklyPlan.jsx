@@ -14,7 +14,7 @@ import { ClearWeekSheet } from './ClearWeekSheet';
 import { CopyWeekSheet } from './CopyWeekSheet';
 import { DaySheet } from './DaySheet';
 import { useNoPersonsState } from './PersonList';
-import { PlanRow } from './PlanRow';
+import { PLAN_GUTTER, PlanRow } from './PlanRow';
 import { ShiftTemplateList } from './ShiftTemplateList';
 import { WeekHeader } from './WeekHeader';
 
@@ -65,6 +65,7 @@ function PlanGrid({ query, templates, weekStart, onWeekChange }) {
           />
         }
         emptyState={emptyState}
+        gutter={PLAN_GUTTER}
         renderItem={row => (
           <PlanRow
             person={row}
