@@ -24,7 +24,7 @@ export function EffectList({ title, effects }) {
         </AppText>
       )}
       {effects.map(({ label, value, color }, index) => (
-        <Row key={index}>
+        <Row key={index} wrap style={styles.row}>
           <AppText variant="caption" color="text" style={styles.label}>
             {label}
           </AppText>
@@ -37,4 +37,8 @@ export function EffectList({ title, effects }) {
   );
 }
 
-const styles = StyleSheet.create({ label: { flex: 1 } });
+const styles = StyleSheet.create({
+  // A value too long for the label's line moves under it.
+  row: { justifyContent: 'flex-end', rowGap: 0 },
+  label: { flexGrow: 1, flexBasis: '35%' },
+});
