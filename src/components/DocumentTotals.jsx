@@ -14,19 +14,16 @@ export function DocumentTotals({ total, vatRate, vatAmount }) {
     <>
       {toBig(vatRate).gt(0) && (
         <>
+          <DetailRow label={t('pricing.subtotal')} value={formatMoney(total)} />
           <DetailRow
-            label={t('sales.totals.subtotal')}
-            value={formatMoney(total)}
-          />
-          <DetailRow
-            label={t('sales.totals.vat', { rate: formatNumber(vatRate) })}
+            label={t('pricing.vat', { rate: formatNumber(vatRate) })}
             value={formatMoney(vatAmount)}
           />
           <Divider />
         </>
       )}
       <Row wrap style={styles.total}>
-        <AppText variant="title">{t('sales.totals.total')}</AppText>
+        <AppText variant="title">{t('pricing.total')}</AppText>
         <AppText variant="display">
           {formatMoney(toBig(total).plus(toBig(vatAmount)))}
         </AppText>

@@ -1,6 +1,7 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import Printer from 'lucide-react-native/icons/printer';
 import { renderScreen, server } from '../../jest/renderScreen';
+import { expectText, press } from '../../jest/userActions';
 import { ShareFileButton } from './ShareFileButton';
 
 // Node has no FileReader, so a response's text stands in for its blob.
@@ -15,10 +16,6 @@ function renderButton() {
   return renderScreen(() => (
     <ShareFileButton icon={Printer} label="Yazdır" path="/documents/1" />
   )).services.files;
-}
-
-async function press(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test("the file is shared under the server's name", async () => {
@@ -40,9 +37,7 @@ test("a refusal shows the server's reason and shares nothing", async () => {
   const { shareFile } = renderButton();
   await press('Yazdır');
 
-  expect(
-    await screen.findByText('Bu işlem için yetkiniz yok'),
-  ).toBeOnTheScreen();
+  await expectText('Bu işlem için yetkiniz yok');
   expect(shareFile).not.toHaveBeenCalled();
 });
 
@@ -61,5 +56,5 @@ test('a failure of the share sheet is reported', async () => {
   renderButton().shareFile.mockRejectedValue(new Error('ENOSPC'));
   await press('Yazdır');
 
-  expect(await screen.findByText('Dosya paylaşılamadı')).toBeOnTheScreen();
+  await expectText('Dosya paylaşılamadı');
 });

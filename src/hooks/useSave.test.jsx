@@ -1,21 +1,20 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { renderScreen, server } from '../../jest/renderScreen';
+import { expectText, press } from '../../jest/userActions';
 import { WarehouseFormScreen } from '../screens/Warehouses/WarehouseFormScreen';
 import { useConnectionStore } from '../store/connectionStore';
 
 async function submitForm() {
   renderScreen(WarehouseFormScreen);
   await userEvent.paste(screen.getByLabelText('Depo adı'), 'Boyahane');
-  await userEvent.press(screen.getByRole('button', { name: 'Kaydet' }));
+  await press('Kaydet');
 }
 
 test('a retry after a timeout sends the same idempotency key', async () => {
   server.onPost('/warehouses').timeoutOnce();
   server.onPost('/warehouses').reply(201, { id: 'warehouse-1' });
   await submitForm();
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'Tekrar dene' }),
-  );
+  await press('Tekrar dene');
   await screen.findByText('route: Home');
 
   const keys = server.history.post.map(
@@ -31,9 +30,7 @@ test('a reused key reports that the first attempt was saved', async () => {
   });
   await submitForm();
 
-  expect(
-    await screen.findByText(/İlk denemeniz kaydedilmiş/),
-  ).toBeOnTheScreen();
+  await expectText(/İlk denemeniz kaydedilmiş/);
 });
 
 test('a field error of the server appears beside its field', async () => {
@@ -43,7 +40,7 @@ test('a field error of the server appears beside its field', async () => {
   });
   await submitForm();
 
-  expect(await screen.findByText('Metin çok uzun')).toBeOnTheScreen();
+  await expectText('Metin çok uzun');
 });
 
 test('a save without a network is refused before any request', async () => {

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildPage, renderScreen, server } from '../../jest/renderScreen';
-import { buildOrder } from '../../jest/salesRecords';
-import { PURCHASE } from '../../jest/supplyOrders';
+import { buildOrder } from '../../jest/fixtures/sales';
+import { PURCHASE } from '../../jest/fixtures/supplyOrders';
 import { OrderFormScreen } from './Orders/OrderFormScreen';
 import { PurchaseFormScreen } from './Purchasing/PurchaseFormScreen';
 import { PurchaseReceiveScreen } from './Purchasing/PurchaseReceiveScreen';

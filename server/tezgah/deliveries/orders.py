@@ -1,6 +1,7 @@
 """The queries and checks that purchases and subcontracts share."""
 
 from collections.abc import Mapping
+from datetime import date
 from decimal import Decimal
 from typing import Any, TypeVar
 from uuid import UUID
@@ -18,7 +19,7 @@ OrderT = TypeVar("OrderT", bound=SupplyOrder)
 
 
 def select_orders(
-    model: type[OrderT], search: str | None, account_id: UUID | None
+    model: type[OrderT], search: str | None, account_id: UUID | None, due_by: date | None
 ) -> Select[OrderT]:
     """Select orders of model; search matches the number and the account's name."""
     statement = (
@@ -27,6 +28,8 @@ def select_orders(
         .options(contains_eager(model.account))
         .where(match_search(search, model.search_text, Account.search_text))
     )
+    if due_by:
+        statement = statement.where(model.due_date <= due_by)
     return statement.where(model.account_id == account_id) if account_id else statement
 
 

@@ -92,3 +92,4 @@ class SupplyOrderSchema(ApiSchema):
 class SupplyOrderFilterSchema(ApiSchema):
     search = Text(allow_none=True)
     account_id = fields.UUID()
+    due_by = Date()

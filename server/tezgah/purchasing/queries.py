@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from datetime import date
 from decimal import Decimal
 from typing import Any
 from uuid import UUID
@@ -15,8 +16,9 @@ def select_purchases(
     search: str | None = None,
     account_id: UUID | None = None,
     statuses: Sequence[PurchaseStatus] = (),
+    due_by: date | None = None,
 ) -> Select[PurchaseOrder]:
-    statement = select_orders(PurchaseOrder, search, account_id)
+    statement = select_orders(PurchaseOrder, search, account_id, due_by)
     return statement.where(PurchaseOrder.status.in_(statuses)) if statuses else statement
 
 

@@ -1,6 +1,7 @@
 """Listing, creating, editing and reopening subcontract orders."""
 
 from collections.abc import Sequence
+from datetime import date
 from decimal import Decimal
 from typing import Any
 from uuid import UUID
@@ -30,9 +31,10 @@ def list_subcontracts(
     search: str | None = None,
     account_id: UUID | None = None,
     statuses: Sequence[SubcontractStatus] = (),
+    due_by: date | None = None,
     sent_product_id: UUID | None = None,
 ) -> Page[SubcontractOrder]:
-    statement = select_orders(SubcontractOrder, search, account_id)
+    statement = select_orders(SubcontractOrder, search, account_id, due_by)
     if statuses:
         statement = statement.where(SubcontractOrder.status.in_(statuses))
     if sent_product_id:

@@ -44,7 +44,7 @@ export function DeliveryCard({
         ))}
         {toBig(delivery.amount).gt(0) && (
           <DetailRow
-            label={t('deliveries.amount')}
+            label={t('pricing.amount')}
             value={formatMoney(delivery.amount)}
           />
         )}
@@ -66,8 +66,8 @@ export function DeliveryCard({
             {photoKeys.length < MAX_PHOTO_COUNT && (
               <Button
                 variant="text"
-                label={t('deliveries.addPhotos')}
-                aria-label={`${t('deliveries.addPhotos')}: ${no}`}
+                label={t('common.addPhotos')}
+                aria-label={`${t('common.addPhotos')}: ${no}`}
                 onPress={onAddPhotos}
               />
             )}

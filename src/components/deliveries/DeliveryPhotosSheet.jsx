@@ -15,7 +15,7 @@ export function DeliveryPhotosSheet({ delivery, onClose }) {
   });
   return (
     <ConfirmSheet
-      title={t('deliveries.addPhotos')}
+      title={t('common.addPhotos')}
       message={delivery.no}
       confirmLabel={t('common.save')}
       save={save}

@@ -29,7 +29,7 @@ export function DeliveryResultSheet({ order, onClose }) {
           <Button
             variant="secondary"
             icon={QrCode}
-            label={t('deliveries.printLabels')}
+            label={t('common.printLabel')}
             isLoading={isPending}
             onPress={() =>
               share('/documents/product-labels', { productId: [...productIds] })

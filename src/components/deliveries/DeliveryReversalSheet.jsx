@@ -119,7 +119,7 @@ function ReversalResult({ order, delivery, result, onClose }) {
   return (
     <ResultSheet
       icon={Undo2}
-      title={t('deliveries.reversalPosted')}
+      title={t('common.reversed')}
       subtitle={joinParts(delivery.no, delivery.warehouseName)}
       effects={[
         ...listStockEffects(delivery, changes),

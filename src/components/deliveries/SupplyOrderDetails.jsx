@@ -28,7 +28,7 @@ export function SupplyOrderDetails({
       {children}
       {Boolean(order.dueDate) && (
         <DetailRow
-          label={t('deliveries.dueDate')}
+          label={t('common.dueDate')}
           value={joinParts(
             formatDate(order.dueDate),
             overdueDays > 0 && t('dates.overdue', { days: overdueDays }),
@@ -37,7 +37,7 @@ export function SupplyOrderDetails({
         />
       )}
       {Boolean(order.note) && (
-        <DetailRow label={t('deliveries.note')} value={order.note} />
+        <DetailRow label={t('common.note')} value={order.note} />
       )}
     </Column>
   );

@@ -23,7 +23,7 @@ export function SupplyOrderScreen({
           <>
             <ShareFileButton
               icon={Printer}
-              label={t('deliveries.print')}
+              label={t('common.print')}
               path={printPath}
             />
             {renderMenu(order)}

@@ -13,15 +13,11 @@ export function SupplyOrderTermsFields({ control, total, isVatLocked }) {
   const vatRate = useWatch({ control, name: 'vatRate' });
   return (
     <Card>
-      <DateField
-        control={control}
-        name="dueDate"
-        label={t('deliveries.dueDate')}
-      />
+      <DateField control={control} name="dueDate" label={t('common.dueDate')} />
       <TextField
         control={control}
         name="note"
-        label={t('deliveries.note')}
+        label={t('common.note')}
         maxLength={MAX_NOTE_LENGTH}
         multiline
       />

@@ -36,7 +36,7 @@ export function PricedLineFields({
           fill={!isStacked}
           control={control}
           name={`${path}.qty`}
-          label={t('sales.line.qty')}
+          label={t('pricing.qty')}
           unit={unit}
           isRequired
           validate={validateQty}
@@ -45,7 +45,7 @@ export function PricedLineFields({
           fill={!isStacked}
           control={control}
           name={`${path}.unitPrice`}
-          label={t('sales.line.unitPrice')}
+          label={t('pricing.unitPrice')}
           isRequired
           allowZero
           readOnly={isPriceLocked}
@@ -53,7 +53,7 @@ export function PricedLineFields({
       </Row>
       {children}
       <DetailRow
-        label={t('sales.line.amount')}
+        label={t('pricing.amount')}
         value={formatMoney(computeTotal([{ qty, unitPrice }]))}
       />
     </>

@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
+import { expectText, press } from '../../../jest/userActions';
 import { validateForm } from '../../utils/forms';
 import { Button } from '../Button';
 import { WarehouseField } from '../pickers/WarehouseField';
@@ -51,10 +52,6 @@ function renderForm(lines) {
   return onSubmit;
 }
 
-async function press(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 test('an ambiguous quantity takes the reading that the user taps', async () => {
   const onSubmit = renderForm([{ product: SHEET, qty: null }]);
   await userEvent.type(screen.getByLabelText('Miktar'), '1.250');
@@ -69,7 +66,7 @@ test('a quantity with four decimals is refused, not rounded', async () => {
   await userEvent.type(screen.getByLabelText('Miktar'), '0,1234');
   await press('Kaydet');
 
-  expect(await screen.findByText(/en fazla 3 basamak/)).toBeOnTheScreen();
+  await expectText(/en fazla 3 basamak/);
 });
 
 test('a picked product becomes a line', async () => {
@@ -88,7 +85,7 @@ test('a form without lines asks for a product', async () => {
   renderForm([]);
   await press('Kaydet');
 
-  expect(await screen.findByText('En az bir ürün ekleyin')).toBeOnTheScreen();
+  await expectText('En az bir ürün ekleyin');
 });
 
 test('the warehouse dropdown sets the chosen id', async () => {

@@ -1,7 +1,8 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { FAKE_PHOTO } from '../../../jest/fakeServices';
 import { renderScreen, server } from '../../../jest/renderScreen';
+import { expectText, press } from '../../../jest/userActions';
 import { getPhotoKeys } from '../../utils/photos';
 import { Button } from '../Button';
 import { PhotoField } from './PhotoField';
@@ -22,10 +23,6 @@ function renderForm() {
     );
   }
   return { onSubmit, ...renderScreen(PhotoForm) };
-}
-
-async function press(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 /** Returns the list of functions that each finish one upload with a key. */
@@ -62,7 +59,7 @@ describe('PhotoField', () => {
     await press('Kamera ile çek');
     await press('Kaydet');
 
-    expect(await screen.findByText(/bitince tekrar deneyin/)).toBeOnTheScreen();
+    await expectText(/bitince tekrar deneyin/);
     expect(onSubmit).not.toHaveBeenCalled();
   });
 
@@ -104,7 +101,7 @@ describe('PhotoField', () => {
     services.photos.choosePhotos.mockResolvedValue(Array(12).fill(FAKE_PHOTO));
     await press('Galeriden seç');
 
-    expect(await screen.findByText('Fotoğraflar · 10 / 10')).toBeOnTheScreen();
+    await expectText('Fotoğraflar · 10 / 10');
     expect(screen.queryByRole('button', { name: 'Galeriden seç' })).toBeNull();
   });
 
@@ -113,7 +110,7 @@ describe('PhotoField', () => {
     services.photos.takePhoto.mockRejectedValue({ code: 'camera_denied' });
     await press('Kamera ile çek');
 
-    expect(await screen.findByText(/ayarlarından açın/)).toBeOnTheScreen();
+    await expectText(/ayarlarından açın/);
   });
 });
 
@@ -145,6 +142,6 @@ describe('PhotoGallery', () => {
     renderGallery();
     await press('Fotoğraf 1');
 
-    expect(await screen.findByText('Fotoğraf yüklenemedi')).toBeOnTheScreen();
+    await expectText('Fotoğraf yüklenemedi');
   });
 });

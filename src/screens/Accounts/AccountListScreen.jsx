@@ -1,4 +1,3 @@
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -6,15 +5,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { Chip, ChipRow } from '../../components/Chip';
+import { ExportButton } from '../../components/ExportButton';
 import { FigureStrip } from '../../components/FigureStrip';
+import { FilterChips } from '../../components/FilterChips';
 import { HeaderButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { MenuChip } from '../../components/MenuChip';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
-import { ShareFileButton } from '../../components/ShareFileButton';
 import { StatusChip } from '../../components/StatusChip';
 import { useAccounts, useAccountTotals } from '../../hooks/useAccounts';
 import { useSearch } from '../../hooks/useSearch';
@@ -22,12 +21,6 @@ import { toBig } from '../../utils/decimals';
 import { formatMoney } from '../../utils/format';
 import { listKindOptions } from './accountKinds';
 import { getBalanceStatus } from './balance';
-
-const SIDES = [
-  { value: undefined, labelKey: 'common.all' },
-  { value: 'receivable', labelKey: 'accounts.owesUs' },
-  { value: 'payable', labelKey: 'accounts.weOwe' },
-];
 
 export function AccountListScreen({ navigation }) {
   const { t } = useTranslation();
@@ -38,6 +31,11 @@ export function AccountListScreen({ navigation }) {
   const query = useAccounts(params);
   const totals = useAccountTotals().data;
   const isFiltered = Object.values(params).some(Boolean);
+  const sideOptions = [
+    { value: undefined, label: t('common.all') },
+    { value: 'receivable', label: t('accounts.owesUs') },
+    { value: 'payable', label: t('accounts.weOwe') },
+  ];
   const showsTotals = totals && !search.term && query.data?.length > 0;
 
   return (
@@ -50,12 +48,7 @@ export function AccountListScreen({ navigation }) {
             label={t('accounts.import')}
             onPress={() => navigation.navigate('Import', { kind: 'accounts' })}
           />
-          <ShareFileButton
-            icon={FileSpreadsheet}
-            label={t('accounts.export')}
-            path="/exports/accounts"
-            params={params}
-          />
+          <ExportButton path="/exports/accounts" params={params} />
         </>
       }
     >
@@ -64,15 +57,7 @@ export function AccountListScreen({ navigation }) {
         filters={
           <>
             <SearchField search={search} placeholder={t('accounts.search')} />
-            <ChipRow>
-              {SIDES.map(({ value, labelKey }) => (
-                <Chip
-                  key={labelKey}
-                  label={t(labelKey)}
-                  isSelected={value === side}
-                  onPress={() => setSide(value)}
-                />
-              ))}
+            <FilterChips options={sideOptions} value={side} onChange={setSide}>
               <MenuChip
                 title={t('accounts.kind')}
                 allLabel={t('accounts.allKinds')}
@@ -80,7 +65,7 @@ export function AccountListScreen({ navigation }) {
                 value={kind}
                 onChange={setKind}
               />
-            </ChipRow>
+            </FilterChips>
           </>
         }
         header={showsTotals && <TotalsCard totals={totals} />}

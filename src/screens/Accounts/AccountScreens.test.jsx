@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
+import { expectText } from '../../../jest/userActions';
 import { AccountDetailScreen } from './AccountDetailScreen';
 import { AccountFormScreen } from './AccountFormScreen';
 import { AccountListScreen } from './AccountListScreen';
@@ -33,13 +34,13 @@ test('the list shows total receivables apart from payables', async () => {
     .reply(200, { receivableTotal: '57000.00', payableTotal: '9687.58' });
   renderScreen(AccountListScreen);
 
-  expect(await screen.findByText('₺57.000,00')).toBeOnTheScreen();
+  await expectText('₺57.000,00');
 });
 
 test('the ledger ends with the brought-forward balance', async () => {
   renderDetail();
 
-  expect(await screen.findByText('Devir')).toBeOnTheScreen();
+  await expectText('Devir');
   expect(screen.getByText('9.687,58 (A)')).toBeOnTheScreen();
 });
 
@@ -58,7 +59,7 @@ test('a tax number with a bad checksum shows a warning', async () => {
     .reply(200, { ...SUPPLIER, taxNo: '123' });
   renderScreen(AccountFormScreen, { params: { id: SUPPLIER.id } });
 
-  expect(await screen.findByText('Numara hatalı görünüyor')).toBeOnTheScreen();
+  await expectText('Numara hatalı görünüyor');
 });
 
 test('a payment shows the new balance before it is saved', async () => {

@@ -25,7 +25,7 @@ export function LedgerRow({ row }) {
       subtitle={joinParts(
         formatDate(row.date),
         row.refNo ?? row.note,
-        row.isReversed && t('accounts.reversed'),
+        row.isReversed && t('common.reversed'),
       )}
       trailing={
         <>

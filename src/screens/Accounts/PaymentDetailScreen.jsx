@@ -38,7 +38,7 @@ export function PaymentDetailScreen({ route }) {
               {Boolean(payment.reversalReason) && (
                 <Notice
                   tone="warning"
-                  title={t('accounts.reversed')}
+                  title={t('common.reversed')}
                   description={payment.reversalReason}
                 />
               )}
@@ -77,7 +77,7 @@ function PaymentCard({ payment }) {
       {Boolean(payment.note) && (
         <DetailRow label={t('accounts.note')} value={payment.note} />
       )}
-      <DetailRow label={t('accounts.recordedBy')} value={payment.userName} />
+      <DetailRow label={t('common.recordedBy')} value={payment.userName} />
       <DetailRow
         label={t('accounts.recordedAt')}
         value={formatTimestamp(payment.createdAt)}
@@ -101,7 +101,7 @@ function Reversal({ payment }) {
             fill
             variant="secondary"
             icon={Undo2}
-            label={t('accounts.reverse')}
+            label={t('common.reverse')}
             onPress={() => setIsConfirming(true)}
           />
         </Footer>
@@ -111,7 +111,7 @@ function Reversal({ payment }) {
           title={t('common.reversal')}
           message={t('accounts.reverseMessage')}
           effects={listLedgerEffects(payment.account.balance, reversalAmount)}
-          confirmLabel={t('accounts.reverse')}
+          confirmLabel={t('common.reverse')}
           isDestructive
           save={save}
           onClose={() => setIsConfirming(false)}
@@ -120,7 +120,7 @@ function Reversal({ payment }) {
       {save.result && (
         <ResultSheet
           icon={Undo2}
-          title={t('accounts.reversed')}
+          title={t('common.reversed')}
           subtitle={joinParts(payment.no, payment.account.name)}
           effects={listLedgerEffects(
             toBig(save.result.account.balance).minus(reversalAmount),

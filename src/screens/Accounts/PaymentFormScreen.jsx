@@ -78,7 +78,7 @@ function PaymentForm({ account, type, onDone }) {
         <MoneyField
           control={control}
           name="amount"
-          label={t('accounts.amount')}
+          label={t('pricing.amount')}
           isRequired
         />
         {canSettle && (

@@ -1,6 +1,7 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { App } from '../../../App';
 import { createFakeServices } from '../../../jest/fakeServices';
+import { press } from '../../../jest/userActions';
 import { SessionRoot } from '../../navigation/SessionRoot';
 
 jest.mock('../../navigation/SessionRoot', () => ({ SessionRoot: jest.fn() }));
@@ -27,9 +28,7 @@ test('an error during rendering is reported', () => {
 test('the app restarts from the crash screen', async () => {
   renderFailingApp();
   SessionRoot.mockImplementation(() => null);
-  await userEvent.press(
-    screen.getByRole('button', { name: 'Ana sayfaya dön' }),
-  );
+  await press('Ana sayfaya dön');
 
   expect(screen.queryByText('Bu ekran açılamadı')).toBeNull();
 });

@@ -14,11 +14,7 @@ import { countDaysUntil, formatDate } from '../../utils/dates';
 import { formatQuantity, joinParts } from '../../utils/format';
 
 const DOCUMENT_TYPES = {
-  order: {
-    icon: CalendarClock,
-    listRoute: 'Orders',
-    listParams: { overdue: true },
-  },
+  order: { icon: CalendarClock, listRoute: 'Orders' },
   purchase: { icon: Truck, listRoute: 'Purchases' },
   subcontract: { icon: Repeat2, listRoute: 'Subcontracts' },
 };
@@ -31,7 +27,7 @@ export function DueDocuments({ groups }) {
   }
 
   function renderGroup({ refType, totalCount, documents }) {
-    const { listRoute, listParams } = DOCUMENT_TYPES[refType];
+    const { listRoute } = DOCUMENT_TYPES[refType];
     const documentCount = totalCount - documents.length;
     return [
       ...documents.map(document => (
@@ -43,7 +39,7 @@ export function DueDocuments({ groups }) {
           title={t(`home.due.more.${refType}`, { documentCount })}
           titleColor="info"
           hasChevron
-          onPress={() => navigation.navigate(listRoute, listParams)}
+          onPress={() => navigation.navigate(listRoute, { isDue: true })}
         />
       ),
     ];

@@ -1,5 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
+import { expectText, press } from '../../../jest/userActions';
 import { usePushNotifications } from '../../hooks/usePushNotifications';
 import { getToday } from '../../utils/dates';
 import { NotificationsScreen } from '../Notifications/NotificationsScreen';
@@ -23,10 +24,6 @@ function replyWithHome(values) {
   server.onGet('/home').reply(200, { ...HOME, ...values });
 }
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 function listPostedUrls() {
   return server.history.post.map(request => request.url);
 }
@@ -35,9 +32,9 @@ describe('Home', () => {
   test('a count opens its list', async () => {
     replyWithHome();
     renderScreen(HomeScreen, { otherRoutes: ['Production'] });
-    await pressButton('Onay bekleyen: 4');
+    await press('Onay bekleyen: 4');
 
-    expect(await screen.findByText('route: Production')).toBeOnTheScreen();
+    await expectText('route: Production');
   });
 
   test('a stock-only member has no other count', async () => {
@@ -53,9 +50,9 @@ describe('Home', () => {
     server.onGet('/home').networkError();
     renderScreen(HomeScreen, { otherRoutes: ['Stock'] });
     await screen.findByText('Özet yüklenemedi');
-    await pressButton('Stok');
+    await press('Stok');
 
-    expect(await screen.findByText('route: Stock')).toBeOnTheScreen();
+    await expectText('route: Stock');
   });
 
   test('a delivery due today opens its purchase', async () => {
@@ -72,9 +69,9 @@ describe('Home', () => {
       ],
     });
     renderScreen(HomeScreen, { otherRoutes: ['PurchaseDetail'] });
-    await pressButton(/SA-1 bugün bekleniyor/);
+    await press(/SA-1 bugün bekleniyor/);
 
-    expect(await screen.findByText('route: PurchaseDetail')).toBeOnTheScreen();
+    await expectText('route: PurchaseDetail');
   });
 
   test('the checklist leads to the product import', async () => {
@@ -82,10 +79,10 @@ describe('Home', () => {
       setupSteps: { products: false, stock: false, recipe: false, team: true },
     });
     renderScreen(HomeScreen, { otherRoutes: ['Import'] });
-    await pressButton('Ürünlerinizi ekleyin');
-    await pressButton(/Excel'den aktar/);
+    await press('Ürünlerinizi ekleyin');
+    await press(/Excel'den aktar/);
 
-    expect(await screen.findByText('route: Import')).toBeOnTheScreen();
+    await expectText('route: Import');
   });
 });
 
@@ -131,7 +128,7 @@ describe('the inbox', () => {
   });
 
   test('marks all notifications read', async () => {
-    await pressButton('Tümünü okundu say');
+    await press('Tümünü okundu say');
 
     expect(listPostedUrls()).toEqual(['/notifications/read-all']);
   });
@@ -170,7 +167,7 @@ describe('a system notification', () => {
   test('opens its record when pressed', async () => {
     await pressNotification('company-1');
 
-    expect(await screen.findByText('route: ProductDetail')).toBeOnTheScreen();
+    await expectText('route: ProductDetail');
   });
 
   test('of a company that the user has left opens nothing', async () => {

@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
+import { expectText, press } from '../../../jest/userActions';
 import { ImportScreen } from './ImportScreen';
 
 const FILE = { uri: 'file:///stok.csv', name: 'stok.csv', size: 100 };
@@ -26,10 +27,6 @@ function buildErrorReport(error, values) {
   return { ...REPORT, errorCount: 1, errors: [error], ...values };
 }
 
-async function press(name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
 async function pickFile(file = FILE) {
   const options = { params: { kind: 'products' }, otherRoutes: ['Stock'] };
   const { services } = renderScreen(ImportScreen, options);
@@ -50,7 +47,7 @@ test('picking a file only previews it', async () => {
   server.onPost('/imports/products').reply(200, REPORT);
   await pickFile();
 
-  expect(await screen.findByText('Açılış stoku · Ana Depo')).toBeOnTheScreen();
+  await expectText('Açılış stoku · Ana Depo');
   expect(server.history.post.map(request => request.params)).toEqual([
     { dryRun: true },
   ]);
@@ -60,7 +57,7 @@ test('progress is shown until the server answers', async () => {
   server.onPost('/imports/products').reply(() => new Promise(() => {}));
   await pickFile();
 
-  expect(await screen.findByText('Dosya gönderiliyor · %0')).toBeOnTheScreen();
+  await expectText('Dosya gönderiliyor · %0');
 });
 
 test('an error names its row, column and value, and blocks the import', async () => {
@@ -105,14 +102,14 @@ test('the import is saved with the chosen warehouse', async () => {
   await screen.findByText('Açılış stoku · Ana Depo');
   await press('İçe aktar');
 
-  expect(await screen.findByText('Ürünler aktarıldı')).toBeOnTheScreen();
+  await expectText('Ürünler aktarıldı');
   expect(getLastFormValue('warehouseId')).toBe('warehouse-2');
 });
 
 test('a file over 10 MB is refused without a request', async () => {
   await pickFile({ ...FILE, size: 11 * 1024 * 1024 });
 
-  expect(await screen.findByText(/10 MB sınırını aşıyor/)).toBeOnTheScreen();
+  await expectText(/10 MB sınırını aşıyor/);
   expect(server.history.post).toEqual([]);
 });
 
@@ -123,5 +120,5 @@ test('a failed upload is retried without picking the file again', async () => {
 
   await press('Tekrar dene');
 
-  expect(await screen.findByText('Sütunlar')).toBeOnTheScreen();
+  await expectText('Sütunlar');
 });

@@ -12,7 +12,7 @@ import { useMachines } from '../../hooks/useMachines';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { useSearch } from '../../hooks/useSearch';
 import { joinParts } from '../../utils/format';
-import { describeMachineStatus, MACHINE_STATUSES } from './statuses';
+import { getMachineStatus, MACHINE_STATUSES } from './statuses';
 
 /** The EmptyState props of a company without machines. */
 export function useNoMachinesState() {
@@ -60,7 +60,7 @@ export function MachineList() {
             title={machine.name}
             subtitle={joinParts(machine.code, machine.location)}
             leading={<IconCircle icon={icon} tone={tone} />}
-            trailing={<StatusChip {...describeMachineStatus(machine)} />}
+            trailing={<StatusChip {...getMachineStatus(machine)} />}
             onPress={getOpenHandler('machine', machine.id)}
           />
         );

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
-import { enterText, press } from '../../../jest/userActions';
+import { getSentBody } from '../../../jest/sentRequests';
+import { enterText, expectText, press } from '../../../jest/userActions';
 import { addDaysToDate, formatDate, getToday } from '../../utils/dates';
 import { FactoryTwinScreen } from './FactoryTwinScreen';
 import { FaultReportScreen } from './FaultReportScreen';
@@ -49,10 +50,6 @@ const FAULTED_MACHINE = {
   downtimeRecords: [FAULT],
 };
 
-function getSentBody(method) {
-  return JSON.parse(server.history[method][0].data);
-}
-
 function renderTwin(machine) {
   server.onGet('/factory').reply(200, { machines: [machine] });
   renderScreen(FactoryTwinScreen, { otherRoutes: ['MachineDetail'] });
@@ -73,9 +70,7 @@ function renderMachineForm(machine) {
 test('the twin shows the age of a fault', async () => {
   renderTwin(FAULTED_MACHINE);
 
-  expect(
-    await screen.findByText(/^1 sa 2\d dk önce bildirildi$/),
-  ).toBeOnTheScreen();
+  await expectText(/^1 sa 2\d dk önce bildirildi$/);
 });
 
 test('the twin shows the progress of the active card', async () => {
@@ -83,7 +78,7 @@ test('the twin shows the progress of the active card', async () => {
   const card = { name: 'Büküm', product, goodQty: '148', targetQty: '200' };
   renderTwin({ ...MACHINE, status: 'running', activeCards: [card] });
 
-  expect(await screen.findByText('148 / 200 adet')).toBeOnTheScreen();
+  await expectText('148 / 200 adet');
 });
 
 test('the twin names the quantity that awaits approval', async () => {
@@ -91,14 +86,14 @@ test('the twin names the quantity that awaits approval', async () => {
   const card = { product, goodQty: '0', pendingQty: '24', targetQty: '200' };
   renderTwin({ ...MACHINE, status: 'running', activeCards: [card] });
 
-  expect(await screen.findByText(/24\sonayda/)).toBeOnTheScreen();
+  await expectText(/24\sonayda/);
 });
 
 test('a tile of the twin opens its machine', async () => {
   renderTwin(MACHINE);
   await press(/Abkant Pres/);
 
-  expect(await screen.findByText('route: MachineDetail')).toBeOnTheScreen();
+  await expectText('route: MachineDetail');
 });
 
 test('the planned list marks overdue maintenance', async () => {
@@ -106,7 +101,7 @@ test('the planned list marks overdue maintenance', async () => {
   server.onGet('/maintenance-records').reply(200, buildPage([record]));
   renderScreen(MachinesScreen, { params: { tab: 'maintenance' } });
 
-  expect(await screen.findByText('3 gün gecikti')).toBeOnTheScreen();
+  await expectText('3 gün gecikti');
 });
 
 test('the history names a fault that has no description', async () => {
@@ -114,7 +109,7 @@ test('the history names a fault that has no description', async () => {
   server.onGet('/maintenance-records').reply(200, buildPage([record]));
   renderScreen(MaintenanceHistoryScreen, { params: { machine: MACHINE } });
 
-  expect(await screen.findByText('Arıza')).toBeOnTheScreen();
+  await expectText('Arıza');
 });
 
 test('an operator can only report a fault on a machine', async () => {
@@ -124,7 +119,7 @@ test('an operator can only report a fault on a machine', async () => {
     member: OPERATOR,
   });
 
-  expect(await screen.findByText('Arıza bildir')).toBeOnTheScreen();
+  await expectText('Arıza bildir');
   expect(
     screen.queryByRole('button', { name: /Düzenle|Bakım planla/ }),
   ).toBeNull();
@@ -135,7 +130,7 @@ test('the machine form does not send an unchanged status', async () => {
   await press('Kaydet');
   await screen.findByText('route: Home');
 
-  expect(getSentBody('patch')).not.toHaveProperty('status');
+  expect(await getSentBody('patch')).not.toHaveProperty('status');
 });
 
 test('the machine form warns before it resolves a fault', async () => {
@@ -154,7 +149,7 @@ test('a suggestion becomes the description of a fault', async () => {
   await press('Bildirimi gönder');
   await screen.findByText('Arıza bildirildi');
 
-  expect(getSentBody('post')).toEqual({
+  expect(await getSentBody()).toEqual({
     kind: 'fault',
     machineId: MACHINE.id,
     description: 'Yağ kaçağı',
@@ -186,7 +181,7 @@ test('cancelling maintenance sends its reason', async () => {
   await press('İptal et');
   await screen.findByText('Bakım iptal edildi');
 
-  expect(getSentBody('post')).toEqual({ reason: 'Satıldı' });
+  expect(await getSentBody()).toEqual({ reason: 'Satıldı' });
 });
 
 test('the repeat interval is sent as a number', async () => {
@@ -197,5 +192,5 @@ test('the repeat interval is sent as a number', async () => {
   await press('Kaydet');
   await screen.findByText('route: Home');
 
-  expect(getSentBody('patch').repeatDays).toBe(45);
+  expect((await getSentBody('patch')).repeatDays).toBe(45);
 });

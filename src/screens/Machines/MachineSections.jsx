@@ -12,7 +12,7 @@ import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { formatTimestamp } from '../../utils/dates';
 import { joinParts } from '../../utils/format';
 import { formatTimeRange } from '../../utils/shifts';
-import { describeCardProgress } from './cardProgress';
+import { describeProgress } from '../Production/presentation';
 import { MaintenanceCard } from './MaintenanceCard';
 import { getDowntimeStart, getRecordTitle, KIND_ICONS } from './statuses';
 
@@ -28,7 +28,7 @@ export function ActiveCards({ machine }) {
           key={card.id}
           title={card.product.name}
           subtitle={joinParts(card.name, card.workOrderNo)}
-          progress={describeCardProgress(card)}
+          progress={describeProgress(card, card.product.unit)}
           onPress={getOpenHandler('operation_card', card.id)}
         />
       ))}
@@ -50,7 +50,7 @@ export function QueuedCards({ machine }) {
             subtitle={joinParts(card.name, card.workOrderNo)}
             trailing={
               <AppText variant="label" align="right">
-                {describeCardProgress(card).label}
+                {describeProgress(card, card.product.unit).label}
               </AppText>
             }
             onPress={getOpenHandler('operation_card', card.id)}

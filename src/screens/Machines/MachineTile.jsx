@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Column } from '../../components/Layout';
 import { ProgressBar } from '../../components/ProgressBar';
 import { joinParts } from '../../utils/format';
-import { describeCardProgress } from './cardProgress';
+import { describeProgress } from '../Production/presentation';
 import { DowntimeAge } from './DowntimeAge';
 import { StatusCard } from './StatusCard';
 import { getRecordTitle } from './statuses';
@@ -58,7 +58,7 @@ function Downtime({ records: [record, ...otherRecords] }) {
 
 function ActiveCard({ cards: [card, ...otherCards] }) {
   const { t } = useTranslation();
-  const { label, ...bar } = describeCardProgress(card);
+  const { label, ...bar } = describeProgress(card, card.product.unit);
   return (
     <Column gap="sm" style={styles.card}>
       <Column gap="none">
@@ -72,7 +72,7 @@ function ActiveCard({ cards: [card, ...otherCards] }) {
           </AppText>
         )}
       </Column>
-      <ProgressBar {...bar} />
+      <ProgressBar {...bar} color="success" />
     </Column>
   );
 }

@@ -23,7 +23,7 @@ export function MachinesScreen({ navigation, route }) {
           {tab === 'machines' && hasModule('machines') && (
             <ShareFileButton
               icon={Printer}
-              label={t('machines.printLabels')}
+              label={t('common.printLabels')}
               path="/documents/machine-labels"
             />
           )}

@@ -9,7 +9,7 @@ import { countDaysUntil, formatDay, formatTimestamp } from '../../utils/dates';
 import { joinParts } from '../../utils/format';
 import { DowntimeAge } from './DowntimeAge';
 import {
-  describeRecordStatus,
+  getRecordStatus,
   getDowntimeStart,
   getRecordTitle,
   KIND_ICONS,
@@ -29,7 +29,7 @@ export function MaintenanceCard({ record, showsMachine }) {
           ? joinParts(machine.code, machine.name)
           : joinParts(t(`machines.${kind}.name`), record.no)
       }
-      status={describeRecordStatus(record)}
+      status={getRecordStatus(record)}
       onPress={getOpenHandler('maintenance_record', record.id)}
     >
       <Row wrap style={styles.footer}>

@@ -26,11 +26,7 @@ import { joinParts } from '../../utils/format';
 import { MAX_PHOTO_COUNT } from '../../utils/photos';
 import { AddPhotosSheet, CancelSheet, ResolveSheet } from './MaintenanceSheets';
 import { MaintenanceTimeline } from './MaintenanceTimeline';
-import {
-  describeRecordStatus,
-  getDowntimeStart,
-  getRecordTitle,
-} from './statuses';
+import { getRecordStatus, getDowntimeStart, getRecordTitle } from './statuses';
 
 export function MaintenanceDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -91,7 +87,7 @@ function Summary({ record }) {
     <Card>
       <CardHeader
         title={getRecordTitle(record)}
-        status={describeRecordStatus(record)}
+        status={getRecordStatus(record)}
       />
       <Divider />
       <DetailRow
@@ -129,7 +125,7 @@ function Photos({ record, onAdd }) {
       title={t('machines.records.photos')}
       action={
         photos.length < MAX_PHOTO_COUNT && {
-          label: t('machines.records.addPhotos'),
+          label: t('common.addPhotos'),
           onPress: onAdd,
         }
       }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import History from 'lucide-react-native/icons/history';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow } from '../../components/Chip';
+import { FilterChips } from '../../components/FilterChips';
 import { PagedList } from '../../components/PagedList';
 import { SearchField } from '../../components/SearchField';
 import { useMaintenanceRecords } from '../../hooks/useMaintenance';
@@ -45,16 +45,14 @@ export function MaintenanceList({ kind, formRoute }) {
             search={search}
             placeholder={t('machines.records.search')}
           />
-          <ChipRow>
-            {Object.keys(FILTERS).map(name => (
-              <Chip
-                key={name}
-                label={t(`machines.records.${name}`)}
-                isSelected={name === filter}
-                onPress={() => setFilter(name)}
-              />
-            ))}
-          </ChipRow>
+          <FilterChips
+            options={Object.keys(FILTERS).map(value => ({
+              value,
+              label: t(`machines.records.${value}`),
+            }))}
+            value={filter}
+            onChange={setFilter}
+          />
         </>
       }
       isFiltered={Boolean(search.term)}

@@ -59,7 +59,7 @@ export function CancelSheet({ record, onClose }) {
     <ReasonSheet
       title={t('machines.planned.cancel')}
       message={t('machines.planned.cancelMessage')}
-      confirmLabel={t('machines.planned.cancelConfirm')}
+      confirmLabel={t('common.cancel')}
       isDestructive
       save={save}
       onClose={onClose}
@@ -73,7 +73,7 @@ export function AddPhotosSheet({ record, onClose }) {
   const save = useAddMaintenancePhotos(record.id, { form, onSuccess: onClose });
   return (
     <ConfirmSheet
-      title={t('machines.records.addPhotos')}
+      title={t('common.addPhotos')}
       confirmLabel={t('common.save')}
       save={save}
       onClose={onClose}

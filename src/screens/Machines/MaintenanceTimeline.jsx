@@ -11,13 +11,13 @@ import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { formatTimestamp } from '../../utils/dates';
 import { joinParts } from '../../utils/format';
-import { describeRecordStatus } from './statuses';
+import { getRecordStatus } from './statuses';
 
 /** When the record was created, started and closed, and by whom. */
 export function MaintenanceTimeline({ record }) {
   const { t } = useTranslation();
   const { kind, status, startedAt, resolvedAt, resolution } = record;
-  const currentStatus = describeRecordStatus(record);
+  const currentStatus = getRecordStatus(record);
   return (
     <Section title={t('machines.records.timeline')}>
       <RowGroup>

@@ -3,7 +3,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { sizes, spacing, tones } from '../../theme';
-import { describeMachineStatus, MACHINE_STATUSES } from './statuses';
+import { getMachineStatus, MACHINE_STATUSES } from './statuses';
 
 /** A card under a band that gives the machine's status and code in the status's colour. */
 export function StatusCard({ machine, onPress, style, children }) {
@@ -17,7 +17,7 @@ export function StatusCard({ machine, onPress, style, children }) {
       >
         <Icon size={sizes.smallIcon} color={tones[tone].color} />
         <AppText variant="label" color={color} style={styles.status}>
-          {describeMachineStatus(machine).label}
+          {getMachineStatus(machine).label}
         </AppText>
         <AppText
           variant="label"

@@ -28,7 +28,7 @@ const RECORD_TONES = {
 };
 
 /** Returns the props of a machine's StatusChip. */
-export function describeMachineStatus({ status, active }) {
+export function getMachineStatus({ status, active }) {
   return {
     label: t(active ? `machines.statuses.${status}` : 'common.inactive'),
     tone: MACHINE_STATUSES[status].tone,
@@ -36,7 +36,7 @@ export function describeMachineStatus({ status, active }) {
 }
 
 /** Returns the props of a maintenance record's StatusChip. */
-export function describeRecordStatus({ kind, status }) {
+export function getRecordStatus({ kind, status }) {
   return {
     label: t(`machines.${kind}.statuses.${status}`),
     tone: RECORD_TONES[kind][status],

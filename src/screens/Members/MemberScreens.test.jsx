@@ -1,10 +1,7 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
+import { getSentBody } from '../../../jest/sentRequests';
+import { enterText, expectText, press } from '../../../jest/userActions';
 import { useSessionStore } from '../../store/sessionStore';
 import { CodeEntryScreen } from '../Auth/CodeEntryScreen';
 import { OnboardingScreen } from '../Auth/OnboardingScreen';
@@ -33,21 +30,9 @@ const INVITE = {
   createdAt: '2026-03-02T08:00:00Z',
 };
 
-async function press(name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
-function fillField(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
-function readLastBody(method) {
-  return JSON.parse(server.history[method].at(-1).data);
-}
-
 describe('the invite form', () => {
   async function sendInvite(choiceName, choiceRole) {
-    fillField('E-posta', OPERATOR.email);
+    await enterText('E-posta', OPERATOR.email);
     await press(choiceName, choiceRole);
     await press('Daveti gönder');
   }
@@ -65,16 +50,14 @@ describe('the invite form', () => {
     await sendInvite(name, role);
     await screen.findByText('route: Members');
 
-    expect(readLastBody('post')).toMatchObject(expected);
+    expect(await getSentBody()).toMatchObject(expected);
   });
 
   test('requires a module', async () => {
-    fillField('E-posta', OPERATOR.email);
+    await enterText('E-posta', OPERATOR.email);
     await press('Daveti gönder');
 
-    expect(
-      await screen.findByText('Bir görev ya da en az bir bölüm seçin'),
-    ).toBeOnTheScreen();
+    await expectText('Bir görev ya da en az bir bölüm seçin');
   });
 });
 
@@ -86,7 +69,7 @@ describe('the members screen', () => {
   });
 
   test("names the preset that matches a member's permissions", async () => {
-    expect(await screen.findByText('Operatör')).toBeOnTheScreen();
+    await expectText('Operatör');
   });
 
   test('revokes an invite after asking', async () => {
@@ -95,7 +78,7 @@ describe('the members screen', () => {
     await press('Daveti geri al');
     await press('Daveti geri al');
 
-    expect(await screen.findByText('Davet geri alındı')).toBeOnTheScreen();
+    await expectText('Davet geri alındı');
   });
 });
 
@@ -110,7 +93,7 @@ describe('the member form', () => {
     await press('Pasife al');
     await screen.findByText('route: Home');
 
-    expect(readLastBody('patch')).toEqual({ active: false });
+    expect(await getSentBody('patch')).toEqual({ active: false });
   });
 
   test('explains the last-admin rule', async () => {
@@ -120,9 +103,7 @@ describe('the member form', () => {
     });
     await press('Kaydet');
 
-    expect(
-      await screen.findByText(/^Firma yöneticisiz kalamaz: Örnek Metal/),
-    ).toBeOnTheScreen();
+    await expectText(/^Firma yöneticisiz kalamaz: Örnek Metal/);
   });
 });
 
@@ -137,11 +118,11 @@ describe('the profile', () => {
     server.onPatch('/me').reply(200, OPERATOR);
     renderScreen(ProfileScreen);
     await press('Adınızı düzenleyin');
-    fillField('Adınız soyadınız', 'Örnek Müdür');
+    await enterText('Adınız soyadınız', 'Örnek Müdür');
     await press('Kaydet');
     await screen.findByText('Kaydedildi');
 
-    expect(readLastBody('patch')).toEqual({ name: 'Örnek Müdür' });
+    expect(await getSentBody('patch')).toEqual({ name: 'Örnek Müdür' });
   });
 
   test('deletes nothing until the warning is confirmed', async () => {
@@ -149,9 +130,7 @@ describe('the profile', () => {
     await press('Hesabımı sil');
     await press('Hesabımı sil');
 
-    expect(
-      await screen.findByText('Silmek için önce onaylayın'),
-    ).toBeOnTheScreen();
+    await expectText('Silmek için önce onaylayın');
     expect(server.history.delete).toEqual([]);
   });
 });
@@ -159,18 +138,18 @@ describe('the profile', () => {
 test('company settings send the negative stock switch', async () => {
   server.onPatch('/company').reply(200, {});
   renderScreen(CompanySettingsScreen);
-  await press('Eksi stoğa izin ver', 'switch');
+  await press('Eksi stoka izin ver', 'switch');
   await press('Kaydet');
   await screen.findByText('route: Home');
 
-  expect(readLastBody('patch').allowNegativeStock).toBe(true);
+  expect((await getSentBody('patch')).allowNegativeStock).toBe(true);
 });
 
 test('a new company becomes the current one', async () => {
   server.onPost('/companies').reply(201, { id: 'company-2' });
   renderScreen(CompanyFormScreen);
   server.onGet('/me').reply(200, useSessionStore.getState().profile);
-  fillField('Firma adı', 'Örnek Plastik');
+  await enterText('Firma adı', 'Örnek Plastik');
   await press('Firmayı oluştur');
 
   await waitFor(() =>
@@ -183,9 +162,7 @@ test('joining with a revoked invite says so', async () => {
   renderScreen(JoinScreen, { params: { invite: INVITE } });
   await press('Katıl');
 
-  expect(
-    await screen.findByText('Bu davet artık geçerli değil'),
-  ).toBeOnTheScreen();
+  await expectText('Bu davet artık geçerli değil');
 });
 
 test('company setup turns into Join when the check finds an invite', async () => {
@@ -193,23 +170,21 @@ test('company setup turns into Join when the check finds an invite', async () =>
   renderScreen(OnboardingScreen);
   await press('Davetimi kontrol et');
 
-  expect(await screen.findByText('Örnek Plastik')).toBeOnTheScreen();
+  await expectText('Örnek Plastik');
 });
 
 test('sign-in refuses a malformed address', async () => {
   renderScreen(SignInScreen);
-  fillField('E-posta', 'usta');
+  await enterText('E-posta', 'usta');
   await press('Kod gönder');
 
-  expect(
-    await screen.findByText('Geçerli bir e-posta adresi girin'),
-  ).toBeOnTheScreen();
+  await expectText('Geçerli bir e-posta adresi girin');
 });
 
 test('the sixth digit of the code signs in', async () => {
   server.onPost('/auth/verify').reply(200, { token: 'new-token', members: [] });
   renderScreen(CodeEntryScreen, { params: { email: OPERATOR.email } });
-  fillField('Doğrulama kodu', '123 456');
+  await enterText('Doğrulama kodu', '123 456');
 
   await waitFor(() =>
     expect(useSessionStore.getState().token).toBe('new-token'),

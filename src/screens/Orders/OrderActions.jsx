@@ -43,13 +43,13 @@ export function OrderActions({ order }) {
       <HeaderMenu
         actions={[
           order.isPending && {
-            label: t('orders.close'),
+            label: t('common.closeShort'),
             description: t('orders.closeHint'),
             icon: CircleCheck,
             onPress: () => setOpenSheet('close'),
           },
           order.isClosedShort && {
-            label: t('orders.reopen'),
+            label: t('common.reopen'),
             description: t('orders.reopenHint'),
             icon: RotateCcw,
             onPress: reopen.submit,
@@ -90,10 +90,10 @@ function CloseSheet({ order, onClose }) {
     }));
   return (
     <ReasonSheet
-      title={t('orders.close')}
+      title={t('common.closeShort')}
       message={t('orders.closeMessage')}
       effects={effects}
-      confirmLabel={t('orders.close')}
+      confirmLabel={t('common.closeShort')}
       save={save}
       onClose={onClose}
     >
@@ -114,7 +114,7 @@ function CancelSheet({ order, onClose }) {
     <ReasonSheet
       title={t('orders.cancel')}
       message={t('orders.cancelMessage')}
-      confirmLabel={t('orders.confirmCancel')}
+      confirmLabel={t('common.cancel')}
       isDestructive
       save={save}
       onClose={onClose}

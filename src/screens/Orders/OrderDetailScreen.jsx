@@ -99,13 +99,13 @@ function OrderSummary({ order }) {
         onPress={getOpenHandler('account', order.accountId)}
       />
       <DetailRow
-        label={t('orders.dueDate')}
+        label={t('common.dueDate')}
         value={formatDate(order.dueDate)}
         color={order.isOverdue ? 'danger' : 'text'}
       />
       <DetailRow label={t('orders.total')} value={formatMoney(order.total)} />
       {Boolean(order.note) && (
-        <DetailRow label={t('orders.note')} value={order.note} />
+        <DetailRow label={t('common.note')} value={order.note} />
       )}
     </Card>
   );

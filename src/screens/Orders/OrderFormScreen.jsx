@@ -77,7 +77,7 @@ function OrderForm({ order, onSaved }) {
         <DateField
           control={control}
           name="dueDate"
-          label={t('orders.dueDate')}
+          label={t('common.dueDate')}
           isRequired
         />
       </Card>
@@ -95,7 +95,7 @@ function OrderForm({ order, onSaved }) {
         <TextField
           control={control}
           name="note"
-          label={t('orders.note')}
+          label={t('common.note')}
           multiline
           maxLength={MAX_NOTE_LENGTH}
         />

@@ -7,12 +7,12 @@ import { Button } from '../../components/Button';
 import { Card, Panel } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
 import { FigureStrip } from '../../components/FigureStrip';
+import { PricedLineRow } from '../../components/PricedLineRow';
 import { ProgressBar } from '../../components/ProgressBar';
 import { useAccess } from '../../hooks/useAccess';
 import { spacing } from '../../theme';
 import { toBig } from '../../utils/decimals';
 import { formatNumber, formatQuantity } from '../../utils/format';
-import { PricedLineRow } from '../Sales/PricedLineRow';
 import { computeLineProgress } from './orderStatus';
 
 // A longer figure would wrap in a quarter of the card at 360 dp.

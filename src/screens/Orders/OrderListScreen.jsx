@@ -2,8 +2,8 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow } from '../../components/Chip';
 import { DocumentCard } from '../../components/DocumentCard';
+import { FilterChips } from '../../components/FilterChips';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
@@ -23,16 +23,21 @@ const PENDING_FILTERS = {
   partially_shipped: { status: 'partially_shipped' },
 };
 
-export function OrderListScreen({ navigation }) {
+/** With the isDue param, it opens on the overdue orders. */
+export function OrderListScreen({ navigation, route }) {
   const { t } = useTranslation();
   const search = useSearch();
   const [tab, setTab] = useState('pending');
-  const [filter, setFilter] = useState('all');
+  const [filter, setFilter] = useState(route.params?.isDue ? 'overdue' : 'all');
   const isPendingTab = tab === 'pending';
   const params = isPendingTab
     ? { pending: true, ...PENDING_FILTERS[filter] }
     : { status: tab };
   const query = useOrders({ ...params, search: search.term });
+  const filterOptions = Object.keys(PENDING_FILTERS).map(value => ({
+    value,
+    label: t([`orders.filters.${value}`, `orders.statuses.${value}`]),
+  }));
   const tabs = TABS.map(value => ({ value, label: t(`orders.tabs.${value}`) }));
 
   return (
@@ -47,7 +52,11 @@ export function OrderListScreen({ navigation }) {
           <>
             <SearchField search={search} placeholder={t('orders.search')} />
             {isPendingTab && (
-              <PendingFilters value={filter} onChange={setFilter} />
+              <FilterChips
+                options={filterOptions}
+                value={filter}
+                onChange={setFilter}
+              />
             )}
           </>
         }
@@ -70,22 +79,6 @@ export function OrderListScreen({ navigation }) {
         )}
       />
     </Screen>
-  );
-}
-
-function PendingFilters({ value, onChange }) {
-  const { t } = useTranslation();
-  return (
-    <ChipRow>
-      {Object.keys(PENDING_FILTERS).map(name => (
-        <Chip
-          key={name}
-          label={t([`orders.filters.${name}`, `orders.statuses.${name}`])}
-          isSelected={name === value}
-          onPress={() => onChange(name)}
-        />
-      ))}
-    </ChipRow>
   );
 }
 

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
-import { buildOrder } from '../../../jest/salesRecords';
+import { buildOrder } from '../../../jest/fixtures/sales';
 import { getSentBody } from '../../../jest/sentRequests';
-import { press } from '../../../jest/userActions';
+import { expectText, press } from '../../../jest/userActions';
 import { addDaysToDate, getToday } from '../../utils/dates';
 import { OrderDetailScreen } from './OrderDetailScreen';
 import { OrderFormScreen } from './OrderFormScreen';
@@ -34,7 +34,7 @@ describe('list', () => {
     server.onGet('/orders').reply(200, buildPage([order]));
     renderScreen(OrderListScreen);
 
-    expect(await screen.findByText('2 gün gecikti')).toBeOnTheScreen();
+    await expectText('2 gün gecikti');
   });
 
   test('requests the status of the selected tab', async () => {
@@ -54,7 +54,7 @@ describe('detail', () => {
     });
     await press('İş emri aç · 4 adet');
 
-    expect(await screen.findByText('route: WorkOrderForm')).toBeOnTheScreen();
+    await expectText('route: WorkOrderForm');
   });
 
   test('hides the actions of modules that the member lacks', async () => {
@@ -97,7 +97,7 @@ describe('form', () => {
     renderScreen(OrderFormScreen);
     await press('Kaydet');
 
-    expect(await screen.findByText('En az bir ürün ekleyin')).toBeOnTheScreen();
+    await expectText('En az bir ürün ekleyin');
   });
 
   test('refuses a quantity below what was shipped', async () => {
@@ -105,9 +105,7 @@ describe('form', () => {
     fireEvent.changeText(screen.getByLabelText('Miktar'), '119');
     await press('Kaydet');
 
-    expect(
-      await screen.findByText('Sevk edilenden az olamaz'),
-    ).toBeOnTheScreen();
+    await expectText('Sevk edilenden az olamaz');
   });
 
   test('saves an unchanged line with its id and values', async () => {
@@ -125,4 +123,12 @@ describe('form', () => {
       },
     ]);
   });
+});
+
+test('the isDue param opens the list on the overdue orders', async () => {
+  server.onGet('/orders').reply(200, buildPage([]));
+  renderScreen(OrderListScreen, { params: { isDue: true } });
+  await screen.findByText('Sonuç bulunamadı');
+
+  expect(server.history.get[0].params).toMatchObject({ overdue: true });
 });

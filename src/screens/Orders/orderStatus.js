@@ -6,7 +6,7 @@ const STATUS_TONES = {
   in_production: 'info',
   partially_shipped: 'warning',
   completed: 'success',
-  cancelled: 'danger',
+  cancelled: 'neutral',
 };
 
 /** Returns the props of the order's StatusChip. */

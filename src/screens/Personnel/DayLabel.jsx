@@ -9,7 +9,11 @@ export function DayLabel({ date, color }) {
   return (
     <>
       <AppText variant="caption" color={color} align="center" numberOfLines={1}>
-        {t(`personnel.weekdays.${parseISO(date).getDay()}`)}
+        {
+          t('personnel.weekdays', { returnObjects: true })[
+            parseISO(date).getDay()
+          ]
+        }
       </AppText>
       <AppText variant="title" color={color} align="center">
         {formatDate(date, 'd')}

@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
 import { getSentBody } from '../../../jest/sentRequests';
-import { press } from '../../../jest/userActions';
+import { expectText, press } from '../../../jest/userActions';
 import { PersonFormScreen } from './PersonFormScreen';
 import { PersonnelScreen } from './PersonnelScreen';
 import { ShiftAssignScreen } from './ShiftAssignScreen';
@@ -52,7 +52,7 @@ function renderAssignForm(personIds) {
 test('the plan asks for a template before it shows the grid', async () => {
   renderPlan([], []);
 
-  expect(await screen.findByText('Henüz vardiya yok')).toBeOnTheScreen();
+  await expectText('Henüz vardiya yok');
 });
 
 test('a shift is removed from its day', async () => {
@@ -96,7 +96,7 @@ test('a copy lists the shifts that it skipped', async () => {
   await press('Kopyala');
   await userEvent.press(screen.getAllByText('Kopyala').pop());
 
-  expect(await screen.findByText('Çakışıyor')).toBeOnTheScreen();
+  await expectText('Çakışıyor');
 });
 
 test('assigning needs a person', async () => {
@@ -104,7 +104,7 @@ test('assigning needs a person', async () => {
   await screen.findByText(PERSON.name);
   await press('Vardiya ata');
 
-  expect(await screen.findByText('En az bir kişi seçin')).toBeOnTheScreen();
+  await expectText('En az bir kişi seçin');
 });
 
 test('after an overlap the other shifts can be assigned', async () => {
@@ -120,15 +120,13 @@ test('after an overlap the other shifts can be assigned', async () => {
   await press('5 vardiya ata');
   await press('Diğerlerini ata');
 
-  expect(await screen.findByText('4 vardiya atandı')).toBeOnTheScreen();
+  await expectText('4 vardiya atandı');
 });
 
 test('the template form says that a night shift ends the next day', async () => {
   renderScreen(ShiftTemplateFormScreen, { params: { template: TEMPLATE } });
 
-  expect(
-    await screen.findByText('Süre: 8 sa · Ertesi gün biter'),
-  ).toBeOnTheScreen();
+  await expectText('Süre: 8 sa · Ertesi gün biter');
 });
 
 test('deactivating a person sends no other field', async () => {

@@ -162,7 +162,7 @@ function PersonChecklist({ selection, children }) {
               label: t(
                 isAllSelected
                   ? 'personnel.assign.selectNone'
-                  : 'personnel.assign.selectAll',
+                  : 'common.selectAll',
               ),
               onPress: () => selection.select(isAllSelected ? [] : listedIds),
             }}

@@ -70,7 +70,7 @@ export function ApprovalSelection({ onFinish }) {
         <Button
           fill
           variant="secondary"
-          label={t('production.approvals.selectAll')}
+          label={t('common.selectAll')}
           onPress={() => setTappedIds(pendingIds.slice(0, MAX_APPROVAL_COUNT))}
         />
         <Button

@@ -2,6 +2,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DocumentCard } from '../../components/DocumentCard';
+import { FilterChips } from '../../components/FilterChips';
 import { PagedList } from '../../components/PagedList';
 import { SearchField } from '../../components/SearchField';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
@@ -9,7 +10,6 @@ import { useCards } from '../../hooks/useProduction';
 import { useSearch } from '../../hooks/useSearch';
 import { joinParts } from '../../utils/format';
 import { describeProgress, getCardStatus } from './presentation';
-import { StatusFilter } from './StatusFilter';
 
 const OPEN_STATUSES = ['active', 'waiting'];
 
@@ -37,7 +37,7 @@ export function CardList() {
             placeholder={t('production.card.search')}
             canScan
           />
-          <StatusFilter options={options} value={status} onChange={setStatus} />
+          <FilterChips options={options} value={status} onChange={setStatus} />
         </>
       }
       isFiltered={Boolean(search.term) || status !== OPEN_STATUSES}

@@ -2,6 +2,7 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
+import { FilterChips } from '../../components/FilterChips';
 import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
@@ -12,7 +13,6 @@ import { useEntries } from '../../hooks/useProduction';
 import { formatTimestamp } from '../../utils/dates';
 import { joinParts } from '../../utils/format';
 import { describeEntryAmounts, getEntryStatus } from './presentation';
-import { StatusFilter } from './StatusFilter';
 
 const FILTER_STATUSES = ['pending', 'approved', 'rejected'];
 
@@ -32,7 +32,7 @@ export function EntryList({ params }) {
     <PagedList
       query={query}
       filters={
-        <StatusFilter options={options} value={status} onChange={setStatus} />
+        <FilterChips options={options} value={status} onChange={setStatus} />
       }
       isFiltered={Boolean(status)}
       emptyState={{

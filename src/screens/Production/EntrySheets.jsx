@@ -109,7 +109,7 @@ export function ReverseSheet({ entry, onClose }) {
     return (
       <ResultSheet
         icon={Undo2}
-        title={t('production.entry.reversed')}
+        title={t('common.reversed')}
         subtitle={joinParts(entry.workOrderNo, entry.cardName)}
         onClose={onClose}
       >
@@ -123,7 +123,7 @@ export function ReverseSheet({ entry, onClose }) {
   return (
     <ReasonSheet
       title={t('production.entry.reverseTitle')}
-      confirmLabel={t('production.entry.reverse')}
+      confirmLabel={t('common.reverse')}
       isDestructive
       save={{ ...save, submit }}
       onClose={onClose}

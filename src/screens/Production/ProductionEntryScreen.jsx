@@ -183,7 +183,7 @@ function EntryActions({ entry }) {
           <Button
             fill
             variant="secondary"
-            label={t('production.entry.reverse')}
+            label={t('common.reverse')}
             onPress={() => setOpenSheet('reverse')}
           />
         </Footer>

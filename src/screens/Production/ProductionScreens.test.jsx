@@ -1,11 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   buildCard,
   buildEntry,
   buildWorkOrder,
   PRODUCT,
-} from '../../../jest/productionRecords';
+} from '../../../jest/fixtures/production';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
+import { getSentBody } from '../../../jest/sentRequests';
+import { enterText, expectText, press } from '../../../jest/userActions';
 import { OperationCardScreen } from './OperationCardScreen';
 import { ProductionEntriesScreen } from './ProductionEntriesScreen';
 import { ProductionEntryScreen } from './ProductionEntryScreen';
@@ -16,22 +18,6 @@ import { WorkOrderFormScreen } from './WorkOrderFormScreen';
 const OPERATOR = { isAdmin: false, canApprove: false, modules: ['production'] };
 
 /** Presses the last match, which is the one in an open sheet. */
-async function press(name, role = 'button') {
-  const controls = await screen.findAllByRole(role, { name });
-  await act(async () => fireEvent.press(controls.at(-1)));
-}
-
-async function type(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
-async function expectText(text) {
-  expect(await screen.findByText(text)).toBeOnTheScreen();
-}
-
-function getPostedBody() {
-  return JSON.parse(server.history.post[0].data);
-}
 
 function renderRecord(component, path, record, options) {
   server.onGet(`${path}/${record.id}`).reply(200, record);
@@ -50,7 +36,7 @@ describe('approvals', () => {
   test('an earlier card says that output enters stock later', async () => {
     renderApprovals(buildEntry({ isLastCard: false }));
 
-    await expectText('Ürün stoğa son operasyonda girer.');
+    await expectText('Ürün stoka son operasyonda girer.');
   });
 
   test('a shortfall shows before the tap', async () => {
@@ -74,8 +60,8 @@ describe('approvals', () => {
     await screen.findByText('Stok değişmez.');
     await press('Onayla');
 
-    await expectText('1 kayıt stoğa işlendi');
-    expect(getPostedBody()).toEqual({ entryIds: ['entry-2'] });
+    await expectText('1 kayıt stoka işlendi');
+    expect(await getSentBody()).toEqual({ entryIds: ['entry-2'] });
   });
 
   test('an operator starts on the cards and has no approvals tab', async () => {
@@ -95,12 +81,12 @@ describe('operation card', () => {
     server.onPost('/production-entries').reply(201, buildEntry());
     renderCard();
     await press('+5');
-    await type('Fire (adet)', '1');
+    await enterText('Fire (adet)', '1');
     await press('Ölçü hatası', 'radio');
     await press('Onaya gönder');
 
     await expectText('Onaya gönderildi');
-    expect(getPostedBody()).toEqual({
+    expect(await getSentBody()).toEqual({
       cardId: 'card-1',
       goodQty: '5',
       scrapQty: '1',
@@ -136,7 +122,7 @@ describe('operation card', () => {
     ],
   ])('passing %s warns', async (_, values, expectedWarning) => {
     renderCard(values);
-    await type('Sağlam (adet)', '12');
+    await enterText('Sağlam (adet)', '12');
 
     await expectText(expectedWarning);
   });
@@ -182,11 +168,11 @@ describe('entry', () => {
       .reply(200, buildEntry({ status: 'reversed' }));
     renderEntry({ status: 'approved' });
     await press('Ters kayıt yap');
-    await type('Neden', 'Yanlış kart');
+    await enterText('Neden', 'Yanlış kart');
     await press('Ters kayıt yap');
 
     await expectText('Ters kayıt yapıldı');
-    expect(getPostedBody()).toEqual({ reason: 'Yanlış kart' });
+    expect(await getSentBody()).toEqual({ reason: 'Yanlış kart' });
   });
 
   test('the history shows the reason of a rejection', async () => {
@@ -243,7 +229,7 @@ describe('work order', () => {
     await press('İş emri aç');
 
     await expectText('route: WorkOrderDetail');
-    expect(getPostedBody()).toMatchObject({
+    expect(await getSentBody()).toMatchObject({
       orderLineId: 'line-1',
       warehouseId: 'warehouse-1',
       outputWarehouseId: 'warehouse-2',

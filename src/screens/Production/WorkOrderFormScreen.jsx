@@ -156,12 +156,12 @@ function WorkOrderForm({ workOrder, initialValues, warehouses }) {
         <DateField
           control={control}
           name="dueDate"
-          label={t('production.workOrder.dueDate')}
+          label={t('common.dueDate')}
         />
         <TextField
           control={control}
           name="note"
-          label={t('production.workOrder.note')}
+          label={t('common.note')}
           multiline
           maxLength={MAX_NOTE_LENGTH}
         />

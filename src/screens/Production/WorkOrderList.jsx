@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DocumentCard } from '../../components/DocumentCard';
+import { FilterChips } from '../../components/FilterChips';
 import { PagedList } from '../../components/PagedList';
 import { SearchField } from '../../components/SearchField';
 import { useAccess } from '../../hooks/useAccess';
@@ -19,7 +20,6 @@ import {
   isWorkOrderOpen,
   OPEN_WORK_ORDER_STATUSES,
 } from './presentation';
-import { StatusFilter } from './StatusFilter';
 
 export function WorkOrderList() {
   const { t } = useTranslation();
@@ -47,7 +47,7 @@ export function WorkOrderList() {
             placeholder={t('production.workOrder.search')}
             canScan
           />
-          <StatusFilter options={options} value={status} onChange={setStatus} />
+          <FilterChips options={options} value={status} onChange={setStatus} />
         </>
       }
       isFiltered={Boolean(search.term) || status !== OPEN_WORK_ORDER_STATUSES}

@@ -33,14 +33,14 @@ export function WorkOrderMenu({ workOrder }) {
       onPress: () => navigation.navigate('WorkOrderForm', { id: workOrder.id }),
     },
     canChange && {
-      label: t('production.workOrder.close'),
+      label: t('common.closeShort'),
       description: t('production.workOrder.closeHint'),
       icon: Flag,
       onPress: () => setOpenSheet('close'),
     },
     canChange &&
       !workOrder.hasApprovedEntries && {
-        label: t('production.workOrder.cancel'),
+        label: t('common.cancel'),
         icon: Ban,
         isDestructive: true,
         onPress: () => setOpenSheet('cancel'),
@@ -91,7 +91,7 @@ function CloseSheet({ workOrder, onClose }) {
           color: 'warning',
         },
       ]}
-      confirmLabel={t('production.workOrder.close')}
+      confirmLabel={t('common.closeShort')}
       save={save}
       onClose={onClose}
     />
@@ -107,7 +107,7 @@ function CancelSheet({ workOrder, onClose }) {
     <ReasonSheet
       title={t('production.workOrder.cancelTitle')}
       message={t('production.workOrder.cancelMessage')}
-      confirmLabel={t('production.workOrder.cancel')}
+      confirmLabel={t('common.cancel')}
       isDestructive
       save={save}
       onClose={onClose}

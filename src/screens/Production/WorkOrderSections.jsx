@@ -66,10 +66,7 @@ export function WorkOrderSummary({ workOrder }) {
         />
       )}
       {Boolean(workOrder.note) && (
-        <Notice
-          title={t('production.workOrder.note')}
-          description={workOrder.note}
-        />
+        <Notice title={t('common.note')} description={workOrder.note} />
       )}
     </Card>
   );
@@ -199,7 +196,7 @@ export function WorkOrderDetails({ workOrder }) {
         )}
         {Boolean(workOrder.dueDate) && (
           <DetailRow
-            label={t('production.workOrder.dueDate')}
+            label={t('common.dueDate')}
             value={formatDate(workOrder.dueDate)}
           />
         )}

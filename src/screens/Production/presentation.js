@@ -8,7 +8,7 @@ const WORK_ORDER_TONES = {
   planned: 'neutral',
   in_progress: 'info',
   done: 'success',
-  cancelled: 'danger',
+  cancelled: 'neutral',
 };
 const CARD_TONES = {
   waiting: 'neutral',

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Component from 'lucide-react-native/icons/component';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Layers from 'lucide-react-native/icons/layers';
 import ListTree from 'lucide-react-native/icons/list-tree';
@@ -10,14 +9,14 @@ import Printer from 'lucide-react-native/icons/printer';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
-import { Chip, ChipRow } from '../../components/Chip';
+import { ExportButton } from '../../components/ExportButton';
+import { FilterChips } from '../../components/FilterChips';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { MenuChip } from '../../components/MenuChip';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
-import { ShareFileButton } from '../../components/ShareFileButton';
 import { HeaderMenu } from '../../components/sheets/MenuSheet';
 import { StatusChip } from '../../components/StatusChip';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
@@ -25,12 +24,6 @@ import { useCategories, useProducts } from '../../hooks/useProducts';
 import { useSearch } from '../../hooks/useSearch';
 import { useShareFile } from '../../hooks/useShareFile';
 import { formatMoney, joinParts } from '../../utils/format';
-
-const STATUS_FILTERS = [
-  { labelKey: 'common.active', active: true },
-  { labelKey: 'common.inactive', active: false },
-  { labelKey: 'common.all', active: undefined },
-];
 
 export function ProductListScreen({ navigation }) {
   const { t } = useTranslation();
@@ -40,6 +33,11 @@ export function ProductListScreen({ navigation }) {
   const categories = useCategories();
   const filters = { search: search.term, active, category };
   const query = useProducts(filters);
+  const statusOptions = [
+    { value: true, label: t('common.active') },
+    { value: false, label: t('common.inactive') },
+    { value: undefined, label: t('common.all') },
+  ];
   return (
     <Screen
       title={t('modules.products')}
@@ -54,15 +52,11 @@ export function ProductListScreen({ navigation }) {
               placeholder={t('pickers.productSearch')}
               canScan
             />
-            <ChipRow>
-              {STATUS_FILTERS.map(filter => (
-                <Chip
-                  key={filter.labelKey}
-                  label={t(filter.labelKey)}
-                  isSelected={filter.active === active}
-                  onPress={() => setActive(filter.active)}
-                />
-              ))}
+            <FilterChips
+              options={statusOptions}
+              value={active}
+              onChange={setActive}
+            >
               <MenuChip
                 title={t('products.category')}
                 allLabel={t('products.allCategories')}
@@ -70,7 +64,7 @@ export function ProductListScreen({ navigation }) {
                 value={category}
                 onChange={setCategory}
               />
-            </ChipRow>
+            </FilterChips>
           </>
         }
         isFiltered={Boolean(search.term || category) || active === false}
@@ -96,12 +90,7 @@ function ListActions({ filters }) {
   const { share } = useShareFile();
   return (
     <>
-      <ShareFileButton
-        icon={FileSpreadsheet}
-        label={t('products.export')}
-        path="/exports/products"
-        params={filters}
-      />
+      <ExportButton path="/exports/products" params={filters} />
       <HeaderMenu
         actions={[
           {
@@ -115,7 +104,7 @@ function ListActions({ filters }) {
             onPress: () => navigation.navigate('Import', { kind: 'recipes' }),
           },
           {
-            label: t('products.printLabels'),
+            label: t('common.printLabels'),
             description: t('products.printLabelsHint'),
             icon: Printer,
             onPress: () => share('/documents/product-labels'),

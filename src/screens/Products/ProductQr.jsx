@@ -39,7 +39,7 @@ export function ProductQrCard({ product }) {
           <Button
             variant="text"
             icon={Printer}
-            label={t('products.printLabel')}
+            label={t('common.printLabel')}
             isLoading={isPending}
             onPress={() =>
               share('/documents/product-labels', { productId: product.id })

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
-import { enterText, press } from '../../../jest/userActions';
+import { getSentBody } from '../../../jest/sentRequests';
+import { enterText, expectText, press } from '../../../jest/userActions';
 import { ProductDetailScreen } from './ProductDetailScreen';
 import { ProductFormScreen } from './ProductFormScreen';
 import { ProductListScreen } from './ProductListScreen';
@@ -52,7 +53,7 @@ function renderRecipe() {
 async function saveForm(method) {
   await press('Kaydet');
   await screen.findByText('route: Home');
-  return JSON.parse(server.history[method][0].data);
+  return getSentBody(method);
 }
 
 test('the inactive filter lists inactive products', async () => {
@@ -66,7 +67,7 @@ test('the inactive filter lists inactive products', async () => {
 
   await press('Pasif', 'radio');
 
-  expect(await screen.findByText('DKP Sac')).toBeOnTheScreen();
+  await expectText('DKP Sac');
 });
 
 test.each([
@@ -119,7 +120,7 @@ test.each([
 test('an unknown cost is not shown as zero', async () => {
   renderDetail(['stock', 'reports'], { averageCost: null });
 
-  expect(await screen.findByText('Bilinmiyor')).toBeOnTheScreen();
+  await expectText('Bilinmiyor');
 });
 
 test('a component quantity takes six decimals', async () => {

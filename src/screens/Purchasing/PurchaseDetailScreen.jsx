@@ -12,18 +12,17 @@ import { SupplyOrderScreen } from '../../components/deliveries/SupplyOrderScreen
 import { DetailRow } from '../../components/DetailRow';
 import { CardHeader } from '../../components/DocumentCard';
 import { Footer } from '../../components/Footer';
-import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { PricedLineRow } from '../../components/PricedLineRow';
 import { ProgressBar } from '../../components/ProgressBar';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Section } from '../../components/Section';
-import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { usePurchase } from '../../hooks/usePurchasing';
 import { formatTimestamp } from '../../utils/dates';
 import { computeRatio, computeTotal } from '../../utils/decimals';
-import { formatMoney, formatQuantity, joinParts } from '../../utils/format';
+import { formatQuantity, joinParts } from '../../utils/format';
 import { PurchaseMenu } from './PurchaseMenu';
-import { describePurchaseStatus, isPurchasePending } from './purchaseStatus';
+import { getPurchaseStatus, isPurchasePending } from './purchaseStatus';
 
 export function PurchaseDetailScreen({ route }) {
   const { t } = useTranslation();
@@ -80,7 +79,7 @@ function PurchaseSummary({ order }) {
       <CardHeader
         title={t('purchasing.order')}
         subtitle={formatTimestamp(order.createdAt)}
-        status={describePurchaseStatus(order)}
+        status={getPurchaseStatus(order)}
       />
       {Boolean(order.closeReason) && (
         <Notice
@@ -112,21 +111,14 @@ function PurchaseSummary({ order }) {
 
 function PurchaseLines({ order }) {
   const { t } = useTranslation();
-  const getOpenHandler = useOpenRecord();
+
   return (
     <Section title={t('common.lines')}>
       <RowGroup>
-        {order.lines.map(({ id, product, ...line }) => (
-          <ListRow
-            key={id}
-            title={product.name}
-            subtitle={`${formatQuantity(line.qty, product.unit)} × ${formatMoney(line.unitPrice)}`}
-            trailing={
-              <AppText variant="title">
-                {formatMoney(computeTotal([line]))}
-              </AppText>
-            }
-            onPress={getOpenHandler('product', product.id)}
+        {order.lines.map(line => (
+          <PricedLineRow
+            key={line.id}
+            line={{ ...line, amount: computeTotal([line]) }}
           >
             <ProgressBar
               ratio={computeRatio(line.receivedQty, line.qty)}
@@ -135,15 +127,15 @@ function PurchaseLines({ order }) {
             <AppText variant="caption">
               {joinParts(
                 t('purchasing.receivedQty', {
-                  qty: formatQuantity(line.receivedQty, product.unit),
+                  qty: formatQuantity(line.receivedQty, line.product.unit),
                 }),
                 isPurchasePending(order) &&
-                  t('deliveries.remainingQty', {
-                    qty: formatQuantity(line.remainingQty, product.unit),
+                  t('common.remainingQty', {
+                    qty: formatQuantity(line.remainingQty, line.product.unit),
                   }),
               )}
             </AppText>
-          </ListRow>
+          </PricedLineRow>
         ))}
       </RowGroup>
     </Section>

@@ -1,19 +1,20 @@
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Plus from 'lucide-react-native/icons/plus';
 import Truck from 'lucide-react-native/icons/truck';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SupplyOrderCard } from '../../components/deliveries/SupplyOrderCard';
+import { ExportButton } from '../../components/ExportButton';
+import { FilterChips } from '../../components/FilterChips';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
-import { ShareFileButton } from '../../components/ShareFileButton';
 import { TabBar } from '../../components/TabBar';
 import { usePurchases } from '../../hooks/usePurchasing';
 import { useSearch } from '../../hooks/useSearch';
+import { getToday } from '../../utils/dates';
 import { SuggestionList } from '../Planning/SuggestionList';
 import {
-  describePurchaseStatus,
+  getPurchaseStatus,
   isPurchasePending,
   PENDING_STATUSES,
 } from './purchaseStatus';
@@ -26,12 +27,15 @@ const TAB_STATUSES = {
 
 const TABS = ['pending', 'received', 'suggestions', 'cancelled'];
 
-export function PurchaseListScreen({ navigation }) {
+/** With the isDue param, it opens on the deliveries that are due today or overdue. */
+export function PurchaseListScreen({ navigation, route }) {
   const { t } = useTranslation();
   const [tab, setTab] = useState('pending');
   const showsSuggestions = tab === 'suggestions';
   const search = useSearch();
-  const filters = { status: TAB_STATUSES[tab], search: search.term };
+  const [isDueOnly, setIsDueOnly] = useState(Boolean(route.params?.isDue));
+  const dueBy = tab === 'pending' && isDueOnly ? getToday() : undefined;
+  const filters = { status: TAB_STATUSES[tab], search: search.term, dueBy };
   const query = usePurchases(filters, { enabled: !showsSuggestions });
   const tabs = TABS.map(value => ({
     value,
@@ -42,12 +46,7 @@ export function PurchaseListScreen({ navigation }) {
       title={t('modules.purchasing')}
       actions={
         !showsSuggestions && (
-          <ShareFileButton
-            icon={FileSpreadsheet}
-            label={t('purchasing.export')}
-            path="/exports/purchases"
-            params={filters}
-          />
+          <ExportButton path="/exports/purchases" params={filters} />
         )
       }
       tabBar={<TabBar tabs={tabs} value={tab} onChange={setTab} />}
@@ -59,13 +58,25 @@ export function PurchaseListScreen({ navigation }) {
           query={query}
           variant="cards"
           filters={
-            <SearchField
-              search={search}
-              placeholder={t('purchasing.search')}
-              canScan
-            />
+            <>
+              <SearchField
+                search={search}
+                placeholder={t('purchasing.search')}
+                canScan
+              />
+              {tab === 'pending' && (
+                <FilterChips
+                  options={[
+                    { value: false, label: t('common.all') },
+                    { value: true, label: t('purchasing.due') },
+                  ]}
+                  value={isDueOnly}
+                  onChange={setIsDueOnly}
+                />
+              )}
+            </>
           }
-          isFiltered={Boolean(search.term)}
+          isFiltered={Boolean(search.term || dueBy)}
           emptyState={{
             icon: Truck,
             badgeIcon: Plus,
@@ -92,7 +103,7 @@ export function PurchaseListScreen({ navigation }) {
 
 function PurchaseCard({ order, onPress }) {
   const { t } = useTranslation();
-  const status = describePurchaseStatus(order);
+  const status = getPurchaseStatus(order);
   return (
     <SupplyOrderCard
       order={order}

@@ -43,13 +43,13 @@ export function PurchaseMenu({ order }) {
       onPress: () => setOpenSheet('close'),
     },
     order.status === 'open' && {
-      label: t('deliveries.cancel'),
+      label: t('common.cancel'),
       icon: Ban,
       isDestructive: true,
       onPress: () => setOpenSheet('cancel'),
     },
     order.closeReason && {
-      label: t('deliveries.reopen'),
+      label: t('common.reopen'),
       icon: RotateCcw,
       onPress: reopen.submit,
     },
@@ -112,7 +112,7 @@ function CancelSheet({ order, onClose }) {
     <ReasonSheet
       title={t('purchasing.cancelTitle')}
       message={t('deliveries.cancelHint')}
-      confirmLabel={t('deliveries.cancel')}
+      confirmLabel={t('common.cancel')}
       isDestructive
       save={save}
       onClose={onClose}

@@ -25,7 +25,7 @@ import {
 } from '../../utils/deliveries';
 import { joinParts } from '../../utils/format';
 import { showErrorToast } from '../../utils/toast';
-import { describePurchaseStatus, isPurchasePending } from './purchaseStatus';
+import { getPurchaseStatus, isPurchasePending } from './purchaseStatus';
 import { ReceiptLine } from './ReceiptLine';
 
 /** With the isFull param, every line starts at its remaining quantity. */
@@ -124,7 +124,7 @@ function ReceiptForm({ order: liveOrder, isFull, scan }) {
         refType="purchase"
         order={order}
         title={t('deliveries.nothingToReceive')}
-        statusLabel={describePurchaseStatus(order).label}
+        statusLabel={getPurchaseStatus(order).label}
       />
     );
   }
@@ -176,7 +176,7 @@ function ReceiptEffect({ control, order }) {
       ? buildStockEffect(label, entries[0].qty, entries[0].product.unit)
       : {
           label,
-          value: t('purchasing.lineCount', { lineCount: entries.length }),
+          value: t('common.lineCount', { lineCount: entries.length }),
           color: 'success',
         };
   return (

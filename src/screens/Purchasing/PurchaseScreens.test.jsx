@@ -2,8 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { readCode } from '../../../jest/fakeServices';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
 import { getSentBody } from '../../../jest/sentRequests';
-import { DELIVERY, PURCHASE } from '../../../jest/supplyOrders';
+import { DELIVERY, PURCHASE } from '../../../jest/fixtures/supplyOrders';
 import { enterText, expectText, press } from '../../../jest/userActions';
+import { getToday } from '../../utils/dates';
 import { PurchaseDetailScreen } from './PurchaseDetailScreen';
 import { PurchaseFormScreen } from './PurchaseFormScreen';
 import { PurchaseListScreen } from './PurchaseListScreen';
@@ -182,4 +183,12 @@ describe('detail', () => {
     expect(await getSentBody()).toEqual({ reason: 'Gelmeyecek' });
     expect(server.history.post[0].url).toBe(`${PATH}/${action}`);
   });
+});
+
+test('the isDue param opens the list on the deliveries due by today', async () => {
+  server.onGet('/purchases').reply(200, buildPage([]));
+  renderScreen(PurchaseListScreen, { params: { isDue: true } });
+  await screen.findByText('Sonuç bulunamadı');
+
+  expect(server.history.get[0].params).toMatchObject({ dueBy: getToday() });
 });

@@ -49,7 +49,7 @@ export function ReceiptLine({ form, path, line, scan }) {
         title={name}
         subtitle={joinParts(
           t('purchasing.orderedQty', { qty: formatQuantity(line.qty, unit) }),
-          t('deliveries.remainingQty', {
+          t('common.remainingQty', {
             qty: formatQuantity(line.remainingQty, unit),
           }),
         )}

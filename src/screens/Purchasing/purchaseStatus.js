@@ -10,7 +10,7 @@ const STATUS_TONES = {
 };
 
 /** Returns the { label, tone } of a StatusChip. */
-export function describePurchaseStatus({ status }) {
+export function getPurchaseStatus({ status }) {
   return {
     label: t(`purchasing.statuses.${status}`),
     tone: STATUS_TONES[status],

@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
+import { expectText, press } from '../../../jest/userActions';
 import { buildChartBuckets } from './chartBuckets';
 import { ReportRecordsScreen } from './ReportRecordsScreen';
 import { ReportsScreen } from './ReportsScreen';
@@ -30,16 +31,16 @@ test('production shows one unit at a time', async () => {
     buildOutput('pcs', '1284'),
   ]);
   await screen.findByText('1.284 adet');
-  await userEvent.press(screen.getByRole('button', { name: 'Birim: adet' }));
-  await userEvent.press(await screen.findByRole('radio', { name: 'Birim: m' }));
+  await press('Birim: adet');
+  await press('Birim: m', 'radio');
 
-  expect(await screen.findByText('320 m')).toBeOnTheScreen();
+  await expectText('320 m');
 });
 
 test('a range without data shows the empty state', async () => {
   renderReport('purchasing', []);
 
-  expect(await screen.findByText('Gösterilecek kayıt yok')).toBeOnTheScreen();
+  await expectText('Gösterilecek kayıt yok');
 });
 
 test('an unknown margin is not shown as zero', async () => {
@@ -47,7 +48,7 @@ test('an unknown margin is not shown as zero', async () => {
     { amount: '500.00', margin: null, marginRate: null, unknownCostCount: 1 },
   ]);
 
-  expect(await screen.findByText('Bilinmiyor')).toBeOnTheScreen();
+  await expectText('Bilinmiyor');
 });
 
 test('a record is no link for a member without its module', async () => {

@@ -1,16 +1,16 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Chip, ChipRow } from '../../components/Chip';
+import { ChipRow } from '../../components/Chip';
 import { DateRangeFilter } from '../../components/DateRangeFilter';
 import { EmptyState } from '../../components/EmptyState';
+import { ExportButton } from '../../components/ExportButton';
+import { FilterChips } from '../../components/FilterChips';
 import { MenuChip } from '../../components/MenuChip';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { ShareFileButton } from '../../components/ShareFileButton';
 import { TabBar } from '../../components/TabBar';
 import { useReport } from '../../hooks/useReports';
 import { colors, spacing } from '../../theme';
@@ -37,14 +37,7 @@ export function ReportsScreen({ route }) {
   return (
     <Screen
       title={t('modules.reports')}
-      actions={
-        <ShareFileButton
-          icon={FileSpreadsheet}
-          label={t('reports.export')}
-          path="/exports/reports"
-          params={params}
-        />
-      }
+      actions={<ExportButton path="/exports/reports" params={params} />}
       tabBar={<TabBar tabs={tabs} value={subject} onChange={setSubject} />}
     >
       <Report
@@ -99,16 +92,14 @@ function Report({ params, range, onRangeChange }) {
                 total={total}
                 groups={items.filter(item => item.unit === unit)}
               />
-              <ChipRow>
-                {rankings.map(name => (
-                  <Chip
-                    key={name}
-                    label={t(`reports.rankings.${name}`)}
-                    isSelected={name === groupBy}
-                    onPress={() => setGroupBy(name)}
-                  />
-                ))}
-              </ChipRow>
+              <FilterChips
+                options={rankings.map(value => ({
+                  value,
+                  label: t(`reports.rankings.${value}`),
+                }))}
+                value={groupBy}
+                onChange={setGroupBy}
+              />
               <RankedTable params={{ ...params, groupBy, unit }} />
             </ScrollContent>
           ) : (

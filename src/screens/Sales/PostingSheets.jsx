@@ -35,7 +35,7 @@ export function ReceiptResultSheet({ receipt, onClose }) {
           fill
           variant="secondary"
           icon={Printer}
-          label={t('sales.print')}
+          label={t('common.print')}
           isLoading={isPending}
           onPress={() => share(`/documents/sales-receipts/${receipt.id}`)}
         />

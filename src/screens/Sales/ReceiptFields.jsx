@@ -55,7 +55,7 @@ function ReceiptLineFields({ control, path, line }) {
   const isShort = Boolean(stockQty) && toBig(typedQty).gt(stockQty);
   const hint = joinParts(
     remainingQty &&
-      t('sales.orderRemainder', {
+      t('common.remainingQty', {
         qty: formatQuantity(remainingQty, product.unit),
       }),
     stockQty &&

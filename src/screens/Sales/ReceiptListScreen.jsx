@@ -44,7 +44,7 @@ export function ReceiptListScreen({ navigation }) {
               <DateRangeFilter
                 value={dateRange}
                 onChange={setDateRange}
-                allLabel={t('sales.allDates')}
+                allLabel={t('dateRanges.all')}
               />
             </ChipRow>
           </>
@@ -65,7 +65,7 @@ export function ReceiptListScreen({ navigation }) {
             title={receipt.accountName}
             subtitle={joinParts(
               receipt.no,
-              t('sales.lineCount', { lineCount: receipt.lines.length }),
+              t('common.lineCount', { lineCount: receipt.lines.length }),
             )}
             status={getReceiptStatus(receipt)}
             date={toBusinessDate(receipt.issuedAt)}

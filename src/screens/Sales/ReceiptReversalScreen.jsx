@@ -55,7 +55,7 @@ function ReversalForm({ receipt, onDone }) {
       <FormContent
         form={form}
         save={save}
-        submitLabel={t('sales.postReversal')}
+        submitLabel={t('common.reverse')}
         onSubmit={() => validateForm(form, setValuesToPost)}
       >
         <ReversalLines form={form} />

@@ -1,7 +1,8 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
-import { buildOrder, buildReceipt } from '../../../jest/salesRecords';
+import { buildOrder, buildReceipt } from '../../../jest/fixtures/sales';
 import { getSentBody } from '../../../jest/sentRequests';
+import { expectText, press } from '../../../jest/userActions';
 import { DraftEditScreen } from './DraftEditScreen';
 import { NewReceiptScreen, ShipmentScreen } from './NewReceiptScreen';
 import { ReceiptDetailScreen } from './ReceiptDetailScreen';
@@ -22,10 +23,6 @@ beforeEach(() => {
 });
 
 /** Presses the last button with name, which is a sheet's when one is open. */
-async function pressButton(name) {
-  const buttons = await screen.findAllByRole('button', { name });
-  await userEvent.press(buttons.at(-1));
-}
 
 async function renderReceipt(component, receipt) {
   server.onGet('/sales-receipts/receipt-1').reply(200, receipt);
@@ -36,7 +33,7 @@ async function renderReceipt(component, receipt) {
 test('the list shows the amount with VAT', async () => {
   renderScreen(ReceiptListScreen);
 
-  expect(await screen.findByText('₺3.600,00')).toBeOnTheScreen();
+  await expectText('₺3.600,00');
 });
 
 test('a product without a sales price needs a typed price', async () => {
@@ -47,12 +44,12 @@ test('a product without a sales price needs a typed price', async () => {
   };
   server.onGet('/lookups/products').reply(200, buildPage([product]));
   renderScreen(NewReceiptScreen);
-  await pressButton('Ürün ekle');
+  await press('Ürün ekle');
   await userEvent.press(await screen.findByText('Pano Kabini'));
   fireEvent.changeText(await screen.findByLabelText('Miktar'), '1');
-  await pressButton('Kesinleştir');
+  await press('Kesinleştir');
 
-  expect(await screen.findByText('Bu alanı doldurun')).toBeOnTheScreen();
+  await expectText('Bu alanı doldurun');
 });
 
 describe('shipment', () => {
@@ -72,20 +69,20 @@ describe('shipment', () => {
   });
 
   test('shows the effect before anything is sent', async () => {
-    await pressButton('Kesinleştir');
+    await press('Kesinleştir');
 
-    expect(await screen.findByText('−80 adet')).toBeOnTheScreen();
+    await expectText('−80 adet');
     expect(screen.getByText('+₺60.000,00')).toBeOnTheScreen();
     expect(server.history.post).toEqual([]);
   });
 
   test('posts the remainder at the order price from the latest warehouse', async () => {
     server.onPost('/sales-receipts').reply(201, buildReceipt());
-    await pressButton('Kesinleştir');
-    await pressButton('Kesinleştir');
+    await press('Kesinleştir');
+    await press('Kesinleştir');
 
     await screen.findByText('Satış fişi kesinleşti');
-    expect(await getSentBody('post')).toMatchObject({
+    expect(await getSentBody()).toMatchObject({
       postNow: true,
       warehouseId: 'warehouse-2',
       lines: [{ orderLineId: 'order-line-1', qty: '80', unitPrice: '750.00' }],
@@ -94,19 +91,17 @@ describe('shipment', () => {
 
   test('saves a draft without posting it', async () => {
     server.onPost('/sales-receipts').reply(201, DRAFT);
-    await pressButton('Taslak kaydet');
+    await press('Taslak kaydet');
 
     await screen.findByText('route: SalesReceiptDetail');
-    expect((await getSentBody('post')).postNow).toBe(false);
+    expect((await getSentBody()).postNow).toBe(false);
   });
 
   test('refuses more than the remainder', async () => {
     fireEvent.changeText(screen.getByLabelText('Miktar'), '81');
-    await pressButton('Kesinleştir');
+    await press('Kesinleştir');
 
-    expect(
-      await screen.findByText('Siparişte kalandan fazla olamaz'),
-    ).toBeOnTheScreen();
+    await expectText('Siparişte kalandan fazla olamaz');
   });
 });
 
@@ -114,28 +109,26 @@ describe('draft', () => {
   test('shows the result of its posting', async () => {
     server.onPost('/sales-receipts/receipt-1/post').reply(200, buildReceipt());
     await renderReceipt(ReceiptDetailScreen, DRAFT);
-    await pressButton('Kesinleştir');
-    await pressButton('Kesinleştir');
+    await press('Kesinleştir');
+    await press('Kesinleştir');
 
-    expect(
-      await screen.findByText('SF-2027-0001 · Mamul Deposu'),
-    ).toBeOnTheScreen();
+    await expectText('SF-2027-0001 · Mamul Deposu');
   });
 
   test('is deleted after a confirmation', async () => {
     server.onDelete('/sales-receipts/receipt-1').reply(204);
     await renderReceipt(ReceiptDetailScreen, DRAFT);
-    await pressButton('Taslağı sil');
-    await pressButton('Sil');
+    await press('Taslağı sil');
+    await press('Sil');
 
-    expect(await screen.findByText('Taslak silindi')).toBeOnTheScreen();
+    await expectText('Taslak silindi');
   });
 
   test('saves an edited quantity', async () => {
     server.onPatch('/sales-receipts/receipt-1').reply(200, DRAFT);
     await renderReceipt(DraftEditScreen, DRAFT);
     fireEvent.changeText(screen.getByLabelText('Miktar'), '2,5');
-    await pressButton('Kaydet');
+    await press('Kaydet');
 
     expect((await getSentBody('patch')).lines[0].qty).toBe('2.5');
   });
@@ -166,12 +159,10 @@ describe('reversal', () => {
 
   test('needs a quantity', async () => {
     await renderReceipt(ReceiptReversalScreen, buildReceipt());
-    await pressButton('Sıfırla');
-    await pressButton('Ters kayıt yap');
+    await press('Sıfırla');
+    await press('Ters kayıt yap');
 
-    expect(
-      await screen.findByText('En az bir kalem için miktar girin'),
-    ).toBeOnTheScreen();
+    await expectText('En az bir kalem için miktar girin');
   });
 
   test('sends the typed quantity with the reason', async () => {
@@ -182,11 +173,11 @@ describe('reversal', () => {
     await renderReceipt(ReceiptReversalScreen, buildReceipt());
     fireEvent.changeText(screen.getByLabelText('Pano Kabini'), '1');
     fireEvent.changeText(screen.getByLabelText('Neden'), 'Hasarlı');
-    await pressButton('Ters kayıt yap');
-    await pressButton('Kesinleştir');
+    await press('Ters kayıt yap');
+    await press('Kesinleştir');
 
     await screen.findByText('Ters kayıt kesinleşti');
-    expect(await getSentBody('post')).toEqual({
+    expect(await getSentBody()).toEqual({
       reason: 'Hasarlı',
       lines: [{ lineId: 'receipt-line-1', qty: '1' }],
     });

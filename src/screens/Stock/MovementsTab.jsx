@@ -80,7 +80,7 @@ export function MovementsTab({ params, tabBar }) {
               <WarehouseFilter value={warehouseId} onChange={setWarehouseId} />
               <DateRangeFilter
                 isCompact
-                allLabel={t('stock.movements.allDates')}
+                allLabel={t('dateRanges.all')}
                 value={dateRange}
                 onChange={setDateRange}
               />

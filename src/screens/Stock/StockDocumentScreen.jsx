@@ -83,7 +83,7 @@ function DocumentContent({ document }) {
             fill
             variant="secondary"
             icon={Undo2}
-            label={t('stock.document.reverse')}
+            label={t('common.reverse')}
             onPress={() => setIsReversing(true)}
           />
         </Footer>
@@ -102,7 +102,7 @@ function DocumentSummary({ document }) {
   const { t } = useTranslation();
   const { reason, reversalReason, toWarehouseName } = document;
   const status = reversalReason
-    ? { label: t('stock.document.reversed'), tone: 'danger' }
+    ? { label: t('common.reversed'), tone: 'danger' }
     : { label: t('stock.document.posted'), tone: 'success' };
   return (
     <Card>
@@ -127,7 +127,7 @@ function DocumentSummary({ document }) {
       {Boolean(reason) && (
         <DetailRow label={t('common.reason')} value={reason} />
       )}
-      <DetailRow label={t('stock.document.user')} value={document.userName} />
+      <DetailRow label={t('common.recordedBy')} value={document.userName} />
       {Boolean(reversalReason) && (
         <Notice
           tone="danger"
@@ -145,7 +145,7 @@ function ReversalSheet({ document, onClose }) {
   const effects = listReversalEffects(document);
   return save.result ? (
     <ResultSheet
-      title={t('stock.document.reversed')}
+      title={t('common.reversed')}
       subtitle={document.no}
       effects={effects}
       onClose={onClose}
@@ -154,7 +154,7 @@ function ReversalSheet({ document, onClose }) {
     <ReasonSheet
       title={t('common.reversal')}
       message={t('stock.document.reverseMessage')}
-      confirmLabel={t('stock.document.reverse')}
+      confirmLabel={t('common.reverse')}
       isDestructive
       effects={effects}
       save={save}

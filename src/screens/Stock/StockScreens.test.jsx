@@ -8,7 +8,8 @@ import {
   PAINT_SHOP,
   serveStock,
   SHEET,
-} from '../../../jest/stockFixtures';
+} from '../../../jest/fixtures/stock';
+import { getSentBody } from '../../../jest/sentRequests';
 import { enterText, expectText, press } from '../../../jest/userActions';
 import { prefetchStock } from '../../hooks/useStock';
 import { useConnectionStore } from '../../store/connectionStore';
@@ -18,10 +19,6 @@ import { StockScreen } from './StockScreen';
 import { TransferScreen } from './TransferScreen';
 
 const FORM_OPTIONS = { params: { product: SHEET, balances: BALANCES } };
-
-function getPostedBody() {
-  return JSON.parse(server.history.post[0].data);
-}
 
 describe('Stock', () => {
   test('the critical chip shows the number of critical products', async () => {
@@ -113,7 +110,7 @@ describe('postings', () => {
     await press('Stoku düzelt');
 
     await expectText('Stok düzeltildi');
-    expect(getPostedBody().lines).toEqual([
+    expect((await getSentBody()).lines).toEqual([
       { productId: 'sheet', qty: '-6.5', unitCost: null },
     ]);
   });

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Diff from 'lucide-react-native/icons/diff';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useTranslation } from 'react-i18next';
+import { ExportButton } from '../../components/ExportButton';
 import { Screen } from '../../components/Screen';
-import { ShareFileButton } from '../../components/ShareFileButton';
 import { HeaderMenu } from '../../components/sheets/MenuSheet';
 
 /** The frame of Stock's tabs. With exportPath, the header shares the filtered list. */
@@ -18,12 +17,7 @@ export function StockTabScreen({ tabBar, exportPath, filters, children }) {
       actions={
         <>
           {Boolean(exportPath) && (
-            <ShareFileButton
-              icon={FileSpreadsheet}
-              label={t('stock.export')}
-              path={exportPath}
-              params={filters}
-            />
+            <ExportButton path={exportPath} params={filters} />
           )}
           <HeaderMenu actions={[transfer, adjustment]} />
         </>

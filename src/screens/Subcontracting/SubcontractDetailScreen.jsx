@@ -29,7 +29,7 @@ import { formatTimestamp } from '../../utils/dates';
 import { computeRatio, toBig } from '../../utils/decimals';
 import { formatMoney, formatNumber, joinParts } from '../../utils/format';
 import { SubcontractMenu } from './SubcontractMenu';
-import { describeSubcontractStatus } from './subcontractStatus';
+import { getSubcontractStatus } from './subcontractStatus';
 
 export function SubcontractDetailScreen({ route }) {
   const { t } = useTranslation();
@@ -98,7 +98,7 @@ function SubcontractProgress({ order }) {
       <CardHeader
         title={t('subcontracting.order')}
         subtitle={formatTimestamp(order.createdAt)}
-        status={describeSubcontractStatus(order)}
+        status={getSubcontractStatus(order)}
       />
       {order.isSent && (
         <>

@@ -3,19 +3,18 @@ import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SupplyOrderCard } from '../../components/deliveries/SupplyOrderCard';
+import { FilterChips } from '../../components/FilterChips';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { TabBar } from '../../components/TabBar';
 import { useSearch } from '../../hooks/useSearch';
 import { useSubcontracts } from '../../hooks/useSubcontracting';
+import { addDaysToDate, getToday } from '../../utils/dates';
 import { computeRatio } from '../../utils/decimals';
 import { formatNumber, formatQuantity, joinParts } from '../../utils/format';
 import { SuggestionList } from '../Planning/SuggestionList';
-import {
-  describeSubcontractStatus,
-  PENDING_STATUSES,
-} from './subcontractStatus';
+import { getSubcontractStatus, PENDING_STATUSES } from './subcontractStatus';
 
 const TAB_STATUSES = {
   open: ['draft', ...PENDING_STATUSES],
@@ -24,16 +23,19 @@ const TAB_STATUSES = {
 
 const TABS = ['open', 'closed', 'suggestions'];
 
-export function SubcontractListScreen({ navigation }) {
+/** With the isDue param, it opens on the overdue returns. */
+export function SubcontractListScreen({ navigation, route }) {
   const { t } = useTranslation();
   const [tab, setTab] = useState('open');
   const showsSuggestions = tab === 'suggestions';
   const search = useSearch();
+  const [isDueOnly, setIsDueOnly] = useState(Boolean(route.params?.isDue));
+  const filters =
+    tab === 'open' && isDueOnly
+      ? { status: PENDING_STATUSES, dueBy: addDaysToDate(getToday(), -1) }
+      : { status: TAB_STATUSES[tab] };
   const query = useSubcontracts(
-    {
-      status: TAB_STATUSES[tab],
-      search: search.term,
-    },
+    { ...filters, search: search.term },
     { enabled: !showsSuggestions },
   );
   const tabs = TABS.map(value => ({
@@ -52,12 +54,24 @@ export function SubcontractListScreen({ navigation }) {
           query={query}
           variant="cards"
           filters={
-            <SearchField
-              search={search}
-              placeholder={t('subcontracting.search')}
-            />
+            <>
+              <SearchField
+                search={search}
+                placeholder={t('subcontracting.search')}
+              />
+              {tab === 'open' && (
+                <FilterChips
+                  options={[
+                    { value: false, label: t('common.all') },
+                    { value: true, label: t('subcontracting.overdue') },
+                  ]}
+                  value={isDueOnly}
+                  onChange={setIsDueOnly}
+                />
+              )}
+            </>
           }
-          isFiltered={Boolean(search.term)}
+          isFiltered={Boolean(search.term || filters.dueBy)}
           emptyState={{
             icon: Repeat2,
             badgeIcon: Plus,
@@ -83,7 +97,7 @@ export function SubcontractListScreen({ navigation }) {
 }
 
 function SubcontractCard({ order, onPress }) {
-  const status = describeSubcontractStatus(order);
+  const status = getSubcontractStatus(order);
   const { name, unit } = order.returnProduct;
   return (
     <SupplyOrderCard

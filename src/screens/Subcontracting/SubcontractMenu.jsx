@@ -38,19 +38,19 @@ export function SubcontractMenu({ order }) {
       onPress: () => navigation.navigate('SubcontractForm', { id: order.id }),
     },
     isAtSubcontractor(order) && {
-      label: t('subcontracting.close'),
+      label: t('common.closeShort'),
       description: t('subcontracting.closeDescription'),
       icon: CheckCheck,
       onPress: () => setOpenSheet('close'),
     },
     order.status === 'draft' && {
-      label: t('deliveries.cancel'),
+      label: t('common.cancel'),
       icon: Ban,
       isDestructive: true,
       onPress: () => setOpenSheet('cancel'),
     },
     canReopen && {
-      label: t('deliveries.reopen'),
+      label: t('common.reopen'),
       icon: RotateCcw,
       onPress: reopen.submit,
     },
@@ -78,7 +78,7 @@ function CancelSheet({ order, onClose }) {
     <ReasonSheet
       title={t('subcontracting.cancelTitle')}
       message={t('deliveries.cancelHint')}
-      confirmLabel={t('deliveries.cancel')}
+      confirmLabel={t('common.cancel')}
       isDestructive
       save={save}
       onClose={onClose}
@@ -121,7 +121,7 @@ function CloseSheet({ order: liveOrder, onClose }) {
   }
   return (
     <ConfirmSheet
-      title={t('subcontracting.close')}
+      title={t('common.closeShort')}
       message={t('subcontracting.closeHint', {
         qty: formatQuantity(atSubcontractorQty, sentProduct.unit),
       })}
@@ -129,7 +129,7 @@ function CloseSheet({ order: liveOrder, onClose }) {
         unprocessedQty,
         computeRemaining(atSubcontractorQty, unprocessedQty),
       )}
-      confirmLabel={t('subcontracting.close')}
+      confirmLabel={t('common.closeShort')}
       save={save}
       onClose={onClose}
     >

@@ -19,10 +19,7 @@ import { computeRatio, toBig } from '../../utils/decimals';
 import { computeCredit, NO_ATTACHMENTS } from '../../utils/deliveries';
 import { formatQuantity, joinParts } from '../../utils/format';
 import { SubcontractDeliveryFrame } from './SubcontractDeliveryFrame';
-import {
-  describeSubcontractStatus,
-  isAtSubcontractor,
-} from './subcontractStatus';
+import { getSubcontractStatus, isAtSubcontractor } from './subcontractStatus';
 
 export function SubcontractReceiveScreen({ route }) {
   const { t } = useTranslation();
@@ -50,7 +47,7 @@ function ReturnForm({ order: liveOrder }) {
         refType="subcontract"
         order={order}
         title={t('deliveries.nothingToReceive')}
-        statusLabel={describeSubcontractStatus(order).label}
+        statusLabel={getSubcontractStatus(order).label}
       />
     );
   }
@@ -103,7 +100,7 @@ function ReturnLine({ control, order, qty }) {
           t('subcontracting.expected', {
             qty: formatQuantity(order.expectedQty, unit),
           }),
-          t('deliveries.remainingQty', {
+          t('common.remainingQty', {
             qty: formatQuantity(order.remainingQty, unit),
           }),
         )}

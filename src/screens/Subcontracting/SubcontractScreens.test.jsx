@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
 import { getSentBody } from '../../../jest/sentRequests';
-import { DELIVERY, SUBCONTRACT } from '../../../jest/supplyOrders';
+import { DELIVERY, SUBCONTRACT } from '../../../jest/fixtures/supplyOrders';
 import { enterText, expectText, press } from '../../../jest/userActions';
+import { addDaysToDate, getToday } from '../../utils/dates';
 import { SubcontractDetailScreen } from './SubcontractDetailScreen';
 import { SubcontractFormScreen } from './SubcontractFormScreen';
 import { SubcontractListScreen } from './SubcontractListScreen';
@@ -123,4 +124,14 @@ test('closing shows what is not returned unprocessed as loss', async () => {
   await enterText('İşlenmeden dönen', '25');
 
   await expectText('15 kg');
+});
+
+test('the isDue param opens the list on the overdue returns', async () => {
+  server.onGet('/subcontracts').reply(200, buildPage([]));
+  renderScreen(SubcontractListScreen, { params: { isDue: true } });
+  await screen.findByText('Sonuç bulunamadı');
+
+  expect(server.history.get[0].params).toMatchObject({
+    dueBy: addDaysToDate(getToday(), -1),
+  });
 });

@@ -16,7 +16,7 @@ import { useSendSubcontract } from '../../hooks/useSubcontracting';
 import { toBig } from '../../utils/decimals';
 import { NO_ATTACHMENTS } from '../../utils/deliveries';
 import { SubcontractDeliveryFrame } from './SubcontractDeliveryFrame';
-import { describeSubcontractStatus } from './subcontractStatus';
+import { getSubcontractStatus } from './subcontractStatus';
 
 export function SubcontractSendScreen({ route }) {
   const { t } = useTranslation();
@@ -44,7 +44,7 @@ function SendForm({ order: liveOrder }) {
         refType="subcontract"
         order={order}
         title={t('subcontracting.nothingToSend')}
-        statusLabel={describeSubcontractStatus(order).label}
+        statusLabel={getSubcontractStatus(order).label}
       />
     );
   }

@@ -10,7 +10,7 @@ const STATUS_TONES = {
 };
 
 /** Returns the { label, tone } of a StatusChip. A draft that was closed reads as cancelled. */
-export function describeSubcontractStatus({ status, isSent }) {
+export function getSubcontractStatus({ status, isSent }) {
   return status === 'closed' && !isSent
     ? { label: t('subcontracting.statuses.cancelled'), tone: 'neutral' }
     : {

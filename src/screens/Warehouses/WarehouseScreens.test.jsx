@@ -1,5 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
+import { expectText, press } from '../../../jest/userActions';
 import { WarehouseFormScreen } from './WarehouseFormScreen';
 import { WarehouseListScreen } from './WarehouseListScreen';
 
@@ -8,22 +8,20 @@ test('the list marks an inactive warehouse', async () => {
   server.onGet('/warehouses').reply(200, buildPage([warehouse]));
   renderScreen(WarehouseListScreen);
 
-  expect(await screen.findByText('Pasif')).toBeOnTheScreen();
+  await expectText('Pasif');
 });
 
 test('the list shows the no-permission state on 403', async () => {
   server.onGet('/warehouses').reply(403, { code: 'module_required' });
   renderScreen(WarehouseListScreen);
 
-  expect(
-    await screen.findByText('Bu bölüm için yetkiniz yok'),
-  ).toBeOnTheScreen();
+  await expectText('Bu bölüm için yetkiniz yok');
 });
 
 test('a blank name shows a message and sends nothing', async () => {
   renderScreen(WarehouseFormScreen);
-  await userEvent.press(screen.getByRole('button', { name: 'Kaydet' }));
+  await press('Kaydet');
 
-  expect(await screen.findByText('Bu alanı doldurun')).toBeOnTheScreen();
+  await expectText('Bu alanı doldurun');
   expect(server.history.post).toEqual([]);
 });

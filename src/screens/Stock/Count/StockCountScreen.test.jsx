@@ -7,7 +7,7 @@ import {
   ITEM,
   serveStock,
   SHEET,
-} from '../../../../jest/stockFixtures';
+} from '../../../../jest/fixtures/stock';
 import { enterText, expectText, press } from '../../../../jest/userActions';
 import { StockCountScreen } from './StockCountScreen';
 

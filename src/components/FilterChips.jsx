@@ -1,7 +1,7 @@
-import { Chip, ChipRow } from '../../components/Chip';
+import { Chip, ChipRow } from './Chip';
 
-/** One chip for each { value, label } option. */
-export function StatusFilter({ options, value, onChange }) {
+/** A row with one chip for each { value, label } option; children are further chips. */
+export function FilterChips({ options, value, onChange, children }) {
   return (
     <ChipRow>
       {options.map(option => (
@@ -12,6 +12,7 @@ export function StatusFilter({ options, value, onChange }) {
           onPress={() => onChange(option.value)}
         />
       ))}
+      {children}
     </ChipRow>
   );
 }

@@ -1,9 +1,9 @@
-import { AppText } from '../../components/AppText';
-import { ListRow } from '../../components/ListRow';
-import { useOpenRecord } from '../../hooks/useOpenRecord';
-import { formatMoney, formatQuantity } from '../../utils/format';
+import { AppText } from './AppText';
+import { ListRow } from './ListRow';
+import { useOpenRecord } from '../hooks/useOpenRecord';
+import { formatMoney, formatQuantity } from '../utils/format';
 
-/** A line of an order or a receipt, which opens its product. */
+/** A line of an order, a purchase or a receipt, which opens its product. */
 export function PricedLineRow({ line, ...props }) {
   const getOpenHandler = useOpenRecord();
   const { product, qty, unitPrice, amount } = line;
