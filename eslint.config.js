@@ -20,9 +20,26 @@ const NATIVE_ONLY_PACKAGES = [
   'react-native-vision-camera*',
 ];
 
+// The directories of src; each may import only those before it.
+const LAYERS = [
+  'theme',
+  'config',
+  'i18n',
+  'utils',
+  'store',
+  'api',
+  'hooks',
+  'components',
+  'screens',
+  'navigation',
+];
+
+function toPath(directoryName) {
+  return `./src/${directoryName}`;
+}
+
 /** Forbids the directories of src named in target to import those named in sources. */
 function forbidImports(target, sources) {
-  const toPath = name => `./src/${name}`;
   return { target: target.map(toPath), from: sources.map(toPath) };
 }
 
@@ -64,17 +81,18 @@ module.exports = [
         {
           zones: [
             { target: APP_FILES, from: ['./dev/**', './e2e/**', './jest/**'] },
-            forbidImports(['screens', 'components'], ['api', 'navigation']),
-            forbidImports(['components'], ['screens']),
-            forbidImports(
-              ['hooks', 'api', 'services', 'store', 'utils', 'config'],
-              ['screens', 'navigation'],
+            ...LAYERS.slice(0, -1).map((layer, index) =>
+              forbidImports([layer], LAYERS.slice(index + 1)),
             ),
-            forbidImports(
-              ['hooks', 'api', 'store', 'utils', 'config'],
-              ['components'],
-            ),
-            forbidImports(['api', 'store', 'utils', 'config'], ['hooks']),
+            forbidImports(['screens', 'components'], ['api']),
+            forbidImports(['services'], ['screens', 'navigation']),
+
+            {
+              target: LAYERS.map(toPath),
+              from: './src/services',
+              except: ['./ServicesContext.js'],
+              message: 'Use useServices().',
+            },
           ],
         },
       ],

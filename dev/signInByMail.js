@@ -2,7 +2,7 @@
 const POLL_INTERVAL_MS = 100;
 const MAIL_TIMEOUT_MS = 30000;
 
-export async function listMails(previewUrl, email) {
+async function listMails(previewUrl, email) {
   const query = new URLSearchParams({ 'to.address': email });
   const response = await fetch(`${previewUrl}/inbox/api/email?${query}`);
   return response.json();

@@ -4,7 +4,7 @@ import { getField, getText, openApp, tap } from './support/app';
 import { expect, test } from './support/fixtures';
 import { createMember } from './support/members';
 
-test('check 1: a member invited with only stock sees only Stock and Scan', async ({
+test('acceptance 1: a member invited with only stock sees only Stock and Scan', async ({
   page,
   secondPage,
   api,

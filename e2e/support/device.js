@@ -43,20 +43,6 @@ function drawDispatchNote() {
   return canvas.toDataURL('image/jpeg');
 }
 
-/** Opens the DateField or TimeField named label, and picks "yyyy-MM-dd" or "HH:mm". */
-export async function pickDate(page, label, value) {
-  await tap(page, new RegExp(`^${label}(:|$)`));
-  await confirmDate(page, value);
-}
-
-/** Picks value in the date or time picker that is already open. */
-export async function confirmDate(page, value) {
-  const input = page.locator('input[type=date], input[type=time]');
-  const picker = page.getByRole('dialog').filter({ has: input });
-  await input.fill(value);
-  await tap(picker, 'Tamam');
-}
-
 /** Enters a QR value or a code in the open scanner, which has no camera in a test. */
 export async function scanValue(page, value) {
   const field = getField(page, 'Kod veya belge no');

@@ -29,7 +29,7 @@ export const client = axios.create({
   paramsSerializer: { indexes: null },
 });
 
-export function getAuthHeaders() {
+function getAuthHeaders() {
   const session = useSessionStore.getState();
   const companyId = selectMember(session)?.companyId;
   return {

@@ -65,6 +65,7 @@ export function useStockDocument(id) {
   return useApiQuery({
     queryKey: getDocumentKey({ id }),
     queryFn: () => getStockDocument(id),
+    dependsOn: NAME_RESOURCES,
   });
 }
 

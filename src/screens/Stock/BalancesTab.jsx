@@ -92,11 +92,12 @@ export function BalancesTab({ params, tabBar }) {
 function StockRow({ item, warehouseId }) {
   const { t } = useTranslation();
   const getOpenHandler = useOpenRecord();
+  const caption = useItemCaption(item, warehouseId);
   const isDanger = item.isCritical || toBig(item.qty).lt(0);
   return (
     <ListRow
       title={item.productName}
-      subtitle={describeItem(t, item, warehouseId)}
+      subtitle={caption}
       trailing={
         <>
           <QuantityText
@@ -115,7 +116,8 @@ function StockRow({ item, warehouseId }) {
   );
 }
 
-function describeItem(t, item, warehouseId) {
+function useItemCaption(item, warehouseId) {
+  const { t } = useTranslation();
   const { unit, warehouses, isCritical, atSubcontractorQty } = item;
   const location =
     warehouses.length > 1

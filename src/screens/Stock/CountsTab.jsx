@@ -61,7 +61,7 @@ function CountRow({ count }) {
       subtitle={joinParts(count.no, formatDay(toBusinessDate(count.createdAt)))}
       trailing={
         <>
-          <StatusChip {...getCountStatus(t, count)} />
+          <CountStatusChip count={count} />
           <AppText variant="caption">
             {t('stock.count.productCount', { lineCount: count.lineCount })}
           </AppText>
@@ -72,14 +72,17 @@ function CountRow({ count }) {
   );
 }
 
-function getCountStatus(t, { reversalReason, differenceCount }) {
+function CountStatusChip({ count: { reversalReason, differenceCount } }) {
+  const { t } = useTranslation();
   if (reversalReason) {
-    return { label: t('common.reversal'), tone: 'danger' };
+    return <StatusChip label={t('common.reversal')} tone="danger" />;
   }
-  return differenceCount > 0
-    ? {
-        label: t('stock.count.differenceCount', { differenceCount }),
-        tone: 'warning',
-      }
-    : { label: t('stock.count.noDifference'), tone: 'success' };
+  return differenceCount > 0 ? (
+    <StatusChip
+      label={t('stock.count.differenceCount', { differenceCount })}
+      tone="warning"
+    />
+  ) : (
+    <StatusChip label={t('stock.count.noDifference')} tone="success" />
+  );
 }
