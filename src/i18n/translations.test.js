@@ -81,8 +81,10 @@ test.each([
 
 test('every error text has a code that the server or the app raises', () => {
   const source = serverSource + appSource;
+  // A code's last word may be a placeholder, as in f"entry_not_{status}".
   const isRaised = code =>
-    new RegExp(`(['"]|errors\\.)${code}['":]`).test(source);
+    new RegExp(`(['"]|errors\\.)${code}['":]`).test(source) ||
+    source.includes(`f"${code.replace(/[a-z]+$/, '{')}`);
   const codes = keys
     .filter(key => key.startsWith('errors.'))
     .map(key => key.split('.')[1]);
