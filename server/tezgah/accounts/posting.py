@@ -4,17 +4,24 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import insert, select, update
+from sqlalchemy import Update, select
 
 from tezgah.accounts.models import Account, LedgerEntry, LedgerEntryType
+from tezgah.core.bulk import (
+    build_row_source,
+    build_row_update,
+    execute_with_rows,
+    get_table,
+    insert_in_bulk,
+)
 from tezgah.core.clock import get_business_date
-from tezgah.core.context import get_company_id, get_member
+from tezgah.core.context import get_member
 from tezgah.core.decimals import ZERO
 from tezgah.core.events import Resource
-from tezgah.core.records import unnest_rows
 from tezgah.core.references import DocumentReference
 from tezgah.core.transaction import mark_changed
 from tezgah.extensions import db
@@ -49,26 +56,24 @@ def post_ledger_entries(changes: Sequence[LedgerChange]) -> None:
     changes = [change for change in changes if change.amount]
     if not changes:
         return
-    accounts = db.metadata.tables[Account.__tablename__]
-    deltas = unnest_rows(
-        accounts,
-        {
-            "id": [change.account_id for change in changes],
-            "balance": [change.amount for change in changes],
-            "debit_total": [change.debit_amount for change in changes],
-        },
-    )
-    db.session.execute(
-        update(accounts)
-        .where(accounts.c.id == deltas.c.id, accounts.c.company_id == get_company_id())
-        .values(
-            balance=accounts.c.balance + deltas.c.balance,
-            debit_total=accounts.c.debit_total + deltas.c.debit_total,
-        )
-    )
-    rows = [_build_entry_row(change) for change in changes]
-    db.session.execute(insert(LedgerEntry).execution_options(render_nulls=True), rows)
+    db.session.flush()
+    increments = [
+        {"id": change.account_id, "balance": change.amount, "debit_total": change.debit_amount}
+        for change in changes
+    ]
+    execute_with_rows(_build_balance_update(), increments)
+    insert_in_bulk(LedgerEntry, [_build_entry_row(change) for change in changes])
     mark_changed(Resource.ACCOUNTS)
+
+
+@cache
+def _build_balance_update() -> Update:
+    accounts = get_table(Account)
+    increments = build_row_source(accounts, ["id", "balance", "debit_total"])
+    return build_row_update(accounts, increments).values(
+        balance=accounts.c.balance + increments.c.balance,
+        debit_total=accounts.c.debit_total + increments.c.debit_total,
+    )
 
 
 def _build_entry_row(change: LedgerChange) -> dict[str, Any]:

@@ -5,7 +5,7 @@ from uuid import UUID
 from flask_jwt_extended import decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
 from tezgah.core.context import set_member, set_user_session
@@ -16,6 +16,7 @@ from tezgah.extensions import db
 _SESSION_WITH_MEMBERS = (
     select(UserSession, Member)
     .outerjoin(Member, (Member.user_id == UserSession.user_id) & Member.active)
+    .where(UserSession.id == bindparam("user_session_id"))
     .options(joinedload(Member.company))
     .execution_options(all_companies=True)
 )
@@ -29,7 +30,7 @@ def authenticate_user(token: str) -> list[Member]:
         raise AuthenticationError(
             "invalid_token", "bearer token is missing, malformed or expired"
         ) from error
-    rows = db.session.execute(_SESSION_WITH_MEMBERS.where(UserSession.id == user_session_id)).all()
+    rows = db.session.execute(_SESSION_WITH_MEMBERS, {"user_session_id": user_session_id}).all()
     if not rows:
         raise AuthenticationError("invalid_token", "bearer token has been revoked")
     set_user_session(rows[0].UserSession)

@@ -3,13 +3,15 @@
 from collections import defaultdict
 from collections.abc import Collection
 from enum import StrEnum
+from functools import cache
 from typing import Any
 from uuid import UUID
 
 from flask import Flask, current_app
 from redis import Redis
 from socketio import PubSubManager
-from sqlalchemy import select
+from sqlalchemy import Select, Text, bindparam, cast, func, select
+from sqlalchemy.orm import load_only
 
 from tezgah.config import REDIS_TIMEOUTS
 from tezgah.core.clock import get_current_time
@@ -86,7 +88,7 @@ def get_event_channel(app: Flask) -> str:
     return f"{app.config['REDIS_PREFIX']}:events"
 
 
-def get_socket_room(member_id: UUID, user_session_id: UUID) -> str:
+def get_socket_room(member_id: UUID, user_session_id: UUID | str) -> str:
     return f"{member_id}:{user_session_id}"
 
 
@@ -100,18 +102,23 @@ def list_member_rooms() -> dict[Member, list[str]]:
 
     They are read from the database each time, so a revoked permission applies at once.
     """
-    is_valid_session = (UserSession.user_id == Member.user_id) & (
-        UserSession.expires_at > get_current_time()
+    rows = db.session.execute(_build_member_query(), {"now": get_current_time()})
+    return {
+        member: [get_socket_room(member.id, session_id) for session_id in session_ids or ()]
+        for member, session_ids in rows
+    }
+
+
+@cache
+def _build_member_query() -> Select[Member, Any]:
+    session_ids = select(func.array_agg(cast(UserSession.id, Text))).where(
+        UserSession.user_id == Member.user_id, UserSession.expires_at > bindparam("now")
     )
-    rows = db.session.execute(
-        select(Member, UserSession.id).outerjoin(UserSession, is_valid_session).where(Member.active)
+    return (
+        select(Member, session_ids.scalar_subquery())
+        .where(Member.active)
+        .options(load_only(Member.modules, Member.is_admin, Member.can_approve))
     )
-    rooms_by_member: dict[Member, list[str]] = {}
-    for member, user_session_id in rows:
-        rooms = rooms_by_member.setdefault(member, [])
-        if user_session_id:
-            rooms.append(get_socket_room(member.id, user_session_id))
-    return rooms_by_member
 
 
 def list_recipient_rooms(resources: Collection[Resource]) -> dict[tuple[Resource, ...], list[str]]:

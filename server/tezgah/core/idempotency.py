@@ -7,10 +7,11 @@ from datetime import datetime
 from uuid import UUID
 
 from flask import Response, request
-from sqlalchemy import ForeignKey, Text, select, update
+from sqlalchemy import ForeignKey, Text, bindparam, update
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.orm import Mapped, mapped_column
 
+from tezgah.core.bulk import get_table
 from tezgah.core.clock import get_current_time
 from tezgah.core.context import find_company_id, get_member, get_user_session
 from tezgah.core.errors import ConflictError, InvalidInputError
@@ -43,6 +44,13 @@ class IdempotencyRecord(Base):
     created_at: Mapped[datetime] = mapped_column(TIMESTAMP, default=get_current_time, index=True)
 
 
+_RECORDS = get_table(IdempotencyRecord)
+_INSERT_RECORD = insert(_RECORDS).on_conflict_do_nothing()
+_UPDATE_RECORD = update(_RECORDS).where(
+    _RECORDS.c.user_id == bindparam("record_user_id"), _RECORDS.c.key == bindparam("record_key")
+)
+
+
 def run_idempotently(key: str, handle_request: Callable[[], Response]) -> Response:
     """Store key and response in the request's own transaction, so a refusal frees the key.
 
@@ -55,30 +63,26 @@ def run_idempotently(key: str, handle_request: Callable[[], Response]) -> Respon
         )
     user_id = get_user_session().user_id
     request_hash = _hash_request()
-    is_this_record = (IdempotencyRecord.user_id == user_id) & (IdempotencyRecord.key == key)
-    inserted_key = db.session.scalar(
-        insert(IdempotencyRecord)
-        .values(
-            user_id=user_id,
-            key=key,
-            company_id=find_company_id(),
-            request_path=request.path,
-            request_hash=request_hash,
-            modules=_list_held_modules(),
-        )
-        .on_conflict_do_nothing()
-        .returning(IdempotencyRecord.key)
-    )
-    if inserted_key is None:
-        record = db.session.scalars(select(IdempotencyRecord).where(is_this_record)).one()
-        return _replay_response(record, request_hash)
+    values = {
+        "user_id": user_id,
+        "key": key,
+        "company_id": find_company_id(),
+        "request_path": request.path,
+        "request_hash": request_hash,
+        "modules": _list_held_modules(),
+    }
+    if not db.session.connection().execute(_INSERT_RECORD, values).rowcount:
+        return _replay_response(db.session.get_one(IdempotencyRecord, (user_id, key)), request_hash)
 
     response = handle_request()
-    db.session.execute(
-        update(IdempotencyRecord)
-        .where(is_this_record)
-        .values(response_status=response.status_code, response_body=response.get_data(as_text=True))
-        .execution_options(synchronize_session=False)
+    db.session.connection().execute(
+        _UPDATE_RECORD,
+        {
+            "record_user_id": user_id,
+            "record_key": key,
+            "response_status": response.status_code,
+            "response_body": response.get_data(as_text=True),
+        },
     )
     return response
 
@@ -97,7 +101,8 @@ def _hash_request() -> str:
 def _list_held_modules() -> list[str]:
     if not find_company_id():
         return []
-    return [module for module in Module if get_member().has_module(module)]
+    member = get_member()
+    return [module for module in Module if member.has_module(module)]
 
 
 def _replay_response(record: IdempotencyRecord, request_hash: str) -> Response:

@@ -6,8 +6,8 @@ from sqlalchemy import PrimaryKeyConstraint
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped, mapped_column
 
+from tezgah.core.bulk import get_table
 from tezgah.core.clock import get_business_date
-from tezgah.core.context import get_company_id
 from tezgah.core.models import CompanyScoped, enum_type
 from tezgah.extensions import Base, db
 
@@ -35,16 +35,18 @@ class DocumentCounter(CompanyScoped, Base):
     last_number: Mapped[int]
 
 
+_INCREMENT_COUNTER = (
+    insert(get_table(DocumentCounter))
+    .values(last_number=1)
+    .on_conflict_do_update(
+        constraint="pk_document_counters", set_={"last_number": DocumentCounter.last_number + 1}
+    )
+    .returning(get_table(DocumentCounter).c.last_number)
+)
+
+
 def allocate_document_number(prefix: DocumentPrefix) -> str:
     """Return the next number. The counter stays locked until commit, and a rollback frees it."""
     year = get_business_date().year
-    number = db.session.scalar(
-        insert(DocumentCounter)
-        .values(company_id=get_company_id(), prefix=prefix, year=year, last_number=1)
-        .on_conflict_do_update(
-            constraint="pk_document_counters",
-            set_={"last_number": DocumentCounter.last_number + 1},
-        )
-        .returning(DocumentCounter.last_number)
-    )
+    number = db.session.scalar(_INCREMENT_COUNTER, {"prefix": prefix, "year": year})
     return f"{prefix}-{year}-{number:04d}"

@@ -6,13 +6,12 @@ from typing import Any, TypeVar
 from uuid import UUID
 
 from psycopg2.errors import ExclusionViolation, ForeignKeyViolation, UniqueViolation
-from sqlalchemy import Table, TableValuedAlias, cast, func, select, update
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm.attributes import set_committed_value
 from sqlalchemy.sql.base import ExecutableOption
 
-from tezgah.core.context import get_company_id
+from tezgah.core.bulk import update_in_bulk
 from tezgah.core.errors import ApiError, NotFoundError
 from tezgah.core.models import CompanyRecord
 from tezgah.extensions import db
@@ -76,27 +75,12 @@ def flush_in_bulk(records: Sequence[CompanyRecord], column_names: Sequence[str])
     """
     if not records:
         return
-    table = db.metadata.tables[records[0].__tablename__]
     names = ["id", *column_names]
-    rows = unnest_rows(
-        table, {name: [getattr(record, name) for record in records] for name in names}
-    )
-    db.session.connection().execute(
-        update(table)
-        .where(table.c.id == rows.c.id, table.c.company_id == get_company_id())
-        .values({name: rows.c[name] for name in column_names})
-    )
+    rows = [{name: getattr(record, name) for name in names} for record in records]
+    update_in_bulk(type(records[0]), rows)
     for record in records:
         for name in column_names:
             set_committed_value(record, name, getattr(record, name))
-
-
-def unnest_rows(table: Table, values_by_column: Mapping[str, Sequence[Any]]) -> TableValuedAlias:
-    """Return a FROM clause of the given columns of table, with the same SQL for any row count."""
-    arrays = [
-        cast(list(values), ARRAY(table.c[name].type)) for name, values in values_by_column.items()
-    ]
-    return func.unnest(*arrays).table_valued(*values_by_column).render_derived(name="changed")
 
 
 @contextmanager

@@ -3,6 +3,8 @@
 from typing import Any
 
 from marshmallow import Schema, ValidationError, fields, post_load, validate, validates_schema
+from marshmallow.utils import get_value
+from sqlalchemy import Row
 
 from tezgah.core.fields import MAX_DATE, MAX_NOTE_LENGTH, MIN_DATE, Date, Text
 from tezgah.core.pagination import PageRequest
@@ -20,6 +22,12 @@ class ApiSchema(Schema):
             "required": "required: the field is missing",
             "null": "required: the field may not be null",
         }
+
+    def get_attribute(self, obj: Any, attr: str, default: Any) -> Any:
+        """The default accessor tries obj[attr] first, which raises for every field of a Row."""
+        if isinstance(obj, Row) and "." not in attr:
+            return getattr(obj, attr, default)
+        return get_value(obj, attr, default)
 
 
 class ErrorSchema(ApiSchema):

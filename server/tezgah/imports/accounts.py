@@ -11,6 +11,7 @@ from sqlalchemy import exists, select
 from tezgah.accounts.models import Account, AccountKind, LedgerEntry, LedgerEntryType
 from tezgah.accounts.payments import EntrySide, list_opening_balances, post_opening_balances
 from tezgah.accounts.services import is_valid_tax_no
+from tezgah.core.bulk import insert_in_bulk
 from tezgah.core.decimals import ZERO, format_money
 from tezgah.core.events import Resource
 from tezgah.core.records import flush_in_bulk
@@ -19,7 +20,7 @@ from tezgah.extensions import db
 from tezgah.imports.account_columns import Balance
 from tezgah.imports.cells import fold_code
 from tezgah.imports.outcome import Outcome
-from tezgah.imports.records import assign_values, insert_in_bulk
+from tezgah.imports.records import assign_values
 from tezgah.imports.table import Entry, Table
 
 _FIELDS = ("name", "kind", "tax_no", "phone")

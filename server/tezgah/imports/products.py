@@ -6,6 +6,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import select, union
 
+from tezgah.core.bulk import insert_in_bulk
 from tezgah.core.errors import ConflictError
 from tezgah.core.events import Resource
 from tezgah.core.records import flush_in_bulk, translate_violation
@@ -14,7 +15,7 @@ from tezgah.extensions import db
 from tezgah.imports.cells import fold_code
 from tezgah.imports.opening_stock import lock_adjustment_numbers, plan_opening_stock
 from tezgah.imports.outcome import Outcome
-from tezgah.imports.records import assign_values, insert_in_bulk
+from tezgah.imports.records import assign_values
 from tezgah.imports.table import Entry, Table
 from tezgah.products.critical_level import refresh_critical_flag, send_critical_alerts
 from tezgah.products.models import UNIT_LABELS, Product, ProductType, RecipeLine, RecipeStep

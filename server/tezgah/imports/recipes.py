@@ -10,6 +10,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import delete, select
 
+from tezgah.core.bulk import insert_in_bulk
 from tezgah.core.events import Resource
 from tezgah.core.fields import MAX_LINE_COUNT
 from tezgah.core.records import flush_in_bulk
@@ -18,7 +19,6 @@ from tezgah.extensions import db
 from tezgah.imports.cells import fold_code
 from tezgah.imports.outcome import Outcome
 from tezgah.imports.products import find_products
-from tezgah.imports.records import insert_in_bulk
 from tezgah.imports.table import Entry, Table
 from tezgah.products.models import UNIT_LABELS, Product, ProductType, RecipeLine, RecipeStep
 

@@ -4,8 +4,7 @@ from functools import partial
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import insert
-
+from tezgah.core.bulk import insert_in_bulk
 from tezgah.core.context import get_company_id
 from tezgah.core.events import Resource, list_member_rooms, publish_event
 from tezgah.core.identity import Member
@@ -41,7 +40,7 @@ def notify_members(is_recipient: Callable[[Member], bool], *contents: Notificati
                 for row in member_rows[:MAX_PUSH_MESSAGE_COUNT]:
                     _push_after_commit(row, rooms)
         if rows:
-            db.session.execute(insert(Notification), rows)
+            insert_in_bulk(Notification, rows)
             mark_changed(Resource.NOTIFICATIONS)
 
 

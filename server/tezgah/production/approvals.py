@@ -23,6 +23,7 @@ from tezgah.production.entries import check_status, get_entries, lock_entries, r
 from tezgah.production.models import EntryStatus, ProductionEntry, WorkOrder
 from tezgah.production.order_links import lock_order_lines, refresh_order_lines
 from tezgah.production.state import save_progress
+from tezgah.products.models import Product
 from tezgah.products.services import lock_products
 from tezgah.stock.models import MovementType, StockMovement
 from tezgah.stock.posting import StockChange, build_reversal, post_stock_movements
@@ -40,12 +41,12 @@ def approve_entries(entry_ids: Collection[UUID]) -> Sequence[ProductionEntry]:
     work_orders = {entry.work_order for entry in entries}
     lines = lock_order_lines(work_order.order_line_id for work_order in work_orders)
     # All products at once: this keeps the lock order, and no average cost changes concurrently.
-    lock_products(
+    products = lock_products(
         {work_order.product_id for work_order in work_orders}
         | {item.product_id for work_order in work_orders for item in work_order.components}
     )
     for entry in entries:
-        _approve_entry(entry)
+        _approve_entry(entry, products)
     refresh_order_lines(lines.values())
     return entries
 
@@ -63,7 +64,7 @@ def reverse_entry(entry_id: UUID, reason: str) -> ProductionEntry:
     return entry
 
 
-def _approve_entry(entry: ProductionEntry) -> None:
+def _approve_entry(entry: ProductionEntry, products: dict[UUID, Product]) -> None:
     work_order = entry.work_order
     effects = compute_effects(work_order, [entry], APPROVAL)
     unit_cost = _compute_cost(work_order, Decimal(1), len(work_order.cards))
@@ -85,7 +86,7 @@ def _approve_entry(entry: ProductionEntry) -> None:
         )
         for effect in effects
     ]
-    post_stock_movements(_get_reference(entry), changes)
+    post_stock_movements(_get_reference(entry), changes, products)
 
 
 def _update_totals(entry: ProductionEntry, effects: Sequence[StockEffect], sign: int) -> None:

@@ -41,11 +41,11 @@ def receive_purchase(
         if values["qty"]
     ]
     amount = _save_received_qtys(order)
+    notify_delivery(order, DeliveryType.PURCHASE, items)
     delivery = create_delivery(
         order, DeliveryType.PURCHASE, order.warehouse, items, amount=amount, **attachments
     )
     post_delivery(order, delivery, items)
-    notify_delivery(order, delivery)
     return order
 
 

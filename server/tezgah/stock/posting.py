@@ -4,15 +4,17 @@ Every posting takes its locks in one order: document, number, products, account.
 """
 
 from collections import defaultdict
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass
 from decimal import Decimal
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Executable, select
 from sqlalchemy.dialects.postgresql import insert
 
+from tezgah.core.bulk import build_row_source, execute_with_rows, get_table, insert_in_bulk
 from tezgah.core.context import get_member
 from tezgah.core.errors import InvalidInputError
 from tezgah.core.events import Resource
@@ -53,12 +55,21 @@ class StockChange:
         return is_processed and self.unit_cost is None and not self.is_reversal
 
 
-def post_stock_movements(reference: DocumentReference, changes: Sequence[StockChange]) -> None:
-    """Post changes, or raise insufficient_stock. Changes of zero are skipped."""
+def post_stock_movements(
+    reference: DocumentReference,
+    changes: Sequence[StockChange],
+    locked_products: Mapping[UUID, Product] | None = None,
+) -> None:
+    """Post changes, or raise insufficient_stock. Changes of zero are skipped.
+
+    locked_products is the result of lock_products, if the caller has locked them already.
+    """
     changes = [change for change in changes if change.qty]
     if not changes:
         return
-    products = lock_products({change.product_id for change in changes})
+    product_ids = {change.product_id for change in changes}
+    locked_products = locked_products or lock_products(product_ids)
+    products = {key: product for key, product in locked_products.items() if key in product_ids}
     previous_totals = {product.id: product.total_qty for product in products.values()}
     _update_balances(changes, products)
 
@@ -70,7 +81,7 @@ def post_stock_movements(reference: DocumentReference, changes: Sequence[StockCh
         refresh_critical_flag(product)
     send_critical_alerts(changed_products)
     flush_in_bulk(list(products.values()), DERIVED_PRODUCT_COLUMNS)
-    db.session.execute(insert(StockMovement).execution_options(render_nulls=True), rows)
+    insert_in_bulk(StockMovement, rows)
     mark_changed(Resource.STOCK)
 
 
@@ -124,14 +135,11 @@ def _update_balances(changes: Sequence[StockChange], products: dict[UUID, Produc
     for change in changes:
         net_qtys[change.product_id, change.warehouse_id] += change.qty
 
-    statement = insert(StockBalance)
-    balances = db.session.execute(
-        statement.on_conflict_do_update(
-            constraint="pk_stock_balances", set_={"qty": StockBalance.qty + statement.excluded.qty}
-        ).returning(StockBalance.product_id, StockBalance.warehouse_id, StockBalance.qty),
+    balances = execute_with_rows(
+        _build_balance_upsert(),
         [
             {"product_id": product_id, "warehouse_id": warehouse_id, "qty": qty}
-            for (product_id, warehouse_id), qty in sorted(net_qtys.items())
+            for (product_id, warehouse_id), qty in net_qtys.items()
         ],
     )
     negative_qtys = {
@@ -141,6 +149,16 @@ def _update_balances(changes: Sequence[StockChange], products: dict[UUID, Produc
     }
     if negative_qtys and not get_member().company.allow_negative_stock:
         raise _build_shortfall_error(negative_qtys, net_qtys, products)
+
+
+@cache
+def _build_balance_upsert() -> Executable:
+    balances = get_table(StockBalance)
+    names = ["product_id", "warehouse_id", "qty"]
+    statement = insert(balances).from_select(names, select(build_row_source(balances, names)))
+    return statement.on_conflict_do_update(
+        constraint="pk_stock_balances", set_={"qty": balances.c.qty + statement.excluded.qty}
+    ).returning(*balances.c[*names])
 
 
 def _build_shortfall_error(

@@ -79,10 +79,10 @@ def _deliver_item(
     item: DeliveredItem,
     **values: Any,
 ) -> None:
+    notify_delivery(order, delivery_type, [item])
     delivery = create_delivery(order, delivery_type, warehouse, [item], **values)
     refresh_progress(order)
     post_delivery(order, delivery, [item])
-    notify_delivery(order, delivery)
 
 
 def _compute_return_cost(order: SubcontractOrder, qty: Decimal) -> Decimal | None:
