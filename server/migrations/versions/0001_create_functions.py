@@ -11,6 +11,7 @@ def upgrade() -> None:
     if encoding != "UTF8":
         raise RuntimeError(f"the database in DATABASE_URL has encoding {encoding}, expected UTF8")
     op.execute("CREATE EXTENSION IF NOT EXISTS btree_gist")
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.execute(
         """
         CREATE FUNCTION fold_search(value text) RETURNS text

@@ -51,6 +51,17 @@ def test_partial_deliveries_add_up_to_the_suppliers_balance(api):
     assert get_total(api, "purchasing", "supplier")["amount"] == "15.02"
 
 
+def test_deliveries_left_after_a_reversal_add_up_to_the_suppliers_balance(api):
+    purchase = create_purchase(api, qty="1", unit_price="10.01")
+    receive_purchase(api, purchase, "0.5")
+    first_delivery, _ = receive_purchase(api, purchase, "0.5")["deliveries"]
+
+    reverse_delivery(api, first_delivery)
+
+    assert get_supplier_balance(api, purchase) == "-5.01"
+    assert get_total(api, "purchasing", "supplier")["amount"] == "5.01"
+
+
 def test_posting_at_half_past_one_is_dated_in_istanbul(app):
     with time_machine.travel(datetime(2027, 2, 17, 22, 30, tzinfo=UTC)):
         api = create_company(app)

@@ -66,7 +66,14 @@ class LedgerEntry(CompanyRecord):
         company_foreign_key("account_id", "accounts"),
         company_foreign_key("member_id", "members"),
         company_foreign_key("reverses_id", "ledger_entries"),
-        Index(None, "account_id", "date", "created_at", "id", postgresql_include=["amount"]),
+        Index(
+            None,
+            "account_id",
+            "date",
+            "created_at",
+            "id",
+            postgresql_include=["company_id", "amount"],
+        ),
         Index(None, "source_id"),
         CheckConstraint("amount <> 0", name="non_zero_amount"),
     )

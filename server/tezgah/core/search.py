@@ -1,3 +1,5 @@
+import re
+
 from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, or_, true
 
 
@@ -6,7 +8,13 @@ def match_search(search: str | None, *columns: SQLColumnExpression[str]) -> Colu
     return and_(
         true(),
         *(
-            or_(*(func.strpos(column, func.fold_search(word)) > 0 for column in columns))
+            or_(*(column.like(_build_pattern(word)) for column in columns))
             for word in (search or "").split()
         ),
     )
+
+
+def _build_pattern(word: str) -> ColumnElement[str]:
+    """LIKE, unlike strpos, can use a trigram index, and the planner can estimate its matches."""
+    escaped_word = re.sub(r"[\\%_]", r"\\\g<0>", word)
+    return func.fold_search(f"%{escaped_word}%")

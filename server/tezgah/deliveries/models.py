@@ -4,7 +4,7 @@ from enum import StrEnum
 from typing import ClassVar
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, UniqueConstraint, Uuid
+from sqlalchemy import CheckConstraint, Index, UniqueConstraint, Uuid, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, declared_attr, mapped_column
 
@@ -43,6 +43,13 @@ class DeliveryLine(CompanyRecord):
         company_foreign_key("product_id", "products"),
         UniqueConstraint("delivery_id", "line_id"),
         Index(None, "product_id"),
+        Index(
+            "ix_delivery_lines_report",
+            "company_id",
+            "created_at",
+            postgresql_where=text("amount IS NOT NULL"),
+            postgresql_include=["delivery_id", "product_id", "qty", "reversed_qty", "amount"],
+        ),
         CheckConstraint("qty > 0 AND reversed_qty BETWEEN 0 AND qty", name="valid_qty"),
     )
 
@@ -53,6 +60,8 @@ class DeliveryLine(CompanyRecord):
     product_id: Mapped[UUID]
     qty: Mapped[Decimal] = mapped_column(QUANTITY)
     reversed_qty: Mapped[Decimal] = mapped_column(QUANTITY, default=ZERO)
+    # Of a purchase only: the value of net_qty without VAT, which the purchasing report sums.
+    amount: Mapped[Decimal | None] = mapped_column(MONEY)
 
     product: Mapped[Product] = many_to_one("DeliveryLine.product_id", "Product")
 
@@ -88,7 +97,6 @@ class Delivery(CompanyRecord):
         company_foreign_key("member_id", "members"),
         UniqueConstraint("company_id", "no"),
         Index(None, "parent_id"),
-        Index(None, "company_id", "parent_type", "created_at"),
     )
 
     no: Mapped[str]

@@ -9,6 +9,8 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy.orm.attributes import set_committed_value
+
 from tezgah.accounts.models import LedgerEntryType
 from tezgah.accounts.posting import post_ledger_entry
 from tezgah.core.context import get_member
@@ -25,7 +27,6 @@ from tezgah.deliveries.models import (
     DeliveryType,
     SupplyOrder,
 )
-from tezgah.extensions import db
 from tezgah.media.services import attach_photos
 from tezgah.products.models import Product
 from tezgah.stock.models import MovementType
@@ -52,6 +53,7 @@ class DeliveredItem:
     product: Product
     qty: Decimal
     unit_cost: Decimal | None = None
+    amount: Decimal | None = None
 
 
 def create_delivery(
@@ -67,6 +69,8 @@ def create_delivery(
 ) -> Delivery:
     """Number and store a delivery; post_delivery then moves its stock and credits its amount."""
     attached_keys = attach_photos(photo_keys)
+    # Read for the response now, since later the number's lock makes other deliveries wait.
+    earlier_deliveries = list(order.deliveries)
     delivery = Delivery(
         no=allocate_document_number(DocumentPrefix.DELIVERY),
         parent_type=parent_type,
@@ -78,11 +82,18 @@ def create_delivery(
         amount=amount,
         member=get_member(),
         lines=[
-            DeliveryLine(line_id=item.line_id, position=index, product=item.product, qty=item.qty)
+            DeliveryLine(
+                line_id=item.line_id,
+                position=index,
+                product=item.product,
+                qty=item.qty,
+                amount=item.amount,
+            )
             for index, item in enumerate(items)
         ],
+        reversals=[],
     )
-    db.session.expire(order, ["deliveries"])
+    set_committed_value(order, "deliveries", [*earlier_deliveries, delivery])
     return add_record(delivery)
 
 

@@ -45,6 +45,7 @@ class MaintenanceRecord(CompanyRecord):
         company_foreign_key("member_id", "members"),
         company_foreign_key("resolved_by_id", "members"),
         UniqueConstraint("company_id", "no"),
+        Index(None, "company_id", "created_at", "id"),
         Index(None, "company_id", "kind", "created_at", "id"),
         Index(None, "company_id", "status", "machine_id"),
         Index(None, "company_id", "kind", "resolved_at", "id"),

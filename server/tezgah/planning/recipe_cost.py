@@ -8,7 +8,7 @@ from uuid import UUID
 
 from tezgah.core.decimals import round_half_up, round_money
 from tezgah.core.records import get_records
-from tezgah.planning.sources import Components, list_recipes
+from tezgah.planning.sources import Components, list_recipe_tree
 from tezgah.production.calculations import compute_material_cost
 from tezgah.products.models import Product
 
@@ -17,7 +17,7 @@ ONE_UNIT = Decimal(1)
 
 def get_recipe_cost(product_id: UUID) -> dict[str, Any]:
     """None is an unknown cost; a recipe with one unknown component has no known cost."""
-    recipes = select_subtree(list_recipes(), product_id)
+    recipes = list_recipe_tree(product_id)
     products = get_records(Product, recipes.keys())
     costs = roll_up_costs(recipes, {item.id: item.average_cost for item in products.values()})
     material_cost = costs[product_id] if recipes[product_id] else None
@@ -38,18 +38,6 @@ def get_recipe_cost(product_id: UUID) -> dict[str, Any]:
             for component_id, qty_per_unit in recipes[product_id]
         ],
     }
-
-
-def select_subtree(recipes: Mapping[UUID, Components], product_id: UUID) -> dict[UUID, Components]:
-    """Return the components of product_id and of every product under it; a leaf has none."""
-    subtree: dict[UUID, Components] = {}
-    pending_ids = [product_id]
-    while pending_ids:
-        current_id = pending_ids.pop()
-        if current_id not in subtree:
-            subtree[current_id] = recipes.get(current_id, [])
-            pending_ids.extend(component_id for component_id, _ in subtree[current_id])
-    return subtree
 
 
 def roll_up_costs(

@@ -10,6 +10,7 @@ from sqlalchemy import select, true
 from sqlalchemy.orm import aliased
 
 from tezgah.accounts.models import Account
+from tezgah.core.context import get_company_id
 from tezgah.extensions import db
 from tezgah.products.models import Product, RecipeLine, RecipeStep
 from tezgah.purchasing.models import PurchaseLine, PurchaseOrder, PurchaseStatus
@@ -27,6 +28,21 @@ def list_recipes() -> dict[UUID, Components]:
     for product_id in db.session.scalars(select(RecipeStep.product_id).where(RecipeStep.seq == 1)):
         recipes.setdefault(product_id, [])
     return dict(recipes)
+
+
+def list_recipe_tree(product_id: UUID) -> dict[UUID, Components]:
+    """Return the components of product_id and of every product under it; a leaf has none."""
+    lines = RecipeLine.__table__.c
+    select_lines = select(lines.product_id, lines.component_id, lines.qty_per_unit, lines.position)
+    tree = select_lines.where(
+        lines.company_id == get_company_id(), lines.product_id == product_id
+    ).cte(recursive=True)
+    tree = tree.union(select_lines.where(lines.product_id == tree.c.component_id))
+    recipes: dict[UUID, Components] = {product_id: []}
+    for line in db.session.execute(select(tree).order_by(tree.c.position)):
+        recipes.setdefault(line.product_id, []).append((line.component_id, line.qty_per_unit))
+        recipes.setdefault(line.component_id, [])
+    return recipes
 
 
 def list_last_subcontracts() -> dict[UUID, SubcontractOrder]:

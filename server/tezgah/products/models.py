@@ -47,6 +47,14 @@ class Product(CompanyRecord):
         UniqueConstraint("company_id", "code_key"),
         Index(None, "company_id", "name", "id"),
         Index("ix_products_critical_first", "company_id", text("(NOT is_critical)"), "name", "id"),
+        Index("ix_products_critical", "company_id", postgresql_where=text("is_critical")),
+        Index(None, "company_id", "category"),
+        Index(
+            None,
+            "search_text",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+        ),
     )
 
     code: Mapped[str] = mapped_column(TURKISH_TEXT)

@@ -1,12 +1,13 @@
 """Goods receipts of purchase orders, and their reversal."""
 
+from collections import defaultdict
 from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import exists, update
 
-from tezgah.core.decimals import compute_total
+from tezgah.core.decimals import ZERO, compute_total, round_money
 from tezgah.core.errors import InvalidInputError
 from tezgah.core.fields import format_plain_decimal
 from tezgah.core.records import check_all_found, flush_in_bulk, get_record, lock_record
@@ -62,6 +63,7 @@ def reverse_purchase_delivery(
         order.close_reason = None
     amount = _save_received_qtys(order)
     post_delivery_reversal(order, delivery, qtys, -amount, reason)
+    _refresh_delivered_amounts(order)
     _clear_reversed_costs({line.product_id for line in delivery.lines})
     return delivery
 
@@ -76,8 +78,27 @@ def _receive_line(line: PurchaseLine, values: dict[str, Any], field: str) -> Del
             field=field,
             remainingQty=format_plain_decimal(line.remaining_qty),
         )
+    amount = _compute_added_amount(line.received_qty, qty, line.unit_price)
     line.received_qty += qty
-    return DeliveredItem(line.id, line.product, qty, line.unit_price)
+    return DeliveredItem(line.id, line.product, qty, line.unit_price, amount)
+
+
+def _compute_added_amount(earlier_qty: Decimal, qty: Decimal, unit_price: Decimal) -> Decimal:
+    """Round cumulatively, as the ledger does, so that a line's deliveries add up to its total."""
+    return round_money((earlier_qty + qty) * unit_price) - round_money(earlier_qty * unit_price)
+
+
+def _refresh_delivered_amounts(order: PurchaseOrder) -> None:
+    """A reversal changes the rounding of the line's later deliveries too."""
+    unit_prices = {line.id: line.unit_price for line in order.lines}
+    earlier_qtys: dict[UUID, Decimal] = defaultdict(Decimal)
+    delivered_lines = [line for delivery in order.deliveries for line in delivery.lines]
+    for line in delivered_lines:
+        # A purchase line can be removed once all of its deliveries are reversed.
+        unit_price = unit_prices.get(line.line_id, ZERO)
+        line.amount = _compute_added_amount(earlier_qtys[line.line_id], line.net_qty, unit_price)
+        earlier_qtys[line.line_id] += line.net_qty
+    flush_in_bulk(delivered_lines, ["amount"])
 
 
 def _save_received_qtys(order: PurchaseOrder) -> Decimal:

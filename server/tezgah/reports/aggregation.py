@@ -68,13 +68,14 @@ def list_groups(report: Report, query: ReportQuery) -> list[Figures]:
     groups = select(*keys, *_sum_measures(report, facts, grouping)).group_by(*keys).subquery()
 
     name = grouping.model.name if grouping.model else null()
-    statement = select(groups, name.label("name"))
+    key = func.coalesce(cast(groups.c.key, Text), NO_KEY)
+    figures = [column for column in groups.c if column is not groups.c.key]
+    statement = select(key.label("key"), *figures, name.label("name")).select_from(groups)
     if grouping.model:
         statement = statement.outerjoin(grouping.model, grouping.model.id == groups.c.key)
     if query.group_by != "day":
         statement = statement.order_by(groups.c[report.measures[0]].desc().nulls_last())
-    rows = db.session.execute(statement.order_by(groups.c.key)).mappings()
-    return [{**row, "key": NO_KEY if row["key"] is None else str(row["key"])} for row in rows]
+    return [row._asdict() for row in db.session.execute(statement.order_by(groups.c.key))]
 
 
 def sum_groups(report: Report, groups: Sequence[Figures]) -> list[Figures]:
