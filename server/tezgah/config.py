@@ -42,8 +42,8 @@ def load_config() -> dict[str, Any]:
             "connect_args": {
                 "connect_timeout": DATABASE_CONNECT_TIMEOUT_SECONDS,
                 "options": (
-                    # JIT costs more than it saves here; the default page cost assumes hard disks.
-                    "-c jit=off -c random_page_cost=1.1 "
+                    # The defaults assume hard disks, little memory and queries that repay JIT.
+                    "-c jit=off -c random_page_cost=1.1 -c work_mem=16MB "
                     f"-c timezone=UTC -c statement_timeout={database_timeout}s "
                     f"-c idle_in_transaction_session_timeout={IDLE_TRANSACTION_TIMEOUT_SECONDS}s"
                 ),

@@ -277,16 +277,37 @@ def upgrade() -> None:
         sa.UniqueConstraint("company_id", "id", name=op.f("uq_products_company_id_id")),
     )
     op.create_index(
+        op.f("ix_products_company_id_category"),
+        "products",
+        ["company_id", "category"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_products_company_id_name_id"),
         "products",
         ["company_id", "name", "id"],
         unique=False,
     )
     op.create_index(
+        "ix_products_critical",
+        "products",
+        ["company_id"],
+        unique=False,
+        postgresql_where=sa.text("is_critical"),
+    )
+    op.create_index(
         "ix_products_critical_first",
         "products",
         ["company_id", sa.literal_column("(NOT is_critical)"), "name", "id"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_products_search_text"),
+        "products",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_table(
         "shift_templates",
@@ -452,12 +473,6 @@ def upgrade() -> None:
         sa.UniqueConstraint("company_id", "id", name=op.f("uq_deliveries_company_id_id")),
         sa.UniqueConstraint("company_id", "no", name=op.f("uq_deliveries_company_id_no")),
     )
-    op.create_index(
-        op.f("ix_deliveries_company_id_parent_type_created_at"),
-        "deliveries",
-        ["company_id", "parent_type", "created_at"],
-        unique=False,
-    )
     op.create_index(op.f("ix_deliveries_parent_id"), "deliveries", ["parent_id"], unique=False)
     op.create_table(
         "ledger_entries",
@@ -539,7 +554,7 @@ def upgrade() -> None:
         "ledger_entries",
         ["account_id", "date", "created_at", "id"],
         unique=False,
-        postgresql_include=["amount"],
+        postgresql_include=["company_id", "amount"],
     )
     op.create_index(
         op.f("ix_ledger_entries_source_id"), "ledger_entries", ["source_id"], unique=False
@@ -608,6 +623,12 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_maintenance_records")),
         sa.UniqueConstraint("company_id", "no", name=op.f("uq_maintenance_records_company_id_no")),
+    )
+    op.create_index(
+        op.f("ix_maintenance_records_company_id_created_at_id"),
+        "maintenance_records",
+        ["company_id", "created_at", "id"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_maintenance_records_company_id_kind_created_at_id"),
@@ -1221,6 +1242,7 @@ def upgrade() -> None:
         sa.Column("product_id", sa.Uuid(), nullable=False),
         sa.Column("qty", sa.Numeric(precision=38, scale=3), nullable=False),
         sa.Column("reversed_qty", sa.Numeric(precision=38, scale=3), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=38, scale=2), nullable=True),
         sa.CheckConstraint(
             "qty > 0 AND reversed_qty BETWEEN 0 AND qty", name=op.f("ck_delivery_lines_valid_qty")
         ),
@@ -1244,6 +1266,14 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_delivery_lines_product_id"), "delivery_lines", ["product_id"], unique=False
+    )
+    op.create_index(
+        "ix_delivery_lines_report",
+        "delivery_lines",
+        ["company_id", "created_at"],
+        unique=False,
+        postgresql_where=sa.text("amount IS NOT NULL"),
+        postgresql_include=["delivery_id", "product_id", "qty", "reversed_qty", "amount"],
     )
     op.create_table(
         "delivery_reversals",
