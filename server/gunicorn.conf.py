@@ -5,6 +5,8 @@ from typing import Any
 
 wsgi_app = "wsgi:app"
 worker_class = "gevent"
+# Its default path is shared by every gunicorn of one user.
+control_socket_disable = True
 
 
 def post_worker_init(worker: Any) -> None:

@@ -72,7 +72,8 @@ def _finish_load_without_redis(stack: Stack, load: Load, screen: OpenScreen) -> 
     screen.read_balance()
     load.wait_for_postings()
     load.stop()
-    assert {attempt.status for attempt in load.attempts} == {201}, "a posting needed Redis"
+    statuses = {attempt.status for attempt in load.attempts}
+    assert statuses == {201}, f"a posting failed without Redis: {statuses}"
 
 
 DRILLS = {

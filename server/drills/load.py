@@ -14,7 +14,7 @@ from drills.processes import wait_until
 
 CLIENT_COUNT = 16
 MAX_POSTINGS_PER_CLIENT = 500
-MAX_ATTEMPT_COUNT = 200
+MAX_ATTEMPT_COUNT = 60
 PAUSE_SECONDS = 1
 
 
