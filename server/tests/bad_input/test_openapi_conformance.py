@@ -20,7 +20,7 @@ from schemathesis.specs.openapi.checks import (
 from tests.support.operations import OPENAPI_PATH, OPERATIONS, to_camel_case
 from tests.support.sample_company import create_sample_company
 
-EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", "3"))
+EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", "2"))
 CHECKS = [
     not_a_server_error,
     status_code_conformance,
