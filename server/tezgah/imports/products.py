@@ -4,7 +4,7 @@ from collections.abc import Collection
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import select, union
+from sqlalchemy import select
 
 from tezgah.core.bulk import insert_in_bulk
 from tezgah.core.errors import ConflictError
@@ -18,8 +18,8 @@ from tezgah.imports.outcome import Outcome
 from tezgah.imports.records import assign_values
 from tezgah.imports.table import Entry, Table
 from tezgah.products.critical_level import refresh_critical_flag, send_critical_alerts
-from tezgah.products.models import UNIT_LABELS, Product, ProductType, RecipeLine, RecipeStep
-from tezgah.products.services import list_product_ids_in_use
+from tezgah.products.models import UNIT_LABELS, Product, ProductType
+from tezgah.products.services import list_product_ids_in_use, list_product_ids_with_recipe
 from tezgah.stock.documents import post_stock_document
 from tezgah.stock.models import StockDocumentType
 
@@ -90,13 +90,7 @@ def _check_type_changes(table: Table, updates: list[tuple[Product, Entry]]) -> N
         for product, entry in updates
         if entry.values.get("type") == ProductType.RAW != product.type
     }
-    ids_with_recipe = union(
-        *(
-            select(model.product_id).where(model.product_id.in_(list(new_raw_entries)))
-            for model in (RecipeLine, RecipeStep)
-        )
-    )
-    for product_id in db.session.scalars(ids_with_recipe):
+    for product_id in list_product_ids_with_recipe(list(new_raw_entries)):
         table.add_error(new_raw_entries[product_id], "type", "has_recipe")
 
 

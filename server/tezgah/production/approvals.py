@@ -36,7 +36,7 @@ def preview_approvals(entry_ids: Collection[UUID]) -> list[StockEffect]:
 
 
 def approve_entries(entry_ids: Collection[UUID]) -> Sequence[ProductionEntry]:
-    """Approve every entry in submission order, or none of them."""
+    """Approve every entry, or none of them."""
     entries = lock_entries(entry_ids, EntryStatus.PENDING)
     work_orders = {entry.work_order for entry in entries}
     lines = lock_order_lines(work_order.order_line_id for work_order in work_orders)
