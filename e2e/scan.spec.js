@@ -14,7 +14,7 @@ function getProductHeading(page) {
   return page.getByRole('heading', { name: 'DKP Sac', exact: true });
 }
 
-test("acceptance check 9: a product's shared QR image opens its detail", async ({
+test("acceptance 9: a product's shared QR image opens its detail", async ({
   page,
   api,
 }) => {
@@ -32,10 +32,7 @@ test("acceptance check 9: a product's shared QR image opens its detail", async (
   await expect(getProductHeading(page)).toBeVisible();
 });
 
-test('acceptance check 9: a foreign QR code is unknown', async ({
-  page,
-  api,
-}) => {
+test('acceptance 9: a foreign QR code is unknown', async ({ page, api }) => {
   await showQrCodeToCamera(page, 'https://example.com/menu');
   await openApp(page, api);
   await tap(page, 'QR okut');
