@@ -1,4 +1,4 @@
-"""Entry point of gunicorn, the flask command and Celery (celery -A wsgi.celery)."""
+"""Entry point of the flask command and Celery (celery -A wsgi.celery)."""
 
 from tezgah.app import create_app
 

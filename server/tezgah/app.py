@@ -21,7 +21,7 @@ from tezgah.core.tasks import init_celery
 from tezgah.delivery_actions.routes import blueprint as delivery_actions_blueprint
 from tezgah.documents.routes import blueprint as documents_blueprint
 from tezgah.exports.routes import blueprint as exports_blueprint
-from tezgah.extensions import db, jwt, limiter, mail, migrate
+from tezgah.extensions import db, jwt, limiter, mail
 from tezgah.health.routes import blueprint as health_blueprint
 from tezgah.home.routes import blueprint as home_blueprint
 from tezgah.imports.routes import blueprint as imports_blueprint
@@ -94,13 +94,17 @@ BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
 }
 
 
-def create_app() -> Flask:
+def create_app(*, has_migrations: bool = True) -> Flask:
     app = Flask("tezgah", static_folder=None)
     app.config.update(load_config())
 
     init_logging(app)
     db.init_app(app)
-    migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    if has_migrations:
+        # Imported here, since Alembic would add 7 MB to each gunicorn worker.
+        from flask_migrate import Migrate
+
+        Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     jwt.init_app(app)
     limiter.init_app(app)
     mail.init_app(app)

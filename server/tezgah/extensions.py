@@ -7,7 +7,6 @@ from flask_jwt_extended import JWTManager
 from flask_limiter import ApplicationLimit, Limiter
 from flask_limiter.util import get_remote_address
 from flask_mail import Mail
-from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import MetaData
 from sqlalchemy.orm import DeclarativeBase
@@ -41,4 +40,3 @@ db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": Fal
 jwt = JWTManager()
 limiter = Limiter(get_remote_address, application_limits=[_session_limit])
 mail = Mail()
-migrate = Migrate()

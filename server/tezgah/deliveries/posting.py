@@ -72,7 +72,6 @@ def create_delivery(
     # Read for the response now, since later the number's lock makes other deliveries wait.
     earlier_deliveries = list(order.deliveries)
     delivery = Delivery(
-        no=allocate_document_number(DocumentPrefix.DELIVERY),
         parent_type=parent_type,
         parent_id=order.id,
         warehouse=warehouse,
@@ -93,6 +92,7 @@ def create_delivery(
         ],
         reversals=[],
     )
+    delivery.no = allocate_document_number(DocumentPrefix.DELIVERY)
     set_committed_value(order, "deliveries", [*earlier_deliveries, delivery])
     return add_record(delivery)
 

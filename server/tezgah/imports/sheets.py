@@ -11,7 +11,6 @@ from typing import Any
 from zipfile import ZipFile
 
 from charset_normalizer import from_bytes
-from openpyxl import load_workbook
 
 from tezgah.core.errors import ApiError, InvalidInputError, TooLargeError
 from tezgah.imports.cells import Cell
@@ -109,6 +108,9 @@ def _build_text_cell(value: str) -> Cell | None:
 
 
 def _read_workbook(content: bytes, score_head: HeadScorer) -> Sheet:
+    # Imported here, since it adds 6 MB to a worker and imports are rare.
+    from openpyxl import load_workbook
+
     try:
         _check_archive(content)
         workbook = load_workbook(BytesIO(content), read_only=True, data_only=True, keep_links=False)
