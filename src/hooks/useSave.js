@@ -10,11 +10,7 @@ import {
   getChangedValues,
   validateForm,
 } from '../utils/forms';
-import {
-  hideErrorToast,
-  showErrorToast,
-  showSuccessToast,
-} from '../utils/toast';
+import { hideToast, showErrorToast, showSuccessToast } from '../utils/toast';
 
 /**
  * Sends a change. Returns { submit, isPending, error, result, reset }.
@@ -79,7 +75,7 @@ export function useSave(sendRequest, options = {}) {
       return;
     }
     if (hasFailed.current) {
-      hideErrorToast();
+      hideToast();
     }
     isSending.current = true;
     hasFailed.current = false;
@@ -100,7 +96,7 @@ export function useSave(sendRequest, options = {}) {
   useEffect(
     () => () => {
       if (hasFailed.current) {
-        hideErrorToast();
+        hideToast();
       }
     },
     [],

@@ -4,7 +4,7 @@ import { downloadFile } from '../api/media';
 import { useServices } from '../services/ServicesContext';
 import { describeError } from '../utils/errors';
 import { sanitizeFileName } from '../utils/fileNames';
-import { hideErrorToast, showErrorToast } from '../utils/toast';
+import { hideToast, showErrorToast } from '../utils/toast';
 
 /** Returns { share(path, params), isPending }: downloads an API path and opens the share sheet. */
 export function useShareFile() {
@@ -16,7 +16,7 @@ export function useShareFile() {
     },
     onError: (error, request) => {
       function retry() {
-        hideErrorToast();
+        hideToast();
         download.mutate(request);
       }
       showErrorToast({

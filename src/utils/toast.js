@@ -18,6 +18,6 @@ export function showErrorToast({ title, description, onRetry }) {
   });
 }
 
-export function hideErrorToast() {
+export function hideToast() {
   Toast.hide();
 }

@@ -1,4 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hideToast } from '../../utils/toast';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { EffectList } from '../EffectList';
@@ -22,6 +24,12 @@ export function ConfirmSheet({
 }) {
   const { t } = useTranslation();
   const close = () => !save?.isPending && onClose();
+
+  // An earlier toast would cover the effects that the user is asked to confirm.
+  useEffect(() => {
+    hideToast();
+  }, []);
+
   return (
     <Sheet
       title={title}

@@ -15,7 +15,7 @@ import { useAssignShift, useRemoveShift } from '../../hooks/usePersonnel';
 import { colors, sizes } from '../../theme';
 import { joinParts } from '../../utils/format';
 import { formatTimeRange } from '../../utils/shifts';
-import { hideErrorToast } from '../../utils/toast';
+import { hideToast } from '../../utils/toast';
 import { ShiftBadge } from './ShiftBadge';
 import { formatTemplateTimes } from './shiftTemplates';
 import { formatWeekday } from './weeks';
@@ -83,7 +83,7 @@ function ShiftChoices({ values, choices, templates, onAssigned }) {
   const assign = useAssignShift({
     onSuccess: onAssigned,
     // The sheet shows an overlap itself, where the toast would cover the choices.
-    onError: error => error.code === 'shift_overlap' && hideErrorToast(),
+    onError: error => error.code === 'shift_overlap' && hideToast(),
   });
 
   function assignTemplate(template) {

@@ -21,7 +21,7 @@ import {
   useShiftTemplates,
 } from '../../hooks/usePersonnel';
 import { colors, sizes } from '../../theme';
-import { hideErrorToast, showSuccessToast } from '../../utils/toast';
+import { hideToast, showSuccessToast } from '../../utils/toast';
 import { DayPicker } from './DayPicker';
 import { OverlapSheet } from './OverlapSheet';
 import { useNoPersonsState } from './PersonList';
@@ -91,7 +91,7 @@ function AssignForm({ weekStart, personIds, templates, onSuccess }) {
     onSuccess,
     onError: error => {
       if (error.code === 'shift_overlap') {
-        hideErrorToast();
+        hideToast();
         setConflicts(error.details.conflicts);
       }
     },

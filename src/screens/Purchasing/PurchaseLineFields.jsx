@@ -23,7 +23,10 @@ export function PurchaseLineFields({ form, path, line }) {
   useEffect(() => {
     const name = `${path}.unitPrice`;
     if (lastPrice && !query.isFetching && form.getValues(name) === null) {
-      form.setValue(name, lastPrice, { shouldDirty: true });
+      form.setValue(name, lastPrice, {
+        shouldDirty: true,
+        shouldValidate: true,
+      });
     }
   }, [form, path, lastPrice, query.isFetching]);
 
