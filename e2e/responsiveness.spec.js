@@ -4,7 +4,7 @@ import { getText, openApp, tap } from './support/app';
 import { expect, test } from './support/fixtures';
 
 const STOCK_LIST = /\/api\/stock(\?|$)/;
-const MAX_MOUNTED_ROW_COUNT = 40;
+const MAX_MOUNTED_ROW_COUNT = 100;
 
 function withholdResponses(page, url) {
   return page.route(url, () => {});

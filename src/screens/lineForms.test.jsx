@@ -56,8 +56,8 @@ test.each([
     renderScreen(component, { params: { id: 'document-1' } });
     const fields = await screen.findAllByLabelText(label);
     mockRenderedCardIds.clear();
-    // "lines.1" is also a prefix of the field names of lines 10 to 19.
-    await act(async () => fireEvent.changeText(fields[1], '55'));
+    // useWatch matches by prefix, so a watch of "lines.1" would see this change too.
+    await act(async () => fireEvent.changeText(fields[10], '55'));
 
     expect(mockRenderedCardIds.size).toBe(expectedCardCount);
   },

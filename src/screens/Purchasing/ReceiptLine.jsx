@@ -18,7 +18,7 @@ export function ReceiptLine({ form, path, line, scan }) {
   const { control } = form;
   const { name, unit } = line.product;
   const qtyName = `${path}.qty`;
-  const { qty, raise } = useWatch({ control, name: path });
+  const [qty, raise] = useWatch({ control, name: [qtyName, `${path}.raise`] });
   const orderedQty = toBig(line.receivedQty).plus(toBig(qty)).toFixed();
   const isExcess = toBig(qty).gt(line.remainingQty);
   const isRaised = raise?.qty === qty && raise.orderedQty === orderedQty;

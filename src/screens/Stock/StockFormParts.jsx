@@ -13,9 +13,9 @@ import { listDocumentEffects } from './documentEffects';
 /** A line's quantity, with the balance in the form's warehouse before and after it. */
 export function LineQuantityField({ control, path, product }) {
   const { t } = useTranslation();
-  const [warehouseId, line] = useWatch({
+  const [warehouseId, qty, direction] = useWatch({
     control,
-    name: ['warehouseId', path],
+    name: ['warehouseId', `${path}.qty`, `${path}.direction`],
   });
   const item = useStockItems({ productId: product.id }).data?.[0];
   return (
@@ -27,10 +27,10 @@ export function LineQuantityField({ control, path, product }) {
         accessibilityLabel={t('stock.qtyOf', { name: product.name })}
         isRequired
       />
-      {Boolean(item && warehouseId && line) && (
+      {Boolean(item && warehouseId) && (
         <Availability
           qty={getWarehouseQty(item, warehouseId)}
-          change={line.direction ? getSignedQty(line) : '0'}
+          change={direction ? getSignedQty({ qty, direction }) : '0'}
           unit={product.unit}
         />
       )}
