@@ -68,6 +68,7 @@ def _build_line(product: Product, values: dict[str, Any], index: int) -> OrderLi
         qty=values["qty"],
         unit_price=get_unit_price(values, product.sales_price, index),
         shipped_qty=ZERO,
+        planned_qty=ZERO,
     )
 
 
