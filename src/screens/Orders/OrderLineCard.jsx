@@ -80,7 +80,11 @@ function UncoveredQty({ line }) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: 0, paddingVertical: spacing.sm, marginVertical: -spacing.sm },
+  header: {
+    paddingHorizontal: 0,
+    paddingVertical: spacing.sm,
+    marginVertical: -spacing.sm,
+  },
   strip: { paddingHorizontal: 0 },
   action: { marginVertical: -spacing.sm },
 });
