@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
   chip: {
     minHeight: 36,
     minWidth: sizes.touchTarget,
-    maxWidth: 260,
+    maxWidth: 296,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -34,6 +34,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   row: { justifyContent: 'space-between' },
-  label: { maxWidth: '55%' },
-  value: { flex: 1 },
+  label: { flexShrink: 1 },
+  value: { maxWidth: '66%' },
 });

@@ -20,17 +20,21 @@ export function ListRow({
     <Touchable style={styles.row} {...props}>
       <Row>
         {leading}
-        <Column fill gap="none">
-          <AppText variant="title" color={titleColor} numberOfLines={3}>
-            {title}
-          </AppText>
-          {Boolean(subtitle) && <AppText variant="caption">{subtitle}</AppText>}
-        </Column>
-        {Boolean(trailing) && (
-          <Column gap="xs" align="flex-end" style={styles.trailing}>
-            {trailing}
+        <Row fill wrap style={styles.content}>
+          <Column gap="none" style={styles.texts}>
+            <AppText variant="title" color={titleColor} numberOfLines={3}>
+              {title}
+            </AppText>
+            {Boolean(subtitle) && (
+              <AppText variant="caption">{subtitle}</AppText>
+            )}
           </Column>
-        )}
+          {Boolean(trailing) && (
+            <Column gap="xs" align="flex-end" style={styles.trailing}>
+              {trailing}
+            </Column>
+          )}
+        </Row>
         {hasChevron && <ChevronRight size={20} color={colors.textSecondary} />}
       </Row>
       {children}
@@ -46,5 +50,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 14,
   },
-  trailing: { maxWidth: '55%' },
+  // A trailing element that leaves the texts too little width moves under them.
+  content: { justifyContent: 'flex-end', rowGap: 0 },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  trailing: { maxWidth: '100%' },
 });

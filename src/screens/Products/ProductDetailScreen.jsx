@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card, RowGroup } from '../../components/Card';
@@ -132,8 +133,8 @@ function TotalStockCard({ product }) {
   const { totalQty, criticalLevel, isCritical, unit } = product;
   return (
     <Card>
-      <Row>
-        <Column fill gap="xs" align="flex-start">
+      <Row wrap style={styles.summary}>
+        <Column gap="xs" align="flex-start" style={styles.total}>
           <AppText variant="caption">{t('products.totalStock')}</AppText>
           <QuantityText
             variant={totalQty.length > MAX_FIGURE_LENGTH ? 'display' : 'figure'}
@@ -219,3 +220,8 @@ function FactSection({ overview: { product, averageCost } }) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { justifyContent: 'space-between' },
+  total: { maxWidth: '100%' },
+});
