@@ -82,14 +82,16 @@ def _sort_consumers_first(items: Mapping[UUID, PlanItem]) -> list[PlanItem]:
     Recipes have no cycles, but subcontracts can form one, as when a part returns under its own
     code. Such a subcontract adds no stock, so its product is bought instead.
     """
-    items = dict(items)
+    # The sorter hashes each key many times, and an int hashes far faster than a UUID.
+    nodes = {item.id.int: item for item in items.values()}
     while True:
-        graph = {item.id: [input_id for input_id, _ in item.inputs] for item in items.values()}
+        graph = {key: [input_id.int for input_id, _ in item.inputs] for key, item in nodes.items()}
         try:
             inputs_first = list(TopologicalSorter(graph).static_order())
         except CycleError as error:
-            cycle = (items[item_id] for item_id in error.args[1])
-            item = next(item for item in cycle if item.method == SupplyMethod.SUBCONTRACT)
-            items[item.id] = replace(item, method=SupplyMethod.PURCHASE, inputs=())
+            key = next(
+                key for key in error.args[1] if nodes[key].method == SupplyMethod.SUBCONTRACT
+            )
+            nodes[key] = replace(nodes[key], method=SupplyMethod.PURCHASE, inputs=())
         else:
-            return [items[item_id] for item_id in reversed(inputs_first)]
+            return [nodes[key] for key in reversed(inputs_first)]

@@ -3,10 +3,11 @@
 from collections import defaultdict
 from collections.abc import Collection
 from decimal import Decimal
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select, true
+from sqlalchemy import Text, select, true
 from sqlalchemy.orm import aliased
 
 from tezgah.accounts.models import Account
@@ -22,11 +23,18 @@ Components = list[tuple[UUID, Decimal]]
 def list_recipes() -> dict[UUID, Components]:
     """Return the (component_id, qty_per_unit) of each product with components or steps."""
     recipes: dict[UUID, Components] = defaultdict(list)
-    lines = select(RecipeLine.product_id, RecipeLine.component_id, RecipeLine.qty_per_unit)
+    # An id stands in many lines, and parsing it each time would be most of the work.
+    parse_id = cache(UUID)
+    lines = select(
+        RecipeLine.product_id.cast(Text),
+        RecipeLine.component_id.cast(Text),
+        RecipeLine.qty_per_unit,
+    )
     for product_id, component_id, qty_per_unit in db.session.execute(lines):
-        recipes[product_id].append((component_id, qty_per_unit))
-    for product_id in db.session.scalars(select(RecipeStep.product_id).where(RecipeStep.seq == 1)):
-        recipes.setdefault(product_id, [])
+        recipes[parse_id(product_id)].append((parse_id(component_id), qty_per_unit))
+    first_steps = select(RecipeStep.product_id.cast(Text)).where(RecipeStep.seq == 1)
+    for product_id in db.session.scalars(first_steps):
+        recipes.setdefault(parse_id(product_id), [])
     return dict(recipes)
 
 
