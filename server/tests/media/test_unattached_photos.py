@@ -10,7 +10,7 @@ from tezgah.media import tasks
 def run_deletion(monkeypatch, *, days_later):
     run_time = get_current_time() + timedelta(days=days_later)
     monkeypatch.setattr(tasks, "get_current_time", lambda: run_time)
-    tasks.delete_unattached_photos.delay().get()
+    tasks.delete_unattached_photos()
 
 
 def test_photo_of_an_unsaved_form_is_deleted_after_a_week(app, api, monkeypatch):
