@@ -42,6 +42,11 @@ export function formatDate(date, pattern = 'dd.MM.yyyy') {
   return format(parseISO(date), pattern, { locale: tr });
 }
 
+/** Pzt. date-fns abbreviates Saturday as "Cts", while Turkish calendars write "Cmt". */
+export function formatShortWeekday(date) {
+  return t('dates.weekdays', { returnObjects: true })[parseISO(date).getDay()];
+}
+
 /** 09:12 */
 export function formatTime(timestamp) {
   return toIstanbulText(timestamp).slice(11, 16);

@@ -1,29 +1,39 @@
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
-import { formatDate, toApiDate } from '../../utils/dates';
+import { formatDate, formatShortWeekday, toApiDate } from '../../utils/dates';
 import { toBig } from '../../utils/decimals';
 
 // The first period whose maxDayCount covers the range keeps the chart under about 37 bars.
 const PERIODS = [
-  { name: 'day', maxDayCount: 7, pattern: 'EEE', getKey: date => date },
-  { name: 'day', maxDayCount: 31, pattern: 'dd.MM', getKey: date => date },
+  {
+    name: 'day',
+    maxDayCount: 7,
+    formatLabel: formatShortWeekday,
+    getKey: date => date,
+  },
+  {
+    name: 'day',
+    maxDayCount: 31,
+    formatLabel: date => formatDate(date, 'dd.MM'),
+    getKey: date => date,
+  },
   {
     name: 'week',
     maxDayCount: 120,
-    pattern: 'dd.MM',
+    formatLabel: date => formatDate(date, 'dd.MM'),
     getKey: date => toApiDate(startOfISOWeek(parseISO(date))),
   },
   {
     name: 'month',
     maxDayCount: 366,
-    pattern: 'MMM',
+    formatLabel: date => formatDate(date, 'MMM'),
     getKey: date => date.slice(0, 7),
   },
   {
     name: 'month',
     maxDayCount: Infinity,
-    pattern: 'MMM yy',
+    formatLabel: date => formatDate(date, 'MMM yy'),
     getKey: date => date.slice(0, 7),
   },
 ];
@@ -44,7 +54,7 @@ export function buildChartBuckets(range, days, measure) {
   for (const date of dates) {
     const key = period.getKey(date);
     const bucket = buckets.get(key) ?? {
-      label: formatDate(date, period.pattern),
+      label: period.formatLabel(date),
       value: toBig(0),
     };
     buckets.set(key, {
