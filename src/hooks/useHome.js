@@ -11,6 +11,7 @@ export function useHome() {
       'machines',
       'members',
       'orders',
+      'personnel',
       'production',
       'products',
       'purchases',

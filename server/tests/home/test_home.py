@@ -9,6 +9,7 @@ from tests.support.master_data import adjust_stock, create_product
 from tests.support.orders import build_line, create_cabinet, create_order
 from tests.support.production import create_assembly, create_work_order, submit_entry
 from tests.support.purchasing import create_purchase, receive_purchase
+from tests.support.shifts import assign_shifts, create_person, create_template
 from tests.support.subcontracting import create_subcontract, send_subcontract
 from tezgah.core.clock import get_business_date
 
@@ -123,6 +124,50 @@ def test_statement_count_does_not_grow_with_documents(app, api):
         create_due_order(api)
 
     assert count_statements(app, lambda: api.get("/home")) == statement_count
+
+
+@pytest.mark.parametrize(
+    ("module", "expected"),
+    [("production", {"openCards"}), ("personnel", {"shiftCrews"}), ("stock", set())],
+)
+def test_member_receives_only_the_agenda_of_their_module(api, module, expected):
+    home = create_member(api, module).get("/home")
+
+    assert home.keys() & {"openCards", "shiftCrews"} == expected
+
+
+def test_admin_receives_no_agenda(api):
+    assert api.get("/home").keys().isdisjoint({"openCards", "shiftCrews"})
+
+
+def test_open_cards_start_with_the_active_card(api):
+    assembly = create_assembly(api, (create_product(api), "1"))
+    waiting_id, active_id = (create_work_order(api, assembly)["cards"][0]["id"] for _ in range(2))
+    api.post(f"/operation-cards/{active_id}/start")
+
+    cards = create_member(api, "production").get("/home")["openCards"]
+
+    assert [card["id"] for card in cards] == [active_id, waiting_id]
+
+
+def test_shift_crews_cover_today_and_tomorrow(api):
+    dates = [format_date(day_offset) for day_offset in (-1, 0, 1, 2)]
+    assign_shifts(api, [create_person(api)], create_template(api), dates)
+
+    crews = create_member(api, "personnel").get("/home")["shiftCrews"]
+
+    assert [crew["date"] for crew in crews] == dates[1:3]
+
+
+def test_shift_crew_names_the_persons_of_the_own_company(api, other_api):
+    persons = [create_person(api, name) for name in ("Deniz", "Çağla")]
+    assign_shifts(api, persons, create_template(api), [format_date(0)])
+    other_persons = [create_person(other_api)]
+    assign_shifts(other_api, other_persons, create_template(other_api), [format_date(0)])
+
+    (crew,) = create_member(api, "personnel").get("/home")["shiftCrews"]
+
+    assert crew["personNames"] == ["Çağla", "Deniz"]
 
 
 def test_checklist_marks_the_finished_steps(api, other_api):

@@ -3,6 +3,7 @@ from marshmallow import fields
 from tezgah.core.fields import OPTIONAL, Choice, Quantity
 from tezgah.core.references import RefType
 from tezgah.core.schemas import ApiSchema
+from tezgah.production.schemas import CardSchema
 from tezgah.products.models import Unit
 
 
@@ -39,8 +40,20 @@ class SetupStepsSchema(ApiSchema):
     team = fields.Boolean()
 
 
+class ShiftCrewSchema(ApiSchema):
+    name = fields.String()
+    date = fields.Date()
+    starts_at = fields.DateTime()
+    ends_at = fields.DateTime()
+    person_names = fields.List(fields.String())
+
+
 class HomeSchema(ApiSchema):
+    """openCards and shiftCrews are omitted for an admin, and without their module."""
+
     counts = fields.Nested(HomeCountsSchema)
     unread_count = fields.Integer()
     due_groups = fields.Nested(DueGroupSchema, many=True)
     setup_steps = fields.Nested(SetupStepsSchema, allow_none=True)
+    open_cards = fields.Nested(CardSchema, many=True, metadata=OPTIONAL)
+    shift_crews = fields.Nested(ShiftCrewSchema, many=True, metadata=OPTIONAL)

@@ -8,6 +8,7 @@ from tezgah.core.context import get_member
 from tezgah.core.identity import Invite, InviteStatus, Member
 from tezgah.core.modules import Module
 from tezgah.extensions import db
+from tezgah.home.agenda import get_agenda
 from tezgah.home.due_documents import list_due_groups
 from tezgah.maintenance.models import UNRESOLVED_STATUSES, MaintenanceKind, MaintenanceRecord
 from tezgah.notifications.inbox import count_unread
@@ -24,6 +25,7 @@ def get_home() -> dict[str, Any]:
         "unread_count": count_unread(),
         "due_groups": list_due_groups(member),
         "setup_steps": _get_setup_steps(member),
+        **get_agenda(member),
     }
 
 

@@ -13,7 +13,9 @@ import { describeError } from '../../utils/errors';
 import { DueDocuments } from './DueDocuments';
 import { HomeHeader } from './HomeHeader';
 import { ModuleGrid } from './ModuleGrid';
+import { OpenCards } from './OpenCards';
 import { SetupChecklist } from './SetupChecklist';
+import { ShiftCrews } from './ShiftCrews';
 
 /** The tiles and the scanner need no response, so they work while Home loads or fails. */
 export function HomeScreen({ navigation }) {
@@ -41,6 +43,8 @@ export function HomeScreen({ navigation }) {
         {home?.setupSteps && <SetupChecklist steps={home.setupSteps} />}
         <ModuleGrid />
         {home && <DueDocuments groups={home.dueGroups} />}
+        {home?.openCards && <OpenCards cards={home.openCards} />}
+        {home?.shiftCrews && <ShiftCrews crews={home.shiftCrews} />}
       </ScrollContent>
       <OfflineBanner />
       <Footer>

@@ -74,6 +74,38 @@ describe('Home', () => {
     await expectText('route: PurchaseDetail');
   });
 
+  test('an open operation card opens its screen', async () => {
+    const card = {
+      id: 'card-1',
+      name: 'Büküm',
+      status: 'active',
+      workOrderNo: 'IE-1',
+      product: { name: 'Pano Gövdesi', unit: 'pcs' },
+      targetQty: '60',
+      goodQty: '44',
+      pendingQty: '0',
+    };
+    replyWithHome({ openCards: [card] });
+    renderScreen(HomeScreen, { otherRoutes: ['OperationCard'] });
+    await press(/Büküm/);
+
+    await expectText('route: OperationCard');
+  });
+
+  test('a shift names its first four persons and counts the others', async () => {
+    const crew = {
+      name: 'Sabah',
+      date: getToday(),
+      startsAt: `${getToday()}T05:00:00Z`,
+      endsAt: `${getToday()}T13:00:00Z`,
+      personNames: ['A', 'B', 'C', 'D', 'E', 'F'],
+    };
+    replyWithHome({ shiftCrews: [crew] });
+    renderScreen(HomeScreen);
+
+    await expectText(/A, B, C, D ve 2 kişi daha/);
+  });
+
   test('the checklist leads to the product import', async () => {
     replyWithHome({
       setupSteps: { products: false, stock: false, recipe: false, team: true },

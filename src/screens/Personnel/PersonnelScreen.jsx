@@ -10,14 +10,14 @@ import { ClearWeekSheet } from './ClearWeekSheet';
 import { PersonList } from './PersonList';
 import { ShiftTemplateList } from './ShiftTemplateList';
 import { WeeklyPlan } from './WeeklyPlan';
-import { getCurrentWeekStart } from './weeks';
+import { getWeekStart } from './weeks';
 
 const TABS = ['plan', 'persons', 'templates'];
 
-export function PersonnelScreen() {
+export function PersonnelScreen({ route }) {
   const { t } = useTranslation();
   const [tab, setTab] = useState('plan');
-  const [weekStart, setWeekStart] = useState(getCurrentWeekStart);
+  const [weekStart, setWeekStart] = useState(getWeekStart(route.params?.date));
   return (
     <Screen
       title={t('personnel.title')}

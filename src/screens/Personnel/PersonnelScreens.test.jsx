@@ -7,9 +7,9 @@ import { PersonnelScreen } from './PersonnelScreen';
 import { ShiftAssignScreen } from './ShiftAssignScreen';
 import { ShiftTemplateFormScreen } from './ShiftTemplateFormScreen';
 import { abbreviateTemplate } from './shiftTemplates';
-import { addWeeks, formatWeek, getCurrentWeekStart } from './weeks';
+import { addWeeks, formatWeek, getWeekStart } from './weeks';
 
-const WEEK_START = getCurrentWeekStart();
+const WEEK_START = getWeekStart();
 const TEMPLATE = {
   id: 'template-1',
   name: 'Gece',

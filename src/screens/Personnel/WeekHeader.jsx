@@ -12,12 +12,7 @@ import { getToday } from '../../utils/dates';
 import { DayLabel } from './DayLabel';
 import { PLAN_GUTTER } from './PlanRow';
 import { formatTemplateLabel, getTemplateTone } from './shiftTemplates';
-import {
-  addWeeks,
-  formatWeek,
-  getCurrentWeekStart,
-  listWeekDates,
-} from './weeks';
+import { addWeeks, formatWeek, getWeekStart, listWeekDates } from './weeks';
 
 /** The week switcher, the legend and the day columns, which stay above the grid. */
 export function WeekHeader({ weekStart, templates, onWeekChange }) {
@@ -57,7 +52,7 @@ export function WeekHeader({ weekStart, templates, onWeekChange }) {
 
 function WeekSwitcher({ weekStart, onWeekChange }) {
   const { t } = useTranslation();
-  const currentWeekStart = getCurrentWeekStart();
+  const currentWeekStart = getWeekStart();
   const isCurrent = weekStart === currentWeekStart;
   return (
     <Row gap="none">

@@ -9,8 +9,8 @@ import {
 
 const WEEK_DAY_COUNT = 7;
 
-export function getCurrentWeekStart() {
-  return toApiDate(startOfISOWeek(parseISO(getToday())));
+export function getWeekStart(date = getToday()) {
+  return toApiDate(startOfISOWeek(parseISO(date)));
 }
 
 export function addWeeks(weekStart, weekCount) {
