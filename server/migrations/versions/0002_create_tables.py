@@ -301,14 +301,6 @@ def upgrade() -> None:
         ["company_id", sa.literal_column("(NOT is_critical)"), "name", "id"],
         unique=False,
     )
-    op.create_index(
-        op.f("ix_products_search_text"),
-        "products",
-        ["search_text"],
-        unique=False,
-        postgresql_using="gin",
-        postgresql_ops={"search_text": "gin_trgm_ops"},
-    )
     op.create_table(
         "shift_templates",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1270,10 +1262,17 @@ def upgrade() -> None:
     op.create_index(
         "ix_delivery_lines_report",
         "delivery_lines",
-        ["company_id", "created_at"],
+        ["company_id", sa.text("date(timezone('Europe/Istanbul', created_at))")],
         unique=False,
         postgresql_where=sa.text("amount IS NOT NULL"),
-        postgresql_include=["delivery_id", "product_id", "qty", "reversed_qty", "amount"],
+        postgresql_include=[
+            "created_at",
+            "delivery_id",
+            "product_id",
+            "qty",
+            "reversed_qty",
+            "amount",
+        ],
     )
     op.create_table(
         "delivery_reversals",
@@ -1966,3 +1965,32 @@ def upgrade() -> None:
         ["work_order_id", "created_at", "id"],
         unique=False,
     )
+    op.create_table(
+        "ledger_month_totals",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("month", sa.Date(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=38, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "account_id"],
+            ["accounts.company_id", "accounts.id"],
+            name=op.f("fk_ledger_month_totals_company_id_account_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_ledger_month_totals_company_id")
+        ),
+        sa.PrimaryKeyConstraint("account_id", "month", name=op.f("pk_ledger_month_totals")),
+    )
+    for table_name in (
+        *("accounts", "customer_orders", "maintenance_records", "operation_cards", "products"),
+        *("purchase_orders", "sales_receipts", "subcontract_orders", "work_orders"),
+    ):
+        op.create_index(
+            op.f(f"ix_{table_name}_search_text"),
+            table_name,
+            ["search_text"],
+            unique=False,
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+            postgresql_with={"gin_pending_list_limit": 128},
+        )

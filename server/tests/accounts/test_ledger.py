@@ -44,6 +44,14 @@ def test_brought_forward_is_the_balance_before_the_range(api, account):
     assert get_ledger(api, account, **{"from": "2026-02-02"})["broughtForward"] == "9000.00"
 
 
+def test_backdated_entry_changes_the_balances_after_it(api, account):
+    record_payment(api, account, "in", "500", date="2026-01-31")
+
+    ledger = get_ledger(api, account, to="2026-02-01")
+
+    assert list_balances(ledger) == ["8500.00", "9500.00", "10000.00"]
+
+
 def test_reversed_entry_stays_in_the_ledger_and_is_marked(api, account):
     reverse_payment(api, record_payment(api, account, "out", "50"))
 

@@ -12,6 +12,7 @@ CORRUPTIONS = {
     "quantity at subcontractors": ("products", "at_subcontractor_qty = 7"),
     "account balance": ("accounts", "balance = balance + 0.01"),
     "account debit total": ("accounts", "debit_total = 0"),
+    "account month total": ("ledger_month_totals", "amount = amount + 0.01"),
     "payment amount": ("payments", "amount = amount * 2"),
     "delivery line quantity": ("delivery_lines", "qty = qty + 1"),
     "received quantity": ("purchase_lines", "received_qty = 2"),

@@ -1,14 +1,14 @@
 """An account's ledger, with running balances."""
 
 from dataclasses import dataclass
-from datetime import date
+from datetime import date, timedelta
 from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, func, literal, select, tuple_
 
-from tezgah.accounts.models import Account, LedgerEntry
+from tezgah.accounts.models import Account, LedgerEntry, LedgerMonthTotal
 from tezgah.core.decimals import ZERO
 from tezgah.core.pagination import Page, PageRequest, paginate
 from tezgah.core.records import get_record
@@ -42,7 +42,9 @@ def select_ledger_entries(
 
 
 def get_brought_forward(account_id: UUID, from_date: date | None) -> Decimal:
-    return _get_balance_without(account_id, LedgerEntry.date >= from_date) if from_date else ZERO
+    if not from_date:
+        return ZERO
+    return _get_balance_without(account_id, from_date, LedgerEntry.date >= from_date)
 
 
 def list_ledger(
@@ -64,7 +66,7 @@ def _build_rows(account_id: UUID, entries: list[LedgerEntry]) -> list[LedgerRow]
     if not entries:
         return []
     newest_key = tuple_(*(literal(getattr(entries[0], column.key)) for column in LEDGER_ORDER))
-    balance = _get_balance_without(account_id, tuple_(*LEDGER_ORDER) > newest_key)
+    balance = _get_balance_without(account_id, entries[0].date, tuple_(*LEDGER_ORDER) > newest_key)
     reversed_amounts = _sum_reversals(entries)
     rows = []
     for entry in entries:
@@ -73,12 +75,21 @@ def _build_rows(account_id: UUID, entries: list[LedgerEntry]) -> list[LedgerRow]
     return rows
 
 
-def _get_balance_without(account_id: UUID, is_later_entry: ColumnElement[bool]) -> Decimal:
-    """Count back from the stored balance, so that older history costs nothing."""
-    later_sum = select(func.coalesce(func.sum(LedgerEntry.amount), 0)).where(
-        LedgerEntry.account_id == account_id, is_later_entry
+def _get_balance_without(
+    account_id: UUID, first_date: date, is_later_entry: ColumnElement[bool]
+) -> Decimal:
+    """Count back from the stored balance; first_date is where the later entries begin.
+
+    Only the entries of that month are read, and the following months from their totals.
+    """
+    next_month = (first_date.replace(day=1) + timedelta(days=31)).replace(day=1)
+    entry_sum = select(func.coalesce(func.sum(LedgerEntry.amount), 0)).where(
+        LedgerEntry.account_id == account_id, is_later_entry, LedgerEntry.date < next_month
     )
-    statement = select(Account.balance - later_sum.scalar_subquery())
+    month_sum = select(func.coalesce(func.sum(LedgerMonthTotal.amount), 0)).where(
+        LedgerMonthTotal.account_id == account_id, LedgerMonthTotal.month >= next_month
+    )
+    statement = select(Account.balance - entry_sum.scalar_subquery() - month_sum.scalar_subquery())
     return db.session.scalars(statement.where(Account.id == account_id)).one()
 
 

@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, Index, PrimaryKeyConstraint, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tezgah.core.decimals import ZERO
@@ -12,6 +12,7 @@ from tezgah.core.models import (
     MONEY,
     TURKISH_TEXT,
     CompanyRecord,
+    CompanyScoped,
     company_foreign_key,
     company_key,
     enum_type,
@@ -19,6 +20,8 @@ from tezgah.core.models import (
     search_column,
 )
 from tezgah.core.references import RefType
+from tezgah.core.search import search_index
+from tezgah.extensions import Base
 
 
 class AccountKind(StrEnum):
@@ -29,7 +32,7 @@ class AccountKind(StrEnum):
 
 class Account(CompanyRecord):
     __tablename__ = "accounts"
-    __table_args__ = (company_key(), Index(None, "company_id", "name", "id"))
+    __table_args__ = (company_key(), Index(None, "company_id", "name", "id"), search_index())
 
     name: Mapped[str] = mapped_column(TURKISH_TEXT)
     kind: Mapped[AccountKind] = mapped_column(enum_type(AccountKind))
@@ -91,6 +94,21 @@ class LedgerEntry(CompanyRecord):
     reverses_id: Mapped[UUID | None]
     is_reversal: Mapped[bool]
     member_id: Mapped[UUID]
+
+
+class LedgerMonthTotal(CompanyScoped, Base):
+    """The sum of an account's entries of one month. A trigger on ledger_entries writes it."""
+
+    __tablename__ = "ledger_month_totals"
+    __table_args__ = (
+        PrimaryKeyConstraint("account_id", "month"),
+        company_foreign_key("account_id", "accounts"),
+    )
+
+    account_id: Mapped[UUID]
+    # The first day of the month.
+    month: Mapped[datetime.date]
+    amount: Mapped[Decimal] = mapped_column(MONEY)
 
 
 class Payment(CompanyRecord):

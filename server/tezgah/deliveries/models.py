@@ -46,9 +46,12 @@ class DeliveryLine(CompanyRecord):
         Index(
             "ix_delivery_lines_report",
             "company_id",
-            "created_at",
+            text("date(timezone('Europe/Istanbul', created_at))"),
             postgresql_where=text("amount IS NOT NULL"),
-            postgresql_include=["delivery_id", "product_id", "qty", "reversed_qty", "amount"],
+            postgresql_include=[
+                *("created_at", "delivery_id", "product_id"),
+                *("qty", "reversed_qty", "amount"),
+            ],
         ),
         CheckConstraint("qty > 0 AND reversed_qty BETWEEN 0 AND qty", name="valid_qty"),
     )

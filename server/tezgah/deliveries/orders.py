@@ -12,7 +12,7 @@ from sqlalchemy.orm import contains_eager
 from tezgah.accounts.models import Account
 from tezgah.core.decimals import add_vat
 from tezgah.core.errors import ConflictError
-from tezgah.core.search import match_search
+from tezgah.core.search import SearchSources, match_joined_search
 from tezgah.deliveries.models import SupplyOrder
 
 OrderT = TypeVar("OrderT", bound=SupplyOrder)
@@ -22,11 +22,12 @@ def select_orders(
     model: type[OrderT], search: str | None, account_id: UUID | None, due_by: date | None
 ) -> Select[OrderT]:
     """Select orders of model; search matches the number and the account's name."""
+    search_sources: SearchSources = {model.id: model, model.account_id: Account}
     statement = (
         select(model)
         .join(model.account)
         .options(contains_eager(model.account))
-        .where(match_search(search, model.search_text, Account.search_text))
+        .where(match_joined_search(search, search_sources))
     )
     if due_by:
         statement = statement.where(model.due_date <= due_by)

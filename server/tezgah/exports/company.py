@@ -17,7 +17,12 @@ from tezgah.exports.workbook import BATCH_SIZE, CellType, SheetColumn, SheetData
 from tezgah.extensions import db
 
 # The server's own bookkeeping, and the members' personal inboxes, are left out.
-_OMITTED_TABLES = ("document_counters", "idempotency_records", "notifications")
+_OMITTED_TABLES = (
+    "document_counters",
+    "idempotency_records",
+    "ledger_month_totals",
+    "notifications",
+)
 _OMITTED_COLUMNS = (
     *("company_id", "user_id", "is_alert_sent", "is_due_notified", "is_attached", "order_no"),
     *("has_entries", "has_open_fault", "has_postings"),

@@ -15,6 +15,7 @@ from tezgah.core.models import (
     many_to_one,
     search_column,
 )
+from tezgah.core.search import search_index
 from tezgah.machines.models import Machine
 
 
@@ -51,6 +52,7 @@ class MaintenanceRecord(CompanyRecord):
         Index(None, "company_id", "kind", "resolved_at", "id"),
         Index(None, "machine_id", "created_at", "id"),
         Index(None, "machine_id", "resolved_at", "id"),
+        search_index(),
         Index(
             "ix_maintenance_records_due",
             "due_date",

@@ -5,7 +5,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import contains_eager
 
 from tezgah.core.pagination import Page, PageRequest, paginate
-from tezgah.core.search import match_search
+from tezgah.core.search import SearchSources, match_joined_search
 from tezgah.extensions import db
 from tezgah.machines.models import Machine
 from tezgah.maintenance.models import (
@@ -24,11 +24,15 @@ def list_records(
     statuses: Collection[MaintenanceStatus] = (),
 ) -> Page[MaintenanceRecord]:
     """List newest first; only closed records by closing time, only upcoming ones by due date."""
+    search_sources: SearchSources = {
+        MaintenanceRecord.id: MaintenanceRecord,
+        MaintenanceRecord.machine_id: Machine,
+    }
     statement = (
         select(MaintenanceRecord)
         .join(MaintenanceRecord.machine)
         .options(contains_eager(MaintenanceRecord.machine))
-        .where(match_search(search, MaintenanceRecord.search_text, Machine.search_text))
+        .where(match_joined_search(search, search_sources))
     )
     if machine_id:
         statement = statement.where(MaintenanceRecord.machine_id == machine_id)

@@ -20,6 +20,7 @@ from tezgah.core.models import (
     one_to_many,
     search_column,
 )
+from tezgah.core.search import search_index
 from tezgah.products.models import Product
 
 
@@ -47,6 +48,7 @@ class CustomerOrder(CompanyRecord):
         Index(None, "company_id", "created_at", "id"),
         Index(None, "company_id", "status", "created_at", "id"),
         Index(None, "account_id", "created_at", "id"),
+        search_index(),
         Index(
             "ix_customer_orders_pending",
             "company_id",

@@ -13,7 +13,7 @@ from tezgah.core.numbering import DocumentPrefix, allocate_document_number
 from tezgah.core.pagination import Page, PageRequest, paginate
 from tezgah.core.records import add_record, get_record, translate_violation, update_record
 from tezgah.core.references import RefType
-from tezgah.core.search import match_search
+from tezgah.core.search import SearchSources, match_joined_search
 from tezgah.core.transaction import mark_changed
 from tezgah.notifications.services import NotificationContent, notify_members
 from tezgah.orders.lines import replace_lines
@@ -30,11 +30,15 @@ def list_orders(
     account_id: UUID | None = None,
 ) -> Page[CustomerOrder]:
     """List pending orders by due date, and any other selection newest first."""
+    search_sources: SearchSources = {
+        CustomerOrder.id: CustomerOrder,
+        CustomerOrder.account_id: Account,
+    }
     statement = (
         select(CustomerOrder)
         .join(CustomerOrder.account)
         .options(contains_eager(CustomerOrder.account), selectinload(CustomerOrder.lines))
-        .where(match_search(search, CustomerOrder.search_text, Account.search_text))
+        .where(match_joined_search(search, search_sources))
     )
     if status:
         statement = statement.where(CustomerOrder.status == status)

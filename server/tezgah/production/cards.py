@@ -11,7 +11,7 @@ from tezgah.core.errors import ConflictError
 from tezgah.core.events import Resource
 from tezgah.core.pagination import Page, PageRequest, paginate
 from tezgah.core.records import get_record, lock_record
-from tezgah.core.search import match_search
+from tezgah.core.search import SearchSources, match_joined_search
 from tezgah.core.transaction import mark_changed
 from tezgah.extensions import db
 from tezgah.machines.models import Machine
@@ -28,10 +28,12 @@ def list_cards(
     machine_id: UUID | None = None,
 ) -> Page[OperationCard]:
     """List active cards first, each status oldest first; only done cards, newest first."""
-    searched_columns = (
-        *(OperationCard.search_text, WorkOrder.search_text),
-        *(Product.search_text, Machine.search_text),
-    )
+    search_sources: SearchSources = {
+        OperationCard.id: OperationCard,
+        OperationCard.machine_id: Machine,
+        WorkOrder.id: WorkOrder,
+        WorkOrder.product_id: Product,
+    }
     statement = (
         select(OperationCard)
         .join(OperationCard.work_order)
@@ -41,7 +43,7 @@ def list_cards(
             contains_eager(OperationCard.machine),
             contains_eager(OperationCard.work_order).contains_eager(WorkOrder.product),
         )
-        .where(match_search(search, *searched_columns))
+        .where(match_joined_search(search, search_sources))
     )
     if statuses:
         statement = statement.where(OperationCard.status.in_(statuses))

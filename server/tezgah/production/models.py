@@ -23,6 +23,7 @@ from tezgah.core.models import (
     search_column,
 )
 from tezgah.core.references import RefType, build_qr_value
+from tezgah.core.search import search_index
 from tezgah.machines.models import Machine
 from tezgah.personnel.models import Person
 from tezgah.products.models import Product
@@ -78,6 +79,7 @@ class WorkOrder(CompanyRecord):
         Index(None, "product_id", "status"),
         Index(None, "order_id"),
         Index(None, "order_line_id"),
+        search_index(),
         CheckConstraint("qty > 0", name="positive_qty"),
     )
 
@@ -177,6 +179,7 @@ class OperationCard(CompanyRecord):
         UniqueConstraint("work_order_id", "seq"),
         Index(None, "company_id", "status", "created_at", "seq", "id"),
         Index(None, "machine_id", "status"),
+        search_index(),
     )
 
     work_order_id: Mapped[UUID]

@@ -14,7 +14,7 @@ from tezgah.core.modules import Module
 from tezgah.core.numbering import DocumentPrefix, allocate_document_number
 from tezgah.core.pagination import Page, PageRequest, paginate
 from tezgah.core.records import add_record, get_record
-from tezgah.core.search import match_search
+from tezgah.core.search import SearchSources, match_joined_search
 from tezgah.extensions import db
 from tezgah.machines.services import get_active_machine
 from tezgah.production.entries import reject_pending_entries
@@ -44,11 +44,12 @@ def list_work_orders(
     product_id: UUID | None = None,
 ) -> Page[WorkOrder]:
     """List work orders, newest first. The orders module may list only those of one order."""
+    search_sources: SearchSources = {WorkOrder.id: WorkOrder, WorkOrder.product_id: Product}
     statement = (
         select(WorkOrder)
         .join(WorkOrder.product)
         .options(contains_eager(WorkOrder.product), selectinload(WorkOrder.cards))
-        .where(match_search(search, WorkOrder.search_text, Product.search_text))
+        .where(match_joined_search(search, search_sources))
     )
     if order_id:
         statement = statement.where(WorkOrder.order_id == order_id)

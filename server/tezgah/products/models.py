@@ -21,6 +21,7 @@ from tezgah.core.models import (
     search_column,
 )
 from tezgah.core.references import RefType, build_qr_value
+from tezgah.core.search import search_index
 from tezgah.machines.models import Machine
 
 
@@ -49,12 +50,7 @@ class Product(CompanyRecord):
         Index("ix_products_critical_first", "company_id", text("(NOT is_critical)"), "name", "id"),
         Index("ix_products_critical", "company_id", postgresql_where=text("is_critical")),
         Index(None, "company_id", "category"),
-        Index(
-            None,
-            "search_text",
-            postgresql_using="gin",
-            postgresql_ops={"search_text": "gin_trgm_ops"},
-        ),
+        search_index(),
     )
 
     code: Mapped[str] = mapped_column(TURKISH_TEXT)

@@ -17,6 +17,7 @@ from tezgah.core.models import (
     one_to_many,
 )
 from tezgah.core.references import RefType, build_qr_value
+from tezgah.core.search import search_index
 from tezgah.deliveries.models import SupplyOrder
 from tezgah.products.models import Product
 
@@ -69,6 +70,7 @@ class PurchaseOrder(SupplyOrder):
         Index(None, "company_id", "created_at", "id"),
         Index(None, "company_id", "status", "created_at", "id"),
         Index(None, "account_id", "created_at", "id"),
+        search_index(),
     )
 
     ref_type = RefType.PURCHASE

@@ -3,10 +3,10 @@
 from datetime import date
 from typing import Any
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Date, Select, func, select
 
 from tezgah.accounts.models import Account
-from tezgah.core.clock import match_date_range, to_business_time
+from tezgah.core.clock import to_business_time
 from tezgah.core.references import RefType
 from tezgah.deliveries.models import Delivery, DeliveryLine
 from tezgah.products.models import Product
@@ -16,10 +16,11 @@ from tezgah.reports.aggregation import Grouping, Report
 
 def _select_received_lines(from_date: date, to_date: date) -> Select[*tuple[Any, ...]]:
     """The joins are outer so that PostgreSQL drops those that a grouping does not read."""
+    day = func.date(to_business_time(DeliveryLine.created_at), type_=Date)
     qty = DeliveryLine.qty - DeliveryLine.reversed_qty
     return (
         select(
-            func.date(to_business_time(DeliveryLine.created_at)).label("day"),
+            day.label("day"),
             Product.unit,
             Delivery.parent_id.label("ref_id"),
             PurchaseOrder.account_id,
@@ -33,7 +34,7 @@ def _select_received_lines(from_date: date, to_date: date) -> Select[*tuple[Any,
         .outerjoin(Product, Product.id == DeliveryLine.product_id)
         .where(
             DeliveryLine.amount.is_not(None),
-            *match_date_range(DeliveryLine.created_at, from_date, to_date),
+            day.between(from_date, to_date),
             qty > 0,
         )
     )

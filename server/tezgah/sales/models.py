@@ -23,6 +23,7 @@ from tezgah.core.models import (
     one_to_many,
     search_column,
 )
+from tezgah.core.search import search_index
 from tezgah.orders.models import CustomerOrder
 from tezgah.products.models import Product
 from tezgah.warehouses.models import Warehouse
@@ -53,6 +54,7 @@ class SalesReceipt(CompanyRecord):
         Index(None, "account_id", "issued_at", "id"),
         Index(None, "order_id"),
         Index(None, "reverses_id"),
+        search_index(),
     )
 
     # A draft has neither number nor date, so deleting one leaves no gap.

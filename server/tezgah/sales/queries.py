@@ -9,7 +9,7 @@ from tezgah.accounts.models import Account
 from tezgah.core.clock import match_date_range
 from tezgah.core.pagination import Page, PageRequest, paginate
 from tezgah.core.records import get_record
-from tezgah.core.search import match_search
+from tezgah.core.search import SearchSources, match_joined_search
 from tezgah.sales.models import ReceiptStatus, SalesReceipt
 from tezgah.stock.queries import get_available_qtys
 
@@ -23,12 +23,16 @@ def list_receipts(
     from_date: date | None = None,
     to_date: date | None = None,
 ) -> Page[SalesReceipt]:
+    search_sources: SearchSources = {
+        SalesReceipt.id: SalesReceipt,
+        SalesReceipt.account_id: Account,
+    }
     statement = (
         select(SalesReceipt)
         .join(SalesReceipt.account)
         .options(contains_eager(SalesReceipt.account), selectinload(SalesReceipt.lines))
         .where(
-            match_search(search, SalesReceipt.search_text, Account.search_text),
+            match_joined_search(search, search_sources),
             *match_date_range(SalesReceipt.issued_at, from_date, to_date),
         )
     )

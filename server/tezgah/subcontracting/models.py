@@ -16,6 +16,7 @@ from tezgah.core.models import (
     many_to_one,
 )
 from tezgah.core.references import RefType
+from tezgah.core.search import search_index
 from tezgah.deliveries.models import SupplyOrder
 from tezgah.products.models import Product
 from tezgah.warehouses.models import Warehouse
@@ -48,6 +49,7 @@ class SubcontractOrder(SupplyOrder):
         Index(None, "account_id", "created_at", "id"),
         Index(None, "sent_product_id", "created_at", "id"),
         Index(None, "return_product_id", "created_at", "id"),
+        search_index(),
         CheckConstraint(
             "sent_qty > 0 AND expected_qty > 0 AND returned_qty >= 0", name="valid_qty"
         ),

@@ -57,6 +57,11 @@ INVARIANTS = {
         """SELECT company_id, account_id, amount FROM ledger_entries
            WHERE (amount > 0) <> is_reversal""",
     ),
+    "account month total": _compare_with_sum(
+        """SELECT company_id, account_id || to_char(month, '/YYYY-MM'), amount
+           FROM ledger_month_totals""",
+        "SELECT company_id, account_id || to_char(date, '/YYYY-MM'), amount FROM ledger_entries",
+    ),
     "payment amount": _compare_with_sum(
         "SELECT company_id, id, amount FROM payments WHERE reversal_reason IS NULL",
         "SELECT company_id, source_id, amount FROM ledger_entries WHERE ref_type = 'payment'",
