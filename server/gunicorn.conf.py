@@ -3,7 +3,7 @@
 import gc
 from typing import Any
 
-wsgi_app = "tezgah.app:create_app(has_migrations=False)"
+wsgi_app = "tezgah.app:create_app(has_commands=False)"
 worker_class = "gevent"
 # Its default path is shared by every gunicorn of one user.
 control_socket_disable = True

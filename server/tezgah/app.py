@@ -94,17 +94,13 @@ BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
 }
 
 
-def create_app(*, has_migrations: bool = True) -> Flask:
+def create_app(*, has_commands: bool = True) -> Flask:
+    """A gunicorn worker runs no flask command, and saves 13 MB without has_commands."""
     app = Flask("tezgah", static_folder=None)
     app.config.update(load_config())
 
     init_logging(app)
     db.init_app(app)
-    if has_migrations:
-        # Imported here, since Alembic would add 7 MB to each gunicorn worker.
-        from flask_migrate import Migrate
-
-        Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     jwt.init_app(app)
     limiter.init_app(app)
     mail.init_app(app)
@@ -113,10 +109,23 @@ def create_app(*, has_migrations: bool = True) -> Flask:
     init_socket_server(app)
     init_https(app)
 
+    if has_commands:
+        _register_blueprints_with_commands(app)
+    else:
+        for blueprint in BLUEPRINTS:
+            app.register_blueprint(blueprint)
+    register_error_handlers(app)
+    return app
+
+
+def _register_blueprints_with_commands(app: Flask) -> None:
+    """Add the commands db, openapi and verify-balances."""
+    # Imported here, so that a gunicorn worker does not load Alembic.
+    from flask_migrate import Migrate
+
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     api = create_api(app)
     for blueprint in BLUEPRINTS:
         api.register_blueprint(blueprint)
     mark_required_response_fields(api.spec)
-    register_error_handlers(app)
     app.cli.add_command(verify_balances)
-    return app

@@ -3,8 +3,6 @@
 from collections.abc import Iterable
 from decimal import ROUND_HALF_UP, Context, Decimal
 
-from babel.numbers import format_decimal
-
 ZERO = Decimal(0)
 MONEY_PLACES = 2
 QUANTITY_PLACES = 3
@@ -12,6 +10,7 @@ RECIPE_QUANTITY_PLACES = 6
 COST_PLACES = 10
 
 _ROUNDING_CONTEXT = Context(prec=60, rounding=ROUND_HALF_UP)
+_TURKISH_SEPARATORS = str.maketrans(",.", ".,")
 
 
 def round_half_up(value: Decimal, places: int) -> Decimal:
@@ -38,9 +37,9 @@ def add_vat(total: Decimal, vat_rate: Decimal) -> Decimal:
 
 def format_quantity(qty: Decimal) -> str:
     """Format qty for Turkish text: 1.234,5."""
-    return format_decimal(qty, format="#,##0.######", locale="tr")
+    return f"{qty:z,.6f}".rstrip("0").rstrip(".").translate(_TURKISH_SEPARATORS)
 
 
 def format_money(amount: Decimal) -> str:
     """Format amount for Turkish text, without the currency sign: 1.234,50."""
-    return format_decimal(round_money(amount), format="#,##0.00", locale="tr")
+    return f"{round_money(amount):z,.2f}".translate(_TURKISH_SEPARATORS)

@@ -4,10 +4,7 @@ from dataclasses import replace
 from datetime import date
 from decimal import Decimal
 from itertools import islice
-from typing import Any
 from uuid import UUID
-
-from reportlab.lib.units import mm
 
 from tezgah.accounts.models import Account
 from tezgah.core.clock import get_business_date
@@ -16,8 +13,8 @@ from tezgah.core.errors import InvalidInputError
 from tezgah.core.records import get_record
 from tezgah.documents import blocks
 from tezgah.documents.blocks import TableColumn
-from tezgah.documents.page import DISCLAIMER, render_document
-from tezgah.documents.styles import format_date, format_lira
+from tezgah.documents.formats import format_date, format_lira
+from tezgah.documents.rendering import DISCLAIMER, render_document
 from tezgah.documents.trade import list_account_facts
 from tezgah.exports.files import GeneratedFile
 from tezgah.exports.ledger import StatementLine, iterate_statement
@@ -26,11 +23,11 @@ from tezgah.exports.snapshot import begin_snapshot
 MAX_STATEMENT_LINE_COUNT = 3000
 
 _COLUMNS = (
-    TableColumn("Tarih", 22 * mm),
+    TableColumn("Tarih", 22),
     TableColumn("İşlem"),
-    TableColumn("Borç", 30 * mm, is_numeric=True),
-    TableColumn("Alacak", 30 * mm, is_numeric=True),
-    TableColumn("Bakiye", 36 * mm, is_numeric=True),
+    TableColumn("Borç", 30, is_numeric=True),
+    TableColumn("Alacak", 30, is_numeric=True),
+    TableColumn("Bakiye", 36, is_numeric=True),
 )
 
 
@@ -58,17 +55,17 @@ def render_statement(
         *list_account_facts("Cari hesap", account),
         ("Bakiye yönü", "(B) borçlu, (A) alacaklı"),
     ]
-    story = [
-        blocks.build_facts(facts),
-        blocks.build_table(_COLUMNS, map(_build_row, lines)),
-        blocks.build_totals(totals),
+    content: list[blocks.Block] = [
+        blocks.Facts(facts),
+        blocks.Table(_COLUMNS, [_build_row(line) for line in lines]),
+        blocks.Totals(totals),
     ]
     period = f"{format_date(start_date)} – {format_date(end_date)}"
-    file = render_document("Cari Hesap Ekstresi", period, story, footnote=DISCLAIMER)
+    file = render_document("Cari Hesap Ekstresi", period, content, footnote=DISCLAIMER)
     return replace(file, title=f"Ekstre {format_date(end_date)} {account.name}")
 
 
-def _build_row(line: StatementLine) -> list[Any]:
+def _build_row(line: StatementLine) -> list[blocks.Cell]:
     return [
         format_date(line.date),
         blocks.build_named_cell(line.label, " · ".join(filter(None, [line.no, line.note]))),

@@ -4,17 +4,14 @@ from collections.abc import Sequence
 from decimal import Decimal
 from uuid import UUID
 
-from reportlab.lib.units import mm
-from reportlab.platypus import Flowable
-
 from tezgah.accounts.models import Account
 from tezgah.core.decimals import format_quantity
 from tezgah.core.records import get_record
 from tezgah.deliveries.models import DeliveryType
 from tezgah.documents import blocks
 from tezgah.documents.blocks import Fact, TableColumn
-from tezgah.documents.page import DISCLAIMER, render_document
-from tezgah.documents.styles import format_date, format_lira
+from tezgah.documents.formats import format_date, format_lira
+from tezgah.documents.rendering import DISCLAIMER, render_document
 from tezgah.exports.files import GeneratedFile
 from tezgah.exports.labels import VALUE_LABELS
 from tezgah.products.models import Product
@@ -24,13 +21,13 @@ from tezgah.sales.models import SalesReceipt, SalesReceiptLine
 from tezgah.subcontracting.models import SubcontractOrder
 
 _LINE_COLUMNS = (
-    TableColumn("#", 10 * mm),
+    TableColumn("#", 10),
     TableColumn("Ürün"),
-    TableColumn("Miktar", 34 * mm, is_numeric=True),
-    TableColumn("Birim fiyat", 30 * mm, is_numeric=True),
-    TableColumn("Tutar", 36 * mm, is_numeric=True),
+    TableColumn("Miktar", 34, is_numeric=True),
+    TableColumn("Birim fiyat", 30, is_numeric=True),
+    TableColumn("Tutar", 36, is_numeric=True),
 )
-_GOODS_COLUMNS = (TableColumn("Ürün"), TableColumn("Miktar", 45 * mm, is_numeric=True))
+_GOODS_COLUMNS = (TableColumn("Ürün"), TableColumn("Miktar", 45, is_numeric=True))
 
 
 def render_purchase(purchase_id: UUID) -> GeneratedFile:
@@ -42,13 +39,13 @@ def render_purchase(purchase_id: UUID) -> GeneratedFile:
         ("Teslim deposu", order.warehouse.name),
         ("Durum", VALUE_LABELS[order.status]),
     ]
-    story = [
-        blocks.build_facts(facts, order.qr_value),
+    content: list[blocks.Block] = [
+        blocks.Facts(facts, order.qr_value),
         *_build_priced_lines(order.lines, order.total, order.vat_rate, order.total_with_vat),
-        *blocks.build_note("Not", order.note),
-        blocks.build_signatures("Siparişi veren", "Tedarikçi onayı"),
+        blocks.Note("Not", order.note),
+        blocks.Signatures("Siparişi veren", "Tedarikçi onayı"),
     ]
-    return render_document("Satın Alma Siparişi", order.no, story, footnote=DISCLAIMER)
+    return render_document("Satın Alma Siparişi", order.no, content, footnote=DISCLAIMER)
 
 
 def render_subcontract(subcontract_id: UUID) -> GeneratedFile:
@@ -67,14 +64,14 @@ def render_subcontract(subcontract_id: UUID) -> GeneratedFile:
         ("Dönüş deposu", order.return_warehouse.name),
         ("Birim işçilik", format_lira(order.unit_fee) if order.unit_fee else None),
     ]
-    story = [
-        blocks.build_facts(facts),
+    content: list[blocks.Block] = [
+        blocks.Facts(facts),
         *_build_goods("Gönderilen mal", order.sent_product, order.sent_qty),
         *_build_goods("Beklenen dönüş", order.return_product, order.expected_qty),
-        *blocks.build_note("Not", order.note),
-        blocks.build_signatures("Teslim eden", "Teslim alan"),
+        blocks.Note("Not", order.note),
+        blocks.Signatures("Teslim eden", "Teslim alan"),
     ]
-    return render_document("Fason Sevk Fişi", order.no, story, footnote=DISCLAIMER)
+    return render_document("Fason Sevk Fişi", order.no, content, footnote=DISCLAIMER)
 
 
 def render_sales_receipt(receipt_id: UUID) -> GeneratedFile:
@@ -87,14 +84,14 @@ def render_sales_receipt(receipt_id: UUID) -> GeneratedFile:
         ("Asıl fiş", receipt.original.no if receipt.original else None),
         ("Durum", VALUE_LABELS[receipt.status]),
     ]
-    story = [
-        blocks.build_facts(facts),
+    content: list[blocks.Block] = [
+        blocks.Facts(facts),
         *_build_priced_lines(receipt.lines, receipt.total, receipt.vat_rate, receipt.grand_total),
-        *blocks.build_note("Neden", receipt.reason),
-        blocks.build_signatures("Teslim eden", "Teslim alan"),
+        blocks.Note("Neden", receipt.reason),
+        blocks.Signatures("Teslim eden", "Teslim alan"),
     ]
     title = "Satış İade Fişi" if receipt.original else "Satış Fişi"
-    return render_document(title, receipt.no or "Taslak", story, footnote=DISCLAIMER)
+    return render_document(title, receipt.no or "Taslak", content, footnote=DISCLAIMER)
 
 
 def list_account_facts(label: str, account: Account) -> list[Fact]:
@@ -106,8 +103,8 @@ def _build_priced_lines(
     total: Decimal,
     vat_rate: Decimal,
     total_with_vat: Decimal,
-) -> list[Flowable]:
-    rows = [
+) -> list[blocks.Block]:
+    rows: list[list[blocks.Cell]] = [
         [
             str(number),
             blocks.build_named_cell(line.product.name, line.product.code),
@@ -122,12 +119,12 @@ def _build_priced_lines(
         (f"KDV %{format_quantity(vat_rate)}", format_lira(total_with_vat - total)),
     ]
     totals = [*(vat_totals if vat_rate else []), ("Toplam", format_lira(total_with_vat))]
-    return [blocks.build_table(_LINE_COLUMNS, rows), blocks.build_totals(totals)]
+    return [blocks.Table(_LINE_COLUMNS, rows), blocks.Totals(totals)]
 
 
-def _build_goods(title: str, product: Product, qty: Decimal) -> list[Flowable]:
-    row = [
+def _build_goods(title: str, product: Product, qty: Decimal) -> list[blocks.Block]:
+    row: list[blocks.Cell] = [
         blocks.build_named_cell(product.name, product.code),
         format_unit_quantity(qty, product.unit),
     ]
-    return [*blocks.build_heading(title), blocks.build_table(_GOODS_COLUMNS, [row])]
+    return [blocks.Heading(title), blocks.Table(_GOODS_COLUMNS, [row])]

@@ -1,6 +1,4 @@
-"""Re-encodes an upload as a JPEG without metadata."""
-
-from io import BytesIO
+"""Re-encodes an upload as a JPEG without metadata. It runs in a child process."""
 
 from PIL import Image, ImageOps
 
@@ -12,10 +10,10 @@ MAX_SIDE_PIXELS = 1600
 JPEG_QUALITY = 82
 
 
-def convert_to_jpeg(content: bytes) -> bytes:
+def convert_to_jpeg(upload_path: str, jpeg_path: str) -> None:
     too_large_error = TooLargeError("image_too_large", f"image exceeds {MAX_PIXEL_COUNT} pixels")
     try:
-        with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as upload:
+        with Image.open(upload_path, formats=ACCEPTED_FORMATS) as upload:
             if upload.width * upload.height > MAX_PIXEL_COUNT:
                 raise too_large_error
             upload.thumbnail((MAX_SIDE_PIXELS, MAX_SIDE_PIXELS))
@@ -30,6 +28,4 @@ def convert_to_jpeg(content: bytes) -> bytes:
     # A new image carries none of the upload's EXIF data.
     photo = Image.new("RGB", upright_image.size, "white")
     photo.paste(upright_image, mask=upright_image)
-    output = BytesIO()
-    photo.save(output, "JPEG", quality=JPEG_QUALITY)
-    return output.getvalue()
+    photo.save(jpeg_path, "JPEG", quality=JPEG_QUALITY)

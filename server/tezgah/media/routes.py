@@ -25,7 +25,7 @@ def raise_body_limit() -> None:
 @blueprint.arguments(PhotoUploadSchema, location="files")
 @blueprint.response(201, PhotoSchema)
 def upload_photo(files: dict[str, FileStorage]) -> Photo:
-    return services.store_photo(files["file"].read())
+    return services.store_photo(files["file"].stream)
 
 
 @blueprint.get("/media/<uuid:key>")

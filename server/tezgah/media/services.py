@@ -1,23 +1,25 @@
 import os
 from collections.abc import Sequence
 from pathlib import Path
+from shutil import copyfileobj
+from tempfile import NamedTemporaryFile
+from typing import IO
 from uuid import UUID
 
 from flask import current_app
 from sqlalchemy import update
 
 from tezgah.core.errors import InvalidInputError
+from tezgah.core.processes import run_in_process
 from tezgah.core.records import add_record, check_all_found
-from tezgah.core.threads import run_in_thread
 from tezgah.extensions import db
-from tezgah.media.images import convert_to_jpeg
 from tezgah.media.models import Photo
 
 MAX_PHOTO_COUNT = 10
 
 
-def store_photo(content: bytes) -> Photo:
-    jpeg = run_in_thread(lambda: convert_to_jpeg(content))
+def store_photo(upload: IO[bytes]) -> Photo:
+    jpeg = _convert_upload(upload)
     photo = add_record(Photo())
     path = get_photo_path(photo)
     path.parent.mkdir(parents=True, exist_ok=True)
@@ -43,3 +45,12 @@ def attach_photos(photo_keys: Sequence[UUID]) -> list[UUID]:
         statement = update(Photo).where(Photo.id.in_(unique_keys)).values(is_attached=True)
         check_all_found(Photo, unique_keys, db.session.scalars(statement.returning(Photo.id)).all())
     return unique_keys
+
+
+def _convert_upload(upload: IO[bytes]) -> bytes:
+    """A decoded image can take hundreds of megabytes, so a child process converts it."""
+    with NamedTemporaryFile() as upload_file, NamedTemporaryFile() as jpeg_file:
+        copyfileobj(upload, upload_file)
+        upload_file.flush()
+        run_in_process("tezgah.media.images:convert_to_jpeg", upload_file.name, jpeg_file.name)
+        return jpeg_file.read()

@@ -1,7 +1,5 @@
 """The type and colours of printed documents. ReportLab's built-in fonts lack Turkish letters."""
 
-from datetime import date, datetime
-from decimal import Decimal
 from pathlib import Path
 from xml.sax.saxutils import escape
 
@@ -11,9 +9,6 @@ from reportlab.lib.styles import ParagraphStyle
 from reportlab.pdfbase import pdfmetrics
 from reportlab.pdfbase.ttfonts import TTFont
 from reportlab.platypus import Paragraph
-
-from tezgah.core.clock import BUSINESS_TIME_ZONE
-from tezgah.core.decimals import format_money
 
 MEDIUM_FONT = "Mulish-Medium"
 BOLD_FONT = "Mulish-Bold"
@@ -48,13 +43,3 @@ CENTERED_CAPTION = ParagraphStyle("centered_caption", CAPTION, alignment=TA_CENT
 def build_text(text: str | None, style: ParagraphStyle = BODY) -> Paragraph:
     """A Paragraph reads markup, so all text passes through here to be escaped."""
     return Paragraph(escape(text or ""), style)
-
-
-def format_date(value: date | None) -> str | None:
-    if isinstance(value, datetime):
-        value = value.astimezone(BUSINESS_TIME_ZONE)
-    return value.strftime("%d.%m.%Y") if value else None
-
-
-def format_lira(amount: Decimal) -> str:
-    return f"{'-' if amount < 0 else ''}₺{format_money(abs(amount))}"
