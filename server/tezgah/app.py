@@ -5,6 +5,7 @@ from typing import Any
 
 from celery.schedules import crontab
 from flask import Flask
+from sqlalchemy import event
 
 from tezgah.accounts.routes import blueprint as accounts_blueprint
 from tezgah.auth.routes import blueprint as auth_blueprint
@@ -14,6 +15,8 @@ from tezgah.config import load_config
 from tezgah.core.error_handlers import register_error_handlers
 from tezgah.core.events import init_event_publisher
 from tezgah.core.https import init_https
+from tezgah.core.ids import register_id_parser
+from tezgah.core.json_provider import OrjsonProvider
 from tezgah.core.logs import init_logging
 from tezgah.core.openapi import create_api
 from tezgah.core.openapi_details import mark_required_response_fields
@@ -98,9 +101,12 @@ def create_app(*, has_commands: bool = True) -> Flask:
     """A gunicorn worker runs no flask command, and saves 13 MB without has_commands."""
     app = Flask("tezgah", static_folder=None)
     app.config.update(load_config())
+    app.json = OrjsonProvider(app)
 
     init_logging(app)
     db.init_app(app)
+    with app.app_context():
+        event.listen(db.engine, "connect", register_id_parser)
     jwt.init_app(app)
     limiter.init_app(app)
     mail.init_app(app)

@@ -4,6 +4,7 @@ import logging
 from datetime import timedelta
 from typing import Any
 
+import orjson
 from environs import Env, ValidationError, validate
 from sqlalchemy import make_url
 
@@ -38,6 +39,7 @@ def load_config() -> dict[str, Any]:
         "SQLALCHEMY_ENGINE_OPTIONS": {
             "pool_pre_ping": True,
             "hide_parameters": True,
+            "json_deserializer": orjson.loads,
             "pool_timeout": DATABASE_POOL_TIMEOUT_SECONDS,
             "connect_args": {
                 "connect_timeout": DATABASE_CONNECT_TIMEOUT_SECONDS,

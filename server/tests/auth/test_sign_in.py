@@ -77,3 +77,10 @@ def test_signing_out_revokes_the_token(api):
 
 def test_malformed_token_returns_401(app):
     assert ApiClient(app, "not-a-token").get("/me", status=401)["code"] == "invalid_token"
+
+
+def test_token_in_use_expires_after_ninety_days(api):
+    api.get("/me")
+
+    with time_machine.travel(timedelta(days=90, minutes=1)):
+        assert api.get("/me", status=401)["code"] == "invalid_token"

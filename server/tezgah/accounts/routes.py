@@ -40,7 +40,7 @@ ACCOUNT_PICKER_MODULES = (
 
 @blueprint.get("/lookups/accounts")
 @require_module(*ACCOUNT_PICKER_MODULES)
-@blueprint.arguments(AccountLookupQuerySchema, location="query")
+@blueprint.arguments(AccountLookupQuerySchema(), location="query")
 @blueprint.response(200, AccountLookupPageSchema)
 def list_selectable_accounts(query: dict[str, Any]) -> Page[Account]:
     return services.list_selectable_accounts(**query)
@@ -48,7 +48,7 @@ def list_selectable_accounts(query: dict[str, Any]) -> Page[Account]:
 
 @blueprint.get("/accounts")
 @require_module(Module.ACCOUNTS)
-@blueprint.arguments(AccountQuerySchema, location="query")
+@blueprint.arguments(AccountQuerySchema(), location="query")
 @blueprint.response(200, AccountPageSchema)
 def list_accounts(query: dict[str, Any]) -> Page[Account]:
     return services.list_accounts(**query)
@@ -63,7 +63,7 @@ def get_account_totals() -> dict[str, Any]:
 
 @blueprint.get("/tax-number-check")
 @require_module(Module.ACCOUNTS)
-@blueprint.arguments(TaxNoCheckSchema, location="query")
+@blueprint.arguments(TaxNoCheckSchema(), location="query")
 @blueprint.response(200, TaxNoCheckSchema)
 def check_tax_no(query: dict[str, Any]) -> dict[str, bool]:
     return {"is_valid": services.is_valid_tax_no(**query)}
@@ -71,7 +71,7 @@ def check_tax_no(query: dict[str, Any]) -> dict[str, bool]:
 
 @blueprint.post("/accounts")
 @require_module(*ACCOUNT_PICKER_MODULES)
-@blueprint.arguments(AccountSchema)
+@blueprint.arguments(AccountSchema())
 @blueprint.response(201, AccountSchema)
 def create_account(values: dict[str, Any]) -> Account:
     return services.create_account(**values)
@@ -94,7 +94,7 @@ def update_account(values: dict[str, Any], account_id: UUID) -> Account:
 
 @blueprint.get("/accounts/<uuid:account_id>/ledger")
 @require_module(Module.ACCOUNTS)
-@blueprint.arguments(LedgerQuerySchema, location="query")
+@blueprint.arguments(LedgerQuerySchema(), location="query")
 @blueprint.response(200, LedgerPageSchema)
 def list_ledger(query: dict[str, Any], account_id: UUID) -> ledger.LedgerPage:
     return ledger.list_ledger(account_id, **query)
@@ -102,7 +102,7 @@ def list_ledger(query: dict[str, Any], account_id: UUID) -> ledger.LedgerPage:
 
 @blueprint.post("/accounts/<uuid:account_id>/payments")
 @require_module(Module.ACCOUNTS)
-@blueprint.arguments(PaymentCreationSchema)
+@blueprint.arguments(PaymentCreationSchema())
 @blueprint.response(201, PaymentSchema)
 def record_payment(values: dict[str, Any], account_id: UUID) -> Payment:
     return payments.record_payment(account_id, **values)
@@ -110,7 +110,7 @@ def record_payment(values: dict[str, Any], account_id: UUID) -> Payment:
 
 @blueprint.post("/accounts/<uuid:account_id>/entries")
 @require_module(Module.ACCOUNTS)
-@blueprint.arguments(LedgerEntryCreationSchema)
+@blueprint.arguments(LedgerEntryCreationSchema())
 @blueprint.response(201, PaymentSchema)
 def record_entry(values: dict[str, Any], account_id: UUID) -> Payment:
     """Post an opening balance or a manual entry."""
@@ -126,7 +126,7 @@ def get_payment(payment_id: UUID) -> Payment:
 
 @blueprint.post("/payments/<uuid:payment_id>/reverse")
 @require_module(Module.ACCOUNTS)
-@blueprint.arguments(ReasonSchema)
+@blueprint.arguments(ReasonSchema())
 @blueprint.response(200, PaymentSchema)
 def reverse_payment(values: dict[str, Any], payment_id: UUID) -> Payment:
     return payments.reverse_payment(payment_id, **values)

@@ -18,7 +18,7 @@ limiter.limit(lambda: current_app.config["SIGN_IN_LIMIT_PER_IP"])(blueprint)
 @blueprint.post("/code")
 @allow_anonymous
 @blueprint.doc(security=[])
-@blueprint.arguments(CodeRequestSchema)
+@blueprint.arguments(CodeRequestSchema())
 @blueprint.response(204)
 def request_code(values: dict[str, Any]) -> None:
     address_hash = hashlib.sha256(values["email"].encode()).hexdigest()
@@ -30,7 +30,7 @@ def request_code(values: dict[str, Any]) -> None:
 @blueprint.post("/verify")
 @allow_anonymous
 @blueprint.doc(security=[])
-@blueprint.arguments(CodeVerificationSchema)
+@blueprint.arguments(CodeVerificationSchema())
 @blueprint.response(200, SessionSchema)
 def verify_code(values: dict[str, Any]) -> dict[str, Any]:
     return services.sign_in(**values)

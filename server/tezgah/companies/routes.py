@@ -13,7 +13,7 @@ blueprint = Blueprint("companies", __name__)
 
 @blueprint.post("/companies")
 @require_user
-@blueprint.arguments(CompanyCreationSchema)
+@blueprint.arguments(CompanyCreationSchema())
 @blueprint.response(201, CompanySchema)
 def create_company(values: dict[str, Any]) -> Company:
     return services.create_company(**values)
@@ -28,7 +28,7 @@ def get_company() -> Company:
 
 @blueprint.patch("/company")
 @require_admin
-@blueprint.arguments(CompanySchema)
+@blueprint.arguments(CompanySchema())
 @blueprint.response(200, CompanySchema)
 def update_company(values: dict[str, Any]) -> Company:
     return services.update_company(**values)

@@ -1,13 +1,14 @@
 """Resolves a bearer token to its session and membership, from the database on every call."""
 
+from functools import lru_cache
 from uuid import UUID
 
 from flask_jwt_extended import decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
 from sqlalchemy import bindparam, select
-from sqlalchemy.orm import joinedload
 
+from tezgah.core.clock import get_current_time
 from tezgah.core.context import set_member, set_user_session
 from tezgah.core.errors import AuthenticationError, ForbiddenError, InvalidInputError
 from tezgah.core.identity import Member, UserSession
@@ -16,23 +17,19 @@ from tezgah.extensions import db
 _SESSION_WITH_MEMBERS = (
     select(UserSession, Member)
     .outerjoin(Member, (Member.user_id == UserSession.user_id) & Member.active)
-    .where(UserSession.id == bindparam("user_session_id"))
-    .options(joinedload(Member.company))
+    .where(
+        UserSession.id == bindparam("user_session_id"), UserSession.expires_at > bindparam("now")
+    )
     .execution_options(all_companies=True)
 )
 
 
 def authenticate_user(token: str) -> list[Member]:
     """Make the token's session the current one, and return its user's active memberships."""
-    try:
-        user_session_id = UUID(decode_token(token)["sub"])
-    except (PyJWTError, JWTExtendedException) as error:
-        raise AuthenticationError(
-            "invalid_token", "bearer token is missing, malformed or expired"
-        ) from error
-    rows = db.session.execute(_SESSION_WITH_MEMBERS, {"user_session_id": user_session_id}).all()
+    parameters = {"user_session_id": _read_session_id(token), "now": get_current_time()}
+    rows = db.session.execute(_SESSION_WITH_MEMBERS, parameters).all()
     if not rows:
-        raise AuthenticationError("invalid_token", "bearer token has been revoked")
+        raise AuthenticationError("invalid_token", "bearer token has expired or been revoked")
     set_user_session(rows[0].UserSession)
     return [row.Member for row in rows if row.Member]
 
@@ -52,3 +49,14 @@ def authenticate_member(token: str, company_id: str | None) -> Member:
         )
     set_member(members[0])
     return members[0]
+
+
+@lru_cache(maxsize=1024)
+def _read_session_id(token: str) -> UUID:
+    """Only the signature check is cached; the session's row decides expiry and revocation."""
+    try:
+        return UUID(decode_token(token)["sub"])
+    except (PyJWTError, JWTExtendedException) as error:
+        raise AuthenticationError(
+            "invalid_token", "bearer token is missing, malformed or expired"
+        ) from error

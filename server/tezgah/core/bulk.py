@@ -3,12 +3,11 @@
 The rows travel as one JSON parameter, so the SQL is the same for any row count and is built once.
 """
 
-import json
 from collections.abc import Iterable, Mapping, Sequence
 from functools import cache
 from typing import Any
-from uuid import uuid4
 
+import orjson
 from sqlalchemy import (
     CursorResult,
     Executable,
@@ -28,6 +27,7 @@ from sqlalchemy import (
 
 from tezgah.core.clock import get_current_time
 from tezgah.core.context import get_company_id
+from tezgah.core.ids import create_id
 from tezgah.core.models import CompanyRecord
 from tezgah.extensions import Base, db
 
@@ -53,12 +53,13 @@ def build_row_update(table: Table, source: TableValuedAlias) -> Update:
 
 def execute_with_rows(statement: Executable, rows: Rows) -> CursorResult[*tuple[Any, ...]]:
     """Execute a statement that reads build_row_source. It does not flush the session."""
-    return db.session.connection().execute(statement, {"rows": json.dumps(rows, default=str)})
+    rows_json = orjson.dumps(rows, default=str).decode()
+    return db.session.connection().execute(statement, {"rows": rows_json})
 
 
 def insert_in_bulk(model: type[CompanyRecord], rows: Rows) -> None:
     """Insert rows that all have the same keys; other columns get their default."""
-    rows = [{"id": uuid4(), "created_at": get_current_time(), **row} for row in rows]
+    rows = [{"id": create_id(), "created_at": get_current_time(), **row} for row in rows]
     if rows:
         execute_with_rows(_build_insert(get_table(model), tuple(rows[0])), rows)
 

@@ -1,9 +1,10 @@
 """Renders every error as {code, message, details}."""
 
+import json
 from collections.abc import Iterator
 from typing import Any
 
-from flask import Flask, Response, current_app, jsonify
+from flask import Flask, Response, current_app
 from sqlalchemy.exc import DBAPIError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
@@ -26,11 +27,19 @@ def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(PoolTimeoutError, _render_database_error)
 
 
-def _render_api_error(error: ApiError) -> tuple[Response, int]:
-    return jsonify(code=error.code, message=error.message, details=error.details), error.status
+def build_error_response(
+    status: int, code: str, message: str | None, details: dict[str, Any]
+) -> Response:
+    """Unlike orjson, json can encode the lone surrogates of an input that the error quotes."""
+    body = json.dumps({"code": code, "message": message, "details": details}, default=str)
+    return Response(body, status, mimetype="application/json")
 
 
-def _render_database_error(error: DBAPIError | PoolTimeoutError) -> tuple[Response, int]:
+def _render_api_error(error: ApiError) -> Response:
+    return build_error_response(error.status, error.code, error.message, error.details)
+
+
+def _render_database_error(error: DBAPIError | PoolTimeoutError) -> Response:
     """Render a lost connection, a timeout or a deadlock as 503. Any other error is a bug."""
     is_transient = (
         isinstance(error, OperationalError | PoolTimeoutError) or error.connection_invalidated
@@ -42,13 +51,13 @@ def _render_database_error(error: DBAPIError | PoolTimeoutError) -> tuple[Respon
     return _render_api_error(UnavailableError("database_unavailable", message))
 
 
-def _render_http_error(error: HTTPException) -> tuple[Response, int]:
+def _render_http_error(error: HTTPException) -> Response:
     status = error.code or 500
     messages_by_location = getattr(error, "data", {}).get("messages")
     if status == 422 and messages_by_location:
         return _render_api_error(_build_validation_error(messages_by_location))
     code = HTTP_ERROR_CODES.get(status, "bad_request")
-    return jsonify(code=code, message=error.description, details={}), status
+    return build_error_response(status, code, error.description, {})
 
 
 def _build_validation_error(messages_by_location: dict[str, Any]) -> InvalidInputError:

@@ -89,10 +89,10 @@ class DecimalString(fields.Field[Decimal]):
         return super().serialize(*args, **kwargs)
 
     def _serialize(self, value: Decimal | None, *args: Any, **kwargs: Any) -> str | None:
-        return None if value is None else self.format_value(Decimal(value))
+        return None if value is None else self.format_value(value)
 
-    def format_value(self, value: Decimal) -> str:
-        return format_plain_decimal(value)
+    def format_value(self, value: Decimal | str) -> str:
+        return format_plain_decimal(Decimal(value))
 
     def _deserialize(
         self, value: Any, attr: str | None, data: Mapping[str, Any] | None, **kwargs: Any
@@ -125,8 +125,8 @@ class RecipeQuantity(DecimalString):
 class Money(DecimalString):
     places = MONEY_PLACES
 
-    def format_value(self, value: Decimal) -> str:
-        return f"{round_money(value):zf}"
+    def format_value(self, value: Decimal | str) -> str:
+        return f"{round_money(Decimal(value)):zf}"
 
 
 class Percentage(DecimalString):

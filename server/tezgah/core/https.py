@@ -1,11 +1,12 @@
 """Refuses plain HTTP, and sets the security headers."""
 
-import json
 from collections.abc import Iterable
 from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from flask import Flask, Response, current_app
 from werkzeug.middleware.proxy_fix import ProxyFix
+
+from tezgah.core.error_handlers import build_error_response
 
 HSTS_POLICY = "max-age=31536000; includeSubDomains"
 # A load balancer probes the API directly, and the answer holds no data.
@@ -21,8 +22,7 @@ class HttpsOnlyMiddleware:
     def __call__(self, environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
         if environ["wsgi.url_scheme"] == "https" or environ["PATH_INFO"] in PLAIN_HTTP_PATHS:
             return self.app(environ, start_response)
-        error = {"code": "https_required", "message": "the request scheme is http", "details": {}}
-        response = Response(json.dumps(error), 403, mimetype="application/json")
+        response = build_error_response(403, "https_required", "the request scheme is http", {})
         return response(environ, start_response)
 
 

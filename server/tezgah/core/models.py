@@ -3,7 +3,7 @@
 from datetime import datetime
 from enum import StrEnum
 from typing import Any
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import (
     Computed,
@@ -14,6 +14,8 @@ from sqlalchemy import (
     Numeric,
     Text,
     UniqueConstraint,
+    Uuid,
+    bindparam,
     event,
 )
 from sqlalchemy.orm import (
@@ -30,6 +32,7 @@ from sqlalchemy.orm import (
 from tezgah.core.clock import get_current_time
 from tezgah.core.context import find_company_id, get_company_id
 from tezgah.core.decimals import COST_PLACES, MONEY_PLACES, QUANTITY_PLACES, RECIPE_QUANTITY_PLACES
+from tezgah.core.ids import create_id
 from tezgah.extensions import Base
 
 QUANTITY = Numeric(38, QUANTITY_PLACES)
@@ -44,7 +47,7 @@ TURKISH_TEXT = Text(collation="tr-TR-x-icu")
 class Record(Base):
     __abstract__ = True
 
-    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-3)
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=create_id, sort_order=-3)
     created_at: Mapped[datetime] = mapped_column(TIMESTAMP, default=get_current_time, sort_order=-1)
 
 
@@ -60,6 +63,12 @@ class CompanyRecord(CompanyScoped, Record):
     __abstract__ = True
 
 
+_CURRENT_COMPANY_ID = bindparam("scope_company_id", callable_=find_company_id, type_=Uuid)
+_COMPANY_SCOPE = with_loader_criteria(
+    CompanyScoped, lambda model: model.company_id == _CURRENT_COMPANY_ID, include_aliases=True
+)
+
+
 @event.listens_for(Session, "do_orm_execute")
 def _apply_company_scope(state: ORMExecuteState) -> None:
     """Filter by the current company; with no current company, no row matches.
@@ -70,12 +79,7 @@ def _apply_company_scope(state: ORMExecuteState) -> None:
         return
     if state.execution_options.get("all_companies"):
         return
-    company_id = find_company_id() or UUID(int=0)
-    state.statement = state.statement.options(
-        with_loader_criteria(
-            CompanyScoped, lambda model: model.company_id == company_id, include_aliases=True
-        )
-    )
+    state.statement = state.statement.options(_COMPANY_SCOPE)
 
 
 def company_key() -> UniqueConstraint:

@@ -6,7 +6,7 @@ from typing import Any, Generic, TypeVar, cast
 
 from flask import current_app
 from itsdangerous import BadData, URLSafeSerializer
-from sqlalchemy import Select, SQLColumnExpression, String, literal, tuple_
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, String, and_, literal, tuple_
 
 from tezgah.core.errors import InvalidInputError
 from tezgah.extensions import db
@@ -40,13 +40,9 @@ def paginate(
     # The salt ties a cursor to its sort keys, so another list's cursor is refused.
     salt = ",".join(str(key) for key in sort_keys)
     serializer = URLSafeSerializer(current_app.config["SECRET_KEY"], salt=salt)
-    is_single_entity = len(statement.column_descriptions) == 1
     if page.cursor:
-        # PostgreSQL reads each string literal as the type of the key it is compared with.
         values = _read_cursor(serializer, page.cursor)
-        last_key = tuple_(*(literal(value, String) for value in values))
-        key = tuple_(*sort_keys)
-        statement = statement.where(key < last_key if descending else key > last_key)
+        statement = statement.where(_match_following_rows(sort_keys, values, descending))
     rows = db.session.execute(
         statement.add_columns(*(key.label(f"key_{index}") for index, key in enumerate(sort_keys)))
         .order_by(*(key.desc() if descending else key for key in sort_keys))
@@ -57,7 +53,18 @@ def paginate(
     if len(rows) > page.limit:
         rows = rows[: page.limit]
         next_cursor = serializer.dumps([str(value) for value in rows[-1][-len(sort_keys) :]])
-    return Page([row[0] if is_single_entity else row for row in rows], next_cursor)
+    return Page([row[0] if len(row) == 1 + len(sort_keys) else row for row in rows], next_cursor)
+
+
+def _match_following_rows(
+    sort_keys: Sequence[SQLColumnExpression[Any]], values: Sequence[str], descending: bool
+) -> ColumnElement[bool]:
+    """The first key's own bound lets an index scan start there when the keys span two tables."""
+    # PostgreSQL reads each string literal as the type of the key it is compared with.
+    literals = [literal(value, String) for value in values]
+    if descending:
+        return and_(tuple_(*sort_keys) < tuple_(*literals), sort_keys[0] <= literals[0])
+    return and_(tuple_(*sort_keys) > tuple_(*literals), sort_keys[0] >= literals[0])
 
 
 def _read_cursor(serializer: URLSafeSerializer, cursor: str) -> list[str]:

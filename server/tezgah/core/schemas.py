@@ -1,11 +1,13 @@
 """Base schemas. Python names are snake_case and JSON names camelCase."""
 
+from functools import cached_property
 from typing import Any
 
 from marshmallow import Schema, ValidationError, fields, post_load, validate, validates_schema
 from marshmallow.utils import get_value
 from sqlalchemy import Row
 
+from tezgah.core.dumping import RecordDumper
 from tezgah.core.fields import MAX_DATE, MAX_NOTE_LENGTH, MIN_DATE, Date, Text
 from tezgah.core.pagination import PageRequest
 
@@ -22,6 +24,16 @@ class ApiSchema(Schema):
             "required": "required: the field is missing",
             "null": "required: the field may not be null",
         }
+
+    def dump(self, obj: Any, *, many: bool | None = None) -> Any:
+        """Runs no dump hook. Ids, enums and timestamps stay objects, for OrjsonProvider."""
+        if self.many if many is None else many:
+            return list(map(self._dumper.dump, obj))
+        return self._dumper.dump(obj)
+
+    @cached_property
+    def _dumper(self) -> RecordDumper:
+        return RecordDumper(self)
 
     def get_attribute(self, obj: Any, attr: str, default: Any) -> Any:
         """The default accessor tries obj[attr] first, which raises for every field of a Row."""

@@ -18,7 +18,7 @@ blueprint = Blueprint("deliveries", __name__)
 
 @blueprint.post("/deliveries/<uuid:delivery_id>/reverse")
 @require_module(Module.PURCHASING, Module.SUBCONTRACTING)
-@blueprint.arguments(DeliveryReversalRequestSchema)
+@blueprint.arguments(DeliveryReversalRequestSchema())
 @blueprint.response(200, DeliverySchema)
 def reverse_delivery(values: dict[str, Any], delivery_id: UUID) -> Delivery:
     return services.reverse_delivery(delivery_id, **values)
@@ -26,7 +26,7 @@ def reverse_delivery(values: dict[str, Any], delivery_id: UUID) -> Delivery:
 
 @blueprint.post("/deliveries/<uuid:delivery_id>/photos")
 @require_module(Module.PURCHASING, Module.SUBCONTRACTING)
-@blueprint.arguments(PhotoKeysSchema)
+@blueprint.arguments(PhotoKeysSchema())
 @blueprint.response(200, DeliverySchema)
 def add_delivery_photos(values: dict[str, Any], delivery_id: UUID) -> Delivery:
     return services.add_delivery_photos(delivery_id, **values)

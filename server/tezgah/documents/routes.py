@@ -45,7 +45,7 @@ def print_work_order(work_order_id: UUID) -> Response:
 
 @blueprint.get("/documents/product-labels")
 @require_module(*PRODUCT_LABEL_MODULES)
-@blueprint.arguments(ProductLabelQuerySchema, location="query")
+@blueprint.arguments(ProductLabelQuerySchema(), location="query")
 @respond_with_pdf
 def print_product_labels(query: dict[str, Any]) -> Response:
     """Without productId, every active product."""
@@ -54,7 +54,7 @@ def print_product_labels(query: dict[str, Any]) -> Response:
 
 @blueprint.get("/documents/machine-labels")
 @require_module(Module.MACHINES, Module.PRODUCTION)
-@blueprint.arguments(MachineLabelQuerySchema, location="query")
+@blueprint.arguments(MachineLabelQuerySchema(), location="query")
 @respond_with_pdf
 def print_machine_labels(query: dict[str, Any]) -> Response:
     """Without machineId, every active machine."""
@@ -84,7 +84,7 @@ def print_sales_receipt(receipt_id: UUID) -> Response:
 
 @blueprint.get("/documents/accounts/<uuid:account_id>/statement")
 @require_module(Module.ACCOUNTS)
-@blueprint.arguments(DateRangeQuerySchema, location="query")
+@blueprint.arguments(DateRangeQuerySchema(), location="query")
 @respond_with_pdf
 def print_statement(query: dict[str, Any], account_id: UUID) -> Response:
     return send_generated_file(statement.render_statement(account_id, **query))
@@ -92,7 +92,7 @@ def print_statement(query: dict[str, Any], account_id: UUID) -> Response:
 
 @blueprint.get("/documents/shift-plan")
 @require_module(Module.PERSONNEL)
-@blueprint.arguments(ShiftPlanQuerySchema, location="query")
+@blueprint.arguments(ShiftPlanQuerySchema(), location="query")
 @respond_with_pdf
 def print_shift_plan(query: dict[str, Any]) -> Response:
     return send_generated_file(shift_plan.render_shift_plan(query["week_start"]))

@@ -1,6 +1,7 @@
 """The app's lists as workbooks, with the filters and the order of the list."""
 
 from collections.abc import Iterable, Sequence
+from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
@@ -115,8 +116,8 @@ def export_purchases(**filters: Any) -> GeneratedFile:
 
 
 def _build_warehouse_column(warehouse_id: UUID, name: str) -> SheetColumn:
-    def get_qty(item: dict[str, Any]) -> Any:
-        qtys = (row.qty for row in item["warehouses"] if row.warehouse_id == warehouse_id)
-        return next(qtys, ZERO)
+    def get_qty(item: Any) -> Decimal:
+        qtys = (row["qty"] for row in item.warehouses if row["warehouse_id"] == str(warehouse_id))
+        return Decimal(next(qtys, ZERO))
 
     return SheetColumn(f"Depo: {name}", get_qty, CellType.QUANTITY, width=22)

@@ -23,7 +23,7 @@ respond_with_workbook = blueprint.response(200, FILE_SCHEMA, content_type=XLSX_T
 
 @blueprint.get("/exports/products")
 @require_module(Module.PRODUCTS)
-@blueprint.arguments(ProductQuerySchema, location="query")
+@blueprint.arguments(ProductQuerySchema(), location="query")
 @respond_with_workbook
 def export_products(query: dict[str, Any]) -> Response:
     return send_generated_file(lists.export_products(**query))
@@ -31,7 +31,7 @@ def export_products(query: dict[str, Any]) -> Response:
 
 @blueprint.get("/exports/stock")
 @require_module(Module.STOCK)
-@blueprint.arguments(StockQuerySchema, location="query")
+@blueprint.arguments(StockQuerySchema(), location="query")
 @respond_with_workbook
 def export_stock(query: dict[str, Any]) -> Response:
     return send_generated_file(lists.export_stock(**query))
@@ -39,7 +39,7 @@ def export_stock(query: dict[str, Any]) -> Response:
 
 @blueprint.get("/exports/movements")
 @require_module(Module.STOCK)
-@blueprint.arguments(MovementQuerySchema, location="query")
+@blueprint.arguments(MovementQuerySchema(), location="query")
 @respond_with_workbook
 def export_movements(query: dict[str, Any]) -> Response:
     return send_generated_file(lists.export_movements(**query))
@@ -47,7 +47,7 @@ def export_movements(query: dict[str, Any]) -> Response:
 
 @blueprint.get("/exports/accounts")
 @require_module(Module.ACCOUNTS)
-@blueprint.arguments(AccountQuerySchema, location="query")
+@blueprint.arguments(AccountQuerySchema(), location="query")
 @respond_with_workbook
 def export_accounts(query: dict[str, Any]) -> Response:
     return send_generated_file(lists.export_accounts(**query))
@@ -55,7 +55,7 @@ def export_accounts(query: dict[str, Any]) -> Response:
 
 @blueprint.get("/exports/accounts/<uuid:account_id>/ledger")
 @require_module(Module.ACCOUNTS)
-@blueprint.arguments(DateRangeQuerySchema, location="query")
+@blueprint.arguments(DateRangeQuerySchema(), location="query")
 @respond_with_workbook
 def export_ledger(query: dict[str, Any], account_id: UUID) -> Response:
     return send_generated_file(ledger.export_ledger(account_id, **query))
@@ -63,7 +63,7 @@ def export_ledger(query: dict[str, Any], account_id: UUID) -> Response:
 
 @blueprint.get("/exports/purchases")
 @require_module(Module.PURCHASING)
-@blueprint.arguments(PurchaseFilterSchema, location="query")
+@blueprint.arguments(PurchaseFilterSchema(), location="query")
 @respond_with_workbook
 def export_purchases(query: dict[str, Any]) -> Response:
     return send_generated_file(lists.export_purchases(**query))

@@ -33,9 +33,9 @@ def raise_body_limit() -> None:
 
 @blueprint.post("/imports/products")
 @require_module(Module.PRODUCTS)
-@blueprint.arguments(ImportQuerySchema, location="query")
-@blueprint.arguments(ProductImportOptionsSchema, location="form")
-@blueprint.arguments(ImportFileSchema, location="files")
+@blueprint.arguments(ImportQuerySchema(), location="query")
+@blueprint.arguments(ProductImportOptionsSchema(), location="form")
+@blueprint.arguments(ImportFileSchema(), location="files")
 @blueprint.response(200, ImportReportSchema)
 def import_products(query: Values, options: Values, files: Files) -> Values:
     """Opening stock needs the stock module too."""
@@ -44,9 +44,9 @@ def import_products(query: Values, options: Values, files: Files) -> Values:
 
 @blueprint.post("/imports/accounts")
 @require_module(Module.ACCOUNTS)
-@blueprint.arguments(ImportQuerySchema, location="query")
-@blueprint.arguments(ImportOptionsSchema, location="form")
-@blueprint.arguments(ImportFileSchema, location="files")
+@blueprint.arguments(ImportQuerySchema(), location="query")
+@blueprint.arguments(ImportOptionsSchema(), location="form")
+@blueprint.arguments(ImportFileSchema(), location="files")
 @blueprint.response(200, ImportReportSchema)
 def import_accounts(query: Values, options: Values, files: Files) -> Values:
     return run_import(ACCOUNT_IMPORTER, files["file"].read(), **query, **options)
@@ -54,9 +54,9 @@ def import_accounts(query: Values, options: Values, files: Files) -> Values:
 
 @blueprint.post("/imports/recipes")
 @require_module(Module.PRODUCTS)
-@blueprint.arguments(ImportQuerySchema, location="query")
-@blueprint.arguments(ImportOptionsSchema, location="form")
-@blueprint.arguments(ImportFileSchema, location="files")
+@blueprint.arguments(ImportQuerySchema(), location="query")
+@blueprint.arguments(ImportOptionsSchema(), location="form")
+@blueprint.arguments(ImportFileSchema(), location="files")
 @blueprint.response(200, ImportReportSchema)
 def import_recipes(query: Values, options: Values, files: Files) -> Values:
     return run_import(RECIPE_IMPORTER, files["file"].read(), **query, **options)

@@ -17,7 +17,7 @@ blueprint = Blueprint("machines", __name__)
 
 @blueprint.get("/lookups/machines")
 @require_module(Module.MACHINES, Module.PRODUCTION, Module.PRODUCTS, Module.PERSONNEL)
-@blueprint.arguments(SearchQuerySchema, location="query")
+@blueprint.arguments(SearchQuerySchema(), location="query")
 @blueprint.response(200, MachineLookupPageSchema)
 def list_selectable_machines(query: dict[str, Any]) -> Page[Machine]:
     return services.list_machines(active=True, **query)

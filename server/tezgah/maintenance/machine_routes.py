@@ -18,7 +18,7 @@ blueprint = Blueprint("machine_states", __name__)
 
 @blueprint.get("/machines")
 @require_module(Module.MACHINES, Module.PRODUCTION)
-@blueprint.arguments(MachineQuerySchema, location="query")
+@blueprint.arguments(MachineQuerySchema(), location="query")
 @blueprint.response(200, MachinePageSchema)
 def list_machines(query: dict[str, Any]) -> Page[MachineState]:
     return machine_states.list_machine_states(**query)
@@ -34,7 +34,7 @@ def get_factory() -> dict[str, Any]:
 
 @blueprint.post("/machines")
 @require_module(Module.MACHINES)
-@blueprint.arguments(MachineInputSchema)
+@blueprint.arguments(MachineInputSchema())
 @blueprint.response(201, MachineDetailSchema)
 def create_machine(values: dict[str, Any]) -> MachineDetail:
     return machine_form.create_machine(**values)

@@ -26,7 +26,7 @@ blueprint.register_blueprint(machine_routes.blueprint)
 
 @blueprint.get("/maintenance-records")
 @require_module(Module.MACHINES, Module.PRODUCTION)
-@blueprint.arguments(MaintenanceQuerySchema, location="query")
+@blueprint.arguments(MaintenanceQuerySchema(), location="query")
 @blueprint.response(200, MaintenanceRecordPageSchema)
 def list_records(query: dict[str, Any]) -> Page[MaintenanceRecord]:
     return queries.list_records(**query)
@@ -34,7 +34,7 @@ def list_records(query: dict[str, Any]) -> Page[MaintenanceRecord]:
 
 @blueprint.post("/maintenance-records")
 @require_module(Module.MACHINES, Module.PRODUCTION)
-@blueprint.arguments(MaintenanceInputSchema)
+@blueprint.arguments(MaintenanceInputSchema())
 @blueprint.response(201, MaintenanceRecordSchema)
 def create_record(values: dict[str, Any]) -> MaintenanceRecord:
     """Report a fault, or plan maintenance, which needs the machines module."""
@@ -52,7 +52,7 @@ def get_maintenance_record(record_id: UUID) -> MaintenanceRecord:
 
 @blueprint.patch("/maintenance-records/<uuid:record_id>")
 @require_module(Module.MACHINES)
-@blueprint.arguments(MaintenanceEditSchema)
+@blueprint.arguments(MaintenanceEditSchema())
 @blueprint.response(200, MaintenanceRecordSchema)
 def edit_record(values: dict[str, Any], record_id: UUID) -> MaintenanceRecord:
     return records.edit_record(record_id, **values)
@@ -60,7 +60,7 @@ def edit_record(values: dict[str, Any], record_id: UUID) -> MaintenanceRecord:
 
 @blueprint.post("/maintenance-records/<uuid:record_id>/photos")
 @require_module(Module.MACHINES, Module.PRODUCTION)
-@blueprint.arguments(PhotoKeysSchema)
+@blueprint.arguments(PhotoKeysSchema())
 @blueprint.response(200, MaintenanceRecordSchema)
 def add_photos(values: dict[str, Any], record_id: UUID) -> MaintenanceRecord:
     return records.add_photos(record_id, **values)
@@ -75,7 +75,7 @@ def start_record(record_id: UUID) -> MaintenanceRecord:
 
 @blueprint.post("/maintenance-records/<uuid:record_id>/resolve")
 @require_module(Module.MACHINES)
-@blueprint.arguments(ResolutionSchema, required=False)
+@blueprint.arguments(ResolutionSchema(), required=False)
 @blueprint.response(200, MaintenanceRecordSchema)
 def resolve_record(values: dict[str, Any], record_id: UUID) -> MaintenanceRecord:
     return records.resolve_record(record_id, **values)
@@ -83,7 +83,7 @@ def resolve_record(values: dict[str, Any], record_id: UUID) -> MaintenanceRecord
 
 @blueprint.post("/maintenance-records/<uuid:record_id>/cancel")
 @require_module(Module.MACHINES)
-@blueprint.arguments(ReasonSchema)
+@blueprint.arguments(ReasonSchema())
 @blueprint.response(200, MaintenanceRecordSchema)
 def cancel_record(values: dict[str, Any], record_id: UUID) -> MaintenanceRecord:
     return records.cancel_record(record_id, **values)

@@ -22,7 +22,7 @@ def raise_body_limit() -> None:
 
 @blueprint.post("/media")
 @require_member
-@blueprint.arguments(PhotoUploadSchema, location="files")
+@blueprint.arguments(PhotoUploadSchema(), location="files")
 @blueprint.response(201, PhotoSchema)
 def upload_photo(files: dict[str, FileStorage]) -> Photo:
     return services.store_photo(files["file"].stream)

@@ -29,7 +29,7 @@ blueprint = Blueprint("members", __name__)
 
 @blueprint.get("/members")
 @require_admin
-@blueprint.arguments(MemberQuerySchema, location="query")
+@blueprint.arguments(MemberQuerySchema(), location="query")
 @blueprint.response(200, MemberPageSchema)
 def list_members(query: dict[str, Any]) -> Page[Member]:
     return services.list_members(**query)
@@ -44,7 +44,7 @@ def get_member(member_id: UUID) -> Member:
 
 @blueprint.patch("/members/<uuid:member_id>")
 @require_admin
-@blueprint.arguments(MemberUpdateSchema)
+@blueprint.arguments(MemberUpdateSchema())
 @blueprint.response(200, MemberSchema)
 def update_member(values: dict[str, Any], member_id: UUID) -> Member:
     return services.update_member(member_id, **values)
@@ -52,7 +52,7 @@ def update_member(values: dict[str, Any], member_id: UUID) -> Member:
 
 @blueprint.patch("/me")
 @require_member
-@blueprint.arguments(MemberNameSchema)
+@blueprint.arguments(MemberNameSchema())
 @blueprint.response(200, MemberSchema)
 def rename_current_member(values: dict[str, Any]) -> Member:
     return services.rename_current_member(**values)
@@ -67,7 +67,7 @@ def delete_current_user() -> None:
 
 @blueprint.get("/invites")
 @require_admin
-@blueprint.arguments(InviteQuerySchema, location="query")
+@blueprint.arguments(InviteQuerySchema(), location="query")
 @blueprint.response(200, InvitePageSchema)
 def list_invites(query: dict[str, Any]) -> Page[Invite]:
     return invites.list_invites(**query)
@@ -75,7 +75,7 @@ def list_invites(query: dict[str, Any]) -> Page[Invite]:
 
 @blueprint.post("/invites")
 @require_admin
-@blueprint.arguments(InviteCreationSchema)
+@blueprint.arguments(InviteCreationSchema())
 @blueprint.response(201, InviteSchema)
 def create_invite(values: dict[str, Any]) -> Invite:
     with limiter.limit(INVITE_LIMIT_PER_COMPANY, key_func=lambda: str(get_company_id())):
@@ -91,7 +91,7 @@ def revoke_invite(invite_id: UUID) -> Invite:
 
 @blueprint.post("/invites/<uuid:invite_id>/accept")
 @require_user
-@blueprint.arguments(InviteAcceptanceSchema)
+@blueprint.arguments(InviteAcceptanceSchema())
 @blueprint.response(200, MembershipSchema)
 def accept_invite(values: dict[str, Any], invite_id: UUID) -> Member:
     return invites.accept_invite(invite_id, **values)

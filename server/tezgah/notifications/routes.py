@@ -15,7 +15,7 @@ blueprint = Blueprint("notifications", __name__)
 
 @blueprint.get("/notifications")
 @require_member
-@blueprint.arguments(PageQuerySchema, location="query")
+@blueprint.arguments(PageQuerySchema(), location="query")
 @blueprint.response(200, NotificationPageSchema)
 def list_notifications(query: dict[str, Any]) -> Page[Notification]:
     return inbox.list_notifications(**query)

@@ -2,12 +2,13 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from functools import partial
 from typing import Any
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from tezgah.core.bulk import insert_in_bulk
 from tezgah.core.context import get_company_id
 from tezgah.core.events import Resource, list_member_rooms, publish_event
 from tezgah.core.identity import Member
+from tezgah.core.ids import create_id
 from tezgah.core.references import RefType
 from tezgah.core.transaction import mark_changed, run_after_commit
 from tezgah.extensions import db
@@ -45,7 +46,7 @@ def notify_members(is_recipient: Callable[[Member], bool], *contents: Notificati
 
 
 def _build_row(member: Member, content: NotificationContent) -> dict[str, Any]:
-    return {"id": uuid4(), "member_id": member.id, **vars(content)}
+    return {"id": create_id(), "member_id": member.id, **vars(content)}
 
 
 def _push_after_commit(row: dict[str, Any], rooms: list[str]) -> None:

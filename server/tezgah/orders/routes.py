@@ -22,7 +22,7 @@ blueprint = Blueprint("orders", __name__)
 
 @blueprint.get("/orders")
 @require_module(Module.ORDERS)
-@blueprint.arguments(OrderQuerySchema, location="query")
+@blueprint.arguments(OrderQuerySchema(), location="query")
 @blueprint.response(200, OrderPageSchema)
 def list_orders(query: dict[str, Any]) -> Page[CustomerOrder]:
     return services.list_orders(**query)
@@ -30,7 +30,7 @@ def list_orders(query: dict[str, Any]) -> Page[CustomerOrder]:
 
 @blueprint.post("/orders")
 @require_module(Module.ORDERS)
-@blueprint.arguments(OrderSchema)
+@blueprint.arguments(OrderSchema())
 @blueprint.response(201, OrderSchema)
 def create_order(values: dict[str, Any]) -> CustomerOrder:
     return services.create_order(**values)
@@ -53,7 +53,7 @@ def update_order(values: dict[str, Any], order_id: UUID) -> CustomerOrder:
 
 @blueprint.post("/orders/<uuid:order_id>/close")
 @require_module(Module.ORDERS)
-@blueprint.arguments(OrderClosingSchema)
+@blueprint.arguments(OrderClosingSchema())
 @blueprint.response(200, OrderSchema)
 def close_order(values: dict[str, Any], order_id: UUID) -> CustomerOrder:
     return services.close_order(order_id, **values)
@@ -68,7 +68,7 @@ def reopen_order(order_id: UUID) -> CustomerOrder:
 
 @blueprint.post("/orders/<uuid:order_id>/cancel")
 @require_module(Module.ORDERS)
-@blueprint.arguments(OrderClosingSchema)
+@blueprint.arguments(OrderClosingSchema())
 @blueprint.response(200, OrderSchema)
 def cancel_order(values: dict[str, Any], order_id: UUID) -> CustomerOrder:
     return services.cancel_order(order_id, **values)

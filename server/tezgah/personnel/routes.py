@@ -22,7 +22,7 @@ blueprint = Blueprint("personnel", __name__)
 
 @blueprint.get("/lookups/persons")
 @require_module(Module.PRODUCTION, Module.PERSONNEL)
-@blueprint.arguments(SearchQuerySchema, location="query")
+@blueprint.arguments(SearchQuerySchema(), location="query")
 @blueprint.response(200, PersonLookupPageSchema)
 def list_selectable_persons(query: dict[str, Any]) -> Page[Person]:
     return services.list_persons(active=True, **query)
@@ -30,7 +30,7 @@ def list_selectable_persons(query: dict[str, Any]) -> Page[Person]:
 
 @blueprint.get("/persons")
 @require_module(Module.PERSONNEL)
-@blueprint.arguments(PersonQuerySchema, location="query")
+@blueprint.arguments(PersonQuerySchema(), location="query")
 @blueprint.response(200, PersonPageSchema)
 def list_persons(query: dict[str, Any]) -> Page[Person]:
     return services.list_persons(**query)
@@ -38,7 +38,7 @@ def list_persons(query: dict[str, Any]) -> Page[Person]:
 
 @blueprint.post("/persons")
 @require_module(Module.PERSONNEL)
-@blueprint.arguments(PersonSchema)
+@blueprint.arguments(PersonSchema())
 @blueprint.response(201, PersonSchema)
 def create_person(values: dict[str, Any]) -> Person:
     return services.create_person(**values)

@@ -20,7 +20,7 @@ blueprint = Blueprint("planning", __name__, url_prefix="/planning")
 
 @blueprint.get("/requirements")
 @require_module(*requirements.METHOD_MODULES.values())
-@blueprint.arguments(RequirementQuerySchema, location="query")
+@blueprint.arguments(RequirementQuerySchema(), location="query")
 @blueprint.response(200, RequirementPageSchema)
 def list_requirements(query: dict[str, Any]) -> Page[dict[str, Any]]:
     """One page holds every shortage, since netting computes them all together."""

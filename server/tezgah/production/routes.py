@@ -25,7 +25,7 @@ blueprint = Blueprint("production", __name__)
 
 @blueprint.get("/work-orders")
 @require_module(Module.PRODUCTION, Module.ORDERS)
-@blueprint.arguments(schemas.WorkOrderQuerySchema, location="query")
+@blueprint.arguments(schemas.WorkOrderQuerySchema(), location="query")
 @blueprint.response(200, schemas.WorkOrderPageSchema)
 def list_work_orders(query: dict[str, Any]) -> Page[WorkOrder]:
     return work_orders.list_work_orders(**query)
@@ -33,7 +33,7 @@ def list_work_orders(query: dict[str, Any]) -> Page[WorkOrder]:
 
 @blueprint.post("/work-orders")
 @require_approver
-@blueprint.arguments(schemas.WorkOrderInputSchema)
+@blueprint.arguments(schemas.WorkOrderInputSchema())
 @blueprint.response(201, schemas.WorkOrderDetailSchema)
 def create_work_order(values: dict[str, Any]) -> WorkOrder:
     return work_orders.create_work_order(**values)
@@ -41,7 +41,7 @@ def create_work_order(values: dict[str, Any]) -> WorkOrder:
 
 @blueprint.get("/work-orders/availability")
 @require_module(Module.PRODUCTION)
-@blueprint.arguments(schemas.AvailabilityQuerySchema, location="query")
+@blueprint.arguments(schemas.AvailabilityQuerySchema(), location="query")
 @blueprint.response(200, schemas.AvailabilitySchema)
 def get_availability(query: dict[str, Any]) -> availability.Availability:
     return availability.get_recipe_availability(**query)
@@ -49,7 +49,7 @@ def get_availability(query: dict[str, Any]) -> availability.Availability:
 
 @blueprint.get("/work-orders/order-lines")
 @require_approver
-@blueprint.arguments(schemas.LinkableLineQuerySchema, location="query")
+@blueprint.arguments(schemas.LinkableLineQuerySchema(), location="query")
 @blueprint.response(200, schemas.LinkableLinePageSchema)
 def list_linkable_lines(query: dict[str, Any]) -> Page[OrderLine]:
     return order_links.list_linkable_lines(**query)
@@ -72,7 +72,7 @@ def update_work_order(values: dict[str, Any], work_order_id: UUID) -> WorkOrder:
 
 @blueprint.post("/work-orders/<uuid:work_order_id>/close")
 @require_approver
-@blueprint.arguments(ReasonSchema)
+@blueprint.arguments(ReasonSchema())
 @blueprint.response(200, schemas.WorkOrderDetailSchema)
 def close_work_order(values: dict[str, Any], work_order_id: UUID) -> WorkOrder:
     return work_orders.close_work_order(work_order_id, **values)
@@ -80,7 +80,7 @@ def close_work_order(values: dict[str, Any], work_order_id: UUID) -> WorkOrder:
 
 @blueprint.post("/work-orders/<uuid:work_order_id>/cancel")
 @require_approver
-@blueprint.arguments(schemas.WorkOrderCancellationSchema)
+@blueprint.arguments(schemas.WorkOrderCancellationSchema())
 @blueprint.response(200, schemas.WorkOrderDetailSchema)
 def cancel_work_order(values: dict[str, Any], work_order_id: UUID) -> WorkOrder:
     return work_orders.cancel_work_order(work_order_id, **values)
@@ -88,7 +88,7 @@ def cancel_work_order(values: dict[str, Any], work_order_id: UUID) -> WorkOrder:
 
 @blueprint.get("/operation-cards")
 @require_module(Module.PRODUCTION)
-@blueprint.arguments(schemas.CardQuerySchema, location="query")
+@blueprint.arguments(schemas.CardQuerySchema(), location="query")
 @blueprint.response(200, schemas.CardPageSchema)
 def list_cards(query: dict[str, Any]) -> Page[OperationCard]:
     return cards.list_cards(**query)
@@ -103,7 +103,7 @@ def get_card(card_id: UUID) -> OperationCard:
 
 @blueprint.patch("/operation-cards/<uuid:card_id>")
 @require_module(Module.PRODUCTION)
-@blueprint.arguments(schemas.CardMachineSchema)
+@blueprint.arguments(schemas.CardMachineSchema())
 @blueprint.response(200, schemas.CardDetailSchema)
 def assign_machine(values: dict[str, Any], card_id: UUID) -> OperationCard:
     return cards.assign_machine(card_id, **values)
@@ -125,7 +125,7 @@ def pause_card(card_id: UUID) -> OperationCard:
 
 @blueprint.get("/production-entries")
 @require_module(Module.PRODUCTION)
-@blueprint.arguments(schemas.EntryQuerySchema, location="query")
+@blueprint.arguments(schemas.EntryQuerySchema(), location="query")
 @blueprint.response(200, schemas.ProductionEntryPageSchema)
 def list_entries(query: dict[str, Any]) -> Page[ProductionEntry]:
     return entries.list_entries(**query)
@@ -133,7 +133,7 @@ def list_entries(query: dict[str, Any]) -> Page[ProductionEntry]:
 
 @blueprint.post("/production-entries")
 @require_module(Module.PRODUCTION)
-@blueprint.arguments(schemas.EntryInputSchema)
+@blueprint.arguments(schemas.EntryInputSchema())
 @blueprint.response(201, schemas.ProductionEntryDetailSchema)
 def submit_entry(values: dict[str, Any]) -> ProductionEntry:
     return entries.submit_entry(**values)
@@ -148,7 +148,7 @@ def count_pending_entries() -> dict[str, int]:
 
 @blueprint.get("/production-entries/approval-preview")
 @require_approver
-@blueprint.arguments(schemas.EntrySelectionSchema, location="query")
+@blueprint.arguments(schemas.EntrySelectionSchema(), location="query")
 @blueprint.response(200, schemas.ApprovalSchema)
 def preview_approvals(query: dict[str, Any]) -> dict[str, Any]:
     return {"effects": approvals.preview_approvals(**query)}
@@ -156,7 +156,7 @@ def preview_approvals(query: dict[str, Any]) -> dict[str, Any]:
 
 @blueprint.post("/production-entries/approve")
 @require_approver
-@blueprint.arguments(schemas.EntrySelectionSchema)
+@blueprint.arguments(schemas.EntrySelectionSchema())
 @blueprint.response(200, schemas.ApprovalSchema)
 def approve_entries(values: dict[str, Any]) -> dict[str, Any]:
     return {"effects": effects.list_posted_effects(approvals.approve_entries(**values))}
@@ -178,7 +178,7 @@ def approve_entry(entry_id: UUID) -> ProductionEntry:
 
 @blueprint.post("/production-entries/<uuid:entry_id>/reject")
 @require_approver
-@blueprint.arguments(ReasonSchema)
+@blueprint.arguments(ReasonSchema())
 @blueprint.response(200, schemas.ProductionEntryDetailSchema)
 def reject_entry(values: dict[str, Any], entry_id: UUID) -> ProductionEntry:
     return entries.reject_entry(entry_id, **values)
@@ -193,7 +193,7 @@ def withdraw_entry(entry_id: UUID) -> ProductionEntry:
 
 @blueprint.post("/production-entries/<uuid:entry_id>/reverse")
 @require_approver
-@blueprint.arguments(ReasonSchema)
+@blueprint.arguments(ReasonSchema())
 @blueprint.response(200, schemas.ProductionEntryDetailSchema)
 def reverse_entry(values: dict[str, Any], entry_id: UUID) -> ProductionEntry:
     return approvals.reverse_entry(entry_id, **values)

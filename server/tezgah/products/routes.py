@@ -25,7 +25,7 @@ blueprint = Blueprint("products", __name__)
 
 @blueprint.get("/products")
 @require_module(Module.PRODUCTS)
-@blueprint.arguments(ProductQuerySchema, location="query")
+@blueprint.arguments(ProductQuerySchema(), location="query")
 @blueprint.response(200, ProductPageSchema)
 def list_products(query: dict[str, Any]) -> Page[Product]:
     return services.list_products(**query)
@@ -33,7 +33,7 @@ def list_products(query: dict[str, Any]) -> Page[Product]:
 
 @blueprint.get("/lookups/products")
 @require_member
-@blueprint.arguments(ProductQuerySchema, location="query")
+@blueprint.arguments(ProductQuerySchema(), location="query")
 @blueprint.response(200, ProductLookupPageSchema)
 def list_selectable_products(query: dict[str, Any]) -> Page[Product]:
     """Active products, unless active=false is given."""
@@ -56,7 +56,7 @@ def list_categories() -> dict[str, Any]:
 
 @blueprint.post("/products")
 @require_module(Module.PRODUCTS)
-@blueprint.arguments(ProductSchema)
+@blueprint.arguments(ProductSchema())
 @blueprint.response(201, ProductSchema)
 def create_product(values: dict[str, Any]) -> Product:
     return services.create_product(**values)
@@ -93,7 +93,7 @@ def get_recipe(product_id: UUID) -> recipes.Recipe:
 
 @blueprint.put("/products/<uuid:product_id>/recipe")
 @require_module(Module.PRODUCTS)
-@blueprint.arguments(RecipeSchema)
+@blueprint.arguments(RecipeSchema())
 @blueprint.response(200, RecipeSchema)
 def replace_recipe(values: dict[str, Any], product_id: UUID) -> recipes.Recipe:
     return recipes.replace_recipe(product_id, **values)

@@ -26,7 +26,7 @@ blueprint = Blueprint("purchasing", __name__)
 
 @blueprint.get("/purchases")
 @require_module(Module.PURCHASING)
-@blueprint.arguments(PurchaseQuerySchema, location="query")
+@blueprint.arguments(PurchaseQuerySchema(), location="query")
 @blueprint.response(200, PurchasePageSchema)
 def list_purchases(query: dict[str, Any]) -> Page[PurchaseOrder]:
     return queries.list_purchases(**query)
@@ -34,7 +34,7 @@ def list_purchases(query: dict[str, Any]) -> Page[PurchaseOrder]:
 
 @blueprint.get("/lookups/last-purchase-price")
 @require_module(Module.PURCHASING)
-@blueprint.arguments(LastPriceQuerySchema, location="query")
+@blueprint.arguments(LastPriceQuerySchema(), location="query")
 @blueprint.response(200, LastPriceSchema)
 def get_last_price(query: dict[str, Any]) -> dict[str, Decimal | None]:
     return {"unit_price": queries.find_last_price(**query)}
@@ -42,7 +42,7 @@ def get_last_price(query: dict[str, Any]) -> dict[str, Decimal | None]:
 
 @blueprint.post("/purchases")
 @require_module(Module.PURCHASING)
-@blueprint.arguments(PurchaseSchema)
+@blueprint.arguments(PurchaseSchema())
 @blueprint.response(201, PurchaseSchema)
 def create_purchase(values: dict[str, Any]) -> PurchaseOrder:
     return services.create_purchase(**values)
@@ -57,7 +57,7 @@ def get_purchase(purchase_id: UUID) -> PurchaseOrder:
 
 @blueprint.patch("/purchases/<uuid:purchase_id>")
 @require_module(Module.PURCHASING)
-@blueprint.arguments(PurchaseUpdateSchema)
+@blueprint.arguments(PurchaseUpdateSchema())
 @blueprint.response(200, PurchaseSchema)
 def update_purchase(values: dict[str, Any], purchase_id: UUID) -> PurchaseOrder:
     return services.update_purchase(purchase_id, **values)
@@ -65,7 +65,7 @@ def update_purchase(values: dict[str, Any], purchase_id: UUID) -> PurchaseOrder:
 
 @blueprint.post("/purchases/<uuid:purchase_id>/receive")
 @require_module(Module.PURCHASING)
-@blueprint.arguments(PurchaseReceiptSchema)
+@blueprint.arguments(PurchaseReceiptSchema())
 @blueprint.response(200, PurchaseSchema)
 def receive_purchase(values: dict[str, Any], purchase_id: UUID) -> PurchaseOrder:
     return receiving.receive_purchase(purchase_id, **values)
@@ -73,7 +73,7 @@ def receive_purchase(values: dict[str, Any], purchase_id: UUID) -> PurchaseOrder
 
 @blueprint.post("/purchases/<uuid:purchase_id>/close")
 @require_module(Module.PURCHASING)
-@blueprint.arguments(ReasonSchema)
+@blueprint.arguments(ReasonSchema())
 @blueprint.response(200, PurchaseSchema)
 def close_purchase(values: dict[str, Any], purchase_id: UUID) -> PurchaseOrder:
     return services.close_purchase(purchase_id, **values)
@@ -81,7 +81,7 @@ def close_purchase(values: dict[str, Any], purchase_id: UUID) -> PurchaseOrder:
 
 @blueprint.post("/purchases/<uuid:purchase_id>/cancel")
 @require_module(Module.PURCHASING)
-@blueprint.arguments(ReasonSchema)
+@blueprint.arguments(ReasonSchema())
 @blueprint.response(200, PurchaseSchema)
 def cancel_purchase(values: dict[str, Any], purchase_id: UUID) -> PurchaseOrder:
     return services.cancel_purchase(purchase_id, **values)

@@ -23,7 +23,7 @@ blueprint = Blueprint("reports", __name__)
 
 @blueprint.get("/reports/production")
 @require_module(Module.REPORTS)
-@blueprint.arguments(ReportQuerySchema, location="query")
+@blueprint.arguments(ReportQuerySchema(), location="query")
 @blueprint.response(200, ReportSchema)
 def get_production_report(values: dict[str, Any]) -> dict[str, Any]:
     """groupBy is day, product, machine or scrap_reason."""
@@ -32,7 +32,7 @@ def get_production_report(values: dict[str, Any]) -> dict[str, Any]:
 
 @blueprint.get("/reports/purchasing")
 @require_module(Module.REPORTS)
-@blueprint.arguments(ReportQuerySchema, location="query")
+@blueprint.arguments(ReportQuerySchema(), location="query")
 @blueprint.response(200, ReportSchema)
 def get_purchasing_report(values: dict[str, Any]) -> dict[str, Any]:
     """groupBy is day, supplier or product."""
@@ -41,7 +41,7 @@ def get_purchasing_report(values: dict[str, Any]) -> dict[str, Any]:
 
 @blueprint.get("/reports/sales")
 @require_module(Module.REPORTS)
-@blueprint.arguments(ReportQuerySchema, location="query")
+@blueprint.arguments(ReportQuerySchema(), location="query")
 @blueprint.response(200, ReportSchema)
 def get_sales_report(values: dict[str, Any]) -> dict[str, Any]:
     """groupBy is day, customer or product."""
@@ -50,7 +50,7 @@ def get_sales_report(values: dict[str, Any]) -> dict[str, Any]:
 
 @blueprint.get("/reports/machines")
 @require_module(Module.REPORTS)
-@blueprint.arguments(ReportQuerySchema, location="query")
+@blueprint.arguments(ReportQuerySchema(), location="query")
 @blueprint.response(200, ReportSchema)
 def get_machine_report(values: dict[str, Any]) -> dict[str, Any]:
     """groupBy is day or machine."""
@@ -59,7 +59,7 @@ def get_machine_report(values: dict[str, Any]) -> dict[str, Any]:
 
 @blueprint.get("/reports/stock")
 @require_module(Module.REPORTS)
-@blueprint.arguments(ReportQuerySchema, location="query")
+@blueprint.arguments(ReportQuerySchema(), location="query")
 @blueprint.response(200, ReportSchema)
 def get_stock_value_report(values: dict[str, Any]) -> dict[str, Any]:
     """groupBy is warehouse, category or product."""
@@ -68,7 +68,7 @@ def get_stock_value_report(values: dict[str, Any]) -> dict[str, Any]:
 
 @blueprint.get("/reports/records")
 @require_module(Module.REPORTS)
-@blueprint.arguments(RecordQuerySchema, location="query")
+@blueprint.arguments(RecordQuerySchema(), location="query")
 @blueprint.response(200, ReportRecordPageSchema)
 def list_records(values: dict[str, Any]) -> Page[Figures]:
     """The records behind the group with key."""
@@ -77,7 +77,7 @@ def list_records(values: dict[str, Any]) -> Page[Figures]:
 
 @blueprint.get("/exports/reports")
 @require_module(Module.REPORTS)
-@blueprint.arguments(SubjectQuerySchema, location="query")
+@blueprint.arguments(SubjectQuerySchema(), location="query")
 @blueprint.response(200, FILE_SCHEMA, content_type=XLSX_TYPE)
 def export_report(values: dict[str, Any]) -> Response:
     return send_generated_file(workbook.export_report(**values))

@@ -24,7 +24,7 @@ blueprint = Blueprint("sales", __name__)
 
 @blueprint.get("/sales-receipts")
 @require_module(Module.SALES)
-@blueprint.arguments(SalesReceiptQuerySchema, location="query")
+@blueprint.arguments(SalesReceiptQuerySchema(), location="query")
 @blueprint.response(200, SalesReceiptPageSchema)
 def list_receipts(query: dict[str, Any]) -> Page[SalesReceipt]:
     return queries.list_receipts(**query)
@@ -32,7 +32,7 @@ def list_receipts(query: dict[str, Any]) -> Page[SalesReceipt]:
 
 @blueprint.post("/sales-receipts")
 @require_module(Module.SALES)
-@blueprint.arguments(SalesReceiptCreationSchema)
+@blueprint.arguments(SalesReceiptCreationSchema())
 @blueprint.response(201, SalesReceiptDetailSchema)
 def create_receipt(values: dict[str, Any]) -> SalesReceipt:
     return posting.create_receipt(**values)
@@ -69,7 +69,7 @@ def post_receipt(receipt_id: UUID) -> SalesReceipt:
 
 @blueprint.post("/sales-receipts/<uuid:receipt_id>/reverse")
 @require_module(Module.SALES)
-@blueprint.arguments(SalesReversalSchema)
+@blueprint.arguments(SalesReversalSchema())
 @blueprint.response(200, SalesReceiptDetailSchema)
 def reverse_receipt(values: dict[str, Any], receipt_id: UUID) -> SalesReceipt:
     """Post a reversing receipt, which is the last of the response's reversals."""
@@ -78,7 +78,7 @@ def reverse_receipt(values: dict[str, Any], receipt_id: UUID) -> SalesReceipt:
 
 @blueprint.get("/lookups/sellable-stock")
 @require_module(Module.SALES)
-@blueprint.arguments(SellableStockSchema, location="query")
+@blueprint.arguments(SellableStockSchema(), location="query")
 @blueprint.response(200, SellableStockSchema)
 def get_sellable_stock(query: dict[str, Any]) -> dict[str, Any]:
     return {"qty": queries.get_available_qty(**query)}

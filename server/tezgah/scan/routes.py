@@ -11,7 +11,7 @@ blueprint = Blueprint("scan", __name__)
 
 @blueprint.get("/scan")
 @require_member
-@blueprint.arguments(ScanQuerySchema, location="query")
+@blueprint.arguments(ScanQuerySchema(), location="query")
 @blueprint.response(200, ScanResultSchema)
 def resolve_code(query: dict[str, Any]) -> services.ScanResult:
     """The record of a QR value, a product or machine code, or a document number.

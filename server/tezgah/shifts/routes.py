@@ -16,7 +16,7 @@ blueprint = Blueprint("shifts", __name__)
 
 @blueprint.get("/shift-templates")
 @require_module(Module.PERSONNEL)
-@blueprint.arguments(PageQuerySchema, location="query")
+@blueprint.arguments(PageQuerySchema(), location="query")
 @blueprint.response(200, schemas.ShiftTemplatePageSchema)
 def list_templates(query: dict[str, Any]) -> Page[ShiftTemplate]:
     return templates.list_templates(**query)
@@ -24,7 +24,7 @@ def list_templates(query: dict[str, Any]) -> Page[ShiftTemplate]:
 
 @blueprint.post("/shift-templates")
 @require_module(Module.PERSONNEL)
-@blueprint.arguments(schemas.ShiftTemplateSchema)
+@blueprint.arguments(schemas.ShiftTemplateSchema())
 @blueprint.response(201, schemas.ShiftTemplateSchema)
 def create_template(values: dict[str, Any]) -> ShiftTemplate:
     return templates.create_template(**values)
@@ -47,7 +47,7 @@ def update_template(values: dict[str, Any], template_id: UUID) -> ShiftTemplate:
 
 @blueprint.get("/shift-assignments")
 @require_module(Module.PERSONNEL)
-@blueprint.arguments(schemas.ShiftAssignmentQuerySchema, location="query")
+@blueprint.arguments(schemas.ShiftAssignmentQuerySchema(), location="query")
 @blueprint.response(200, schemas.ShiftAssignmentPageSchema)
 def list_assignments(query: dict[str, Any]) -> Page[ShiftAssignment]:
     return queries.list_assignments(**query)
@@ -55,7 +55,7 @@ def list_assignments(query: dict[str, Any]) -> Page[ShiftAssignment]:
 
 @blueprint.post("/shift-assignments")
 @require_module(Module.PERSONNEL)
-@blueprint.arguments(schemas.ShiftAssignmentSchema)
+@blueprint.arguments(schemas.ShiftAssignmentSchema())
 @blueprint.response(201, schemas.ShiftAssignmentSchema)
 def assign_shift(values: dict[str, Any]) -> ShiftAssignment:
     return assignments.assign_shift(**values)
@@ -63,7 +63,7 @@ def assign_shift(values: dict[str, Any]) -> ShiftAssignment:
 
 @blueprint.post("/shift-assignments/batch")
 @require_module(Module.PERSONNEL)
-@blueprint.arguments(schemas.ShiftBatchSchema)
+@blueprint.arguments(schemas.ShiftBatchSchema())
 @blueprint.response(201, schemas.AssignmentResultSchema)
 def assign_shifts(values: dict[str, Any]) -> assignments.AssignmentResult:
     """Assign each person on each date. An overlap is 409, unless skipConflicts is set."""
@@ -79,7 +79,7 @@ def remove_assignment(assignment_id: UUID) -> None:
 
 @blueprint.get("/shift-plan")
 @require_module(Module.PERSONNEL)
-@blueprint.arguments(schemas.ShiftPlanQuerySchema, location="query")
+@blueprint.arguments(schemas.ShiftPlanQuerySchema(), location="query")
 @blueprint.response(200, schemas.ShiftPlanRowPageSchema)
 def list_plan_rows(query: dict[str, Any]) -> Page[queries.PlanRow]:
     return queries.list_plan_rows(**query)
@@ -87,7 +87,7 @@ def list_plan_rows(query: dict[str, Any]) -> Page[queries.PlanRow]:
 
 @blueprint.post("/shift-plan/copy")
 @require_module(Module.PERSONNEL)
-@blueprint.arguments(schemas.WeekCopySchema)
+@blueprint.arguments(schemas.WeekCopySchema())
 @blueprint.response(200, schemas.AssignmentResultSchema)
 def copy_week(values: dict[str, Any]) -> assignments.AssignmentResult:
     """Copy a week's shifts to another week, reporting those that were skipped."""
@@ -96,7 +96,7 @@ def copy_week(values: dict[str, Any]) -> assignments.AssignmentResult:
 
 @blueprint.delete("/shift-plan")
 @require_module(Module.PERSONNEL)
-@blueprint.arguments(schemas.WeekClearQuerySchema, location="query")
+@blueprint.arguments(schemas.WeekClearQuerySchema(), location="query")
 @blueprint.response(204)
 def clear_week(query: dict[str, Any]) -> None:
     """Remove a week's shifts: everyone's, or those of personId."""

@@ -16,7 +16,7 @@ RECENT_MOVEMENT_COUNT = 5
 def get_product_overview(product_id: UUID) -> dict[str, Any]:
     overview: dict[str, Any] = {
         "product": get_record(Product, product_id),
-        "warehouses": list_warehouse_balances([product_id])[product_id],
+        "warehouses": list_warehouse_balances(product_id),
     }
     if get_member().has_module(Module.STOCK):
         movements = list_movements(PageRequest(RECENT_MOVEMENT_COUNT), product_id=product_id)

@@ -1,14 +1,14 @@
 """Reads of balances and movements."""
 
-from collections import defaultdict
 from collections.abc import Collection
 from datetime import date
 from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import exists, func, or_, select
+from sqlalchemy import ColumnElement, Select, Text, cast, exists, func, or_, select, text
 
+from tezgah.core.bulk import get_table
 from tezgah.core.clock import match_date_range
 from tezgah.core.decimals import ZERO
 from tezgah.core.identity import Member
@@ -25,72 +25,122 @@ from tezgah.stock.models import (
 )
 from tezgah.warehouses.models import Warehouse
 
+STOCK_SORT_KEYS = (~Product.is_critical, Product.name, Product.id)
+MOVEMENT_SORT_KEYS = (StockMovement.created_at, StockMovement.id)
 
-def list_stock(
-    page: PageRequest,
+# Tables, unlike models, get no company filter, which would slow down each of these lookups.
+# They are read only through the id of a filtered row.
+_BALANCES = get_table(StockBalance)
+_DOCUMENTS = get_table(StockDocument)
+_MEMBERS = get_table(Member)
+_WAREHOUSES = get_table(Warehouse)
+
+_WAREHOUSE_NAME = (
+    select(_WAREHOUSES.c.name).where(_WAREHOUSES.c.id == _BALANCES.c.warehouse_id).scalar_subquery()
+)
+_BALANCE_OBJECT = func.json_build_object(
+    *(text("'warehouse_id'"), _BALANCES.c.warehouse_id),
+    *(text("'warehouse_name'"), _WAREHOUSE_NAME),
+    *(text("'qty'"), cast(_BALANCES.c.qty, Text)),
+)
+# A product's non-zero balances as a JSON array, by warehouse name.
+_WAREHOUSE_BALANCES = func.to_json(
+    func.array(
+        select(_BALANCE_OBJECT)
+        .where(_BALANCES.c.product_id == Product.id, _BALANCES.c.qty != 0)
+        .order_by(_WAREHOUSE_NAME)
+        .scalar_subquery()
+    )
+)
+
+_STOCK_ITEMS = select(
+    Product.id.label("product_id"),
+    Product.code.label("product_code"),
+    Product.name.label("product_name"),
+    Product.unit,
+    Product.active,
+    Product.total_qty,
+    Product.at_subcontractor_qty,
+    Product.critical_level,
+    Product.is_critical,
+    _WAREHOUSE_BALANCES.label("warehouses"),
+)
+_IS_LISTED = or_(Product.active, Product.total_qty != 0, Product.at_subcontractor_qty != 0)
+
+_DOCUMENT_TYPE = select(_DOCUMENTS.c.type).where(_DOCUMENTS.c.id == StockMovement.ref_id)
+_MOVEMENTS = (
+    select(
+        StockMovement.id,
+        StockMovement.product_id,
+        StockMovement.warehouse_id,
+        StockMovement.qty,
+        StockMovement.type,
+        StockMovement.ref_type,
+        StockMovement.ref_id,
+        StockMovement.ref_no,
+        StockMovement.is_reversal,
+        _DOCUMENT_TYPE.scalar_subquery()
+        .is_not_distinct_from(StockDocumentType.COUNT)
+        .label("is_count"),
+        StockMovement.created_at,
+        Product.code.label("product_code"),
+        Product.name.label("product_name"),
+        Product.unit,
+        _WAREHOUSES.c.name.label("warehouse_name"),
+        _MEMBERS.c.user_id,
+        _MEMBERS.c.name.label("user_name"),
+    )
+    .join(Product, Product.id == StockMovement.product_id)
+    .join(_WAREHOUSES, _WAREHOUSES.c.id == StockMovement.warehouse_id)
+    .join(_MEMBERS, _MEMBERS.c.id == StockMovement.member_id)
+)
+
+
+def list_stock(page: PageRequest, **filters: Any) -> Page[Any]:
+    """List products, critical ones first."""
+    return paginate(select_stock(**filters), page, STOCK_SORT_KEYS)
+
+
+def select_stock(
     search: str | None = None,
     product_id: UUID | None = None,
     warehouse_id: UUID | None = None,
     critical: bool | None = None,
-) -> Page[dict[str, Any]]:
-    """List products, critical ones first; qty is that of warehouse_id, or else the total."""
-    statement = select(
-        Product.id.label("product_id"),
-        Product.code.label("product_code"),
-        Product.name.label("product_name"),
-        Product.unit,
-        Product.active,
-        Product.total_qty,
-        Product.at_subcontractor_qty,
-        Product.critical_level,
-        Product.is_critical,
-    ).where(match_search(search, Product.search_text))
-    has_stock = exists().where(StockBalance.product_id == Product.id, StockBalance.qty != 0)
+) -> Select[*tuple[Any, ...]]:
+    """Select products with their balances; qty is that of warehouse_id, or else the total."""
+    statement = _STOCK_ITEMS.where(match_search(search, Product.search_text))
+    qty = _select_balance(warehouse_id) if warehouse_id else Product.total_qty
     if product_id:
         statement = statement.where(Product.id == product_id)
     elif warehouse_id:
-        statement = statement.where(has_stock.where(StockBalance.warehouse_id == warehouse_id))
-    else:
-        statement = statement.where(
-            or_(Product.active, Product.total_qty != 0, Product.at_subcontractor_qty != 0)
+        has_stock = exists().where(
+            StockBalance.product_id == Product.id,
+            StockBalance.warehouse_id == warehouse_id,
+            StockBalance.qty != 0,
         )
+        statement = statement.where(has_stock)
+    else:
+        statement = statement.where(_IS_LISTED)
     if critical is not None:
         statement = statement.where(Product.is_critical == critical)
+    return statement.add_columns(qty.label("qty"))
 
-    products = paginate(statement, page, [~Product.is_critical, Product.name, Product.id])
-    balances = list_warehouse_balances([product.product_id for product in products.items])
-    items = [
-        {
-            **product._asdict(),
-            "warehouses": balances[product.product_id],
-            "qty": _sum_balances(balances[product.product_id], warehouse_id),
-        }
-        for product in products.items
-    ]
-    return Page(items, products.next_cursor)
+
+def _select_balance(warehouse_id: UUID) -> ColumnElement[Decimal]:
+    balance = select(StockBalance.qty).where(
+        StockBalance.product_id == Product.id, StockBalance.warehouse_id == warehouse_id
+    )
+    return func.coalesce(balance.scalar_subquery(), ZERO)
 
 
 def count_critical_products() -> int:
     return db.session.scalar(select(func.count(Product.id)).where(Product.is_critical)) or 0
 
 
-def list_warehouse_balances(product_ids: Collection[UUID]) -> dict[UUID, list[Any]]:
-    """Return the non-zero balances of each product, by warehouse name."""
-    rows = db.session.execute(
-        select(
-            StockBalance.product_id,
-            StockBalance.warehouse_id,
-            StockBalance.qty,
-            Warehouse.name.label("warehouse_name"),
-        )
-        .join(Warehouse, Warehouse.id == StockBalance.warehouse_id)
-        .where(StockBalance.product_id.in_(product_ids), StockBalance.qty != 0)
-        .order_by(Warehouse.name)
+def list_warehouse_balances(product_id: UUID) -> Any:
+    return db.session.scalar(
+        select(_WAREHOUSE_BALANCES).select_from(Product).where(Product.id == product_id)
     )
-    balances = defaultdict(list)
-    for row in rows:
-        balances[row.product_id].append(row)
-    return balances
 
 
 def get_available_qtys(product_ids: Collection[UUID], warehouse_id: UUID) -> dict[UUID, Decimal]:
@@ -103,44 +153,21 @@ def get_available_qtys(product_ids: Collection[UUID], warehouse_id: UUID) -> dic
     return dict.fromkeys(product_ids, ZERO) | {row.product_id: row.qty for row in rows}
 
 
-def list_movements(
-    page: PageRequest,
+def list_movements(page: PageRequest, **filters: Any) -> Page[Any]:
+    return paginate(select_movements(**filters), page, MOVEMENT_SORT_KEYS, descending=True)
+
+
+def select_movements(
     search: str | None = None,
     product_id: UUID | None = None,
     warehouse_id: UUID | None = None,
     type: MovementType | None = None,
     from_date: date | None = None,
     to_date: date | None = None,
-) -> Page[Any]:
-    document_type = select(StockDocument.type).where(StockDocument.id == StockMovement.ref_id)
-    is_count = document_type.scalar_subquery().is_not_distinct_from(StockDocumentType.COUNT)
-    statement = (
-        select(
-            StockMovement.id,
-            StockMovement.product_id,
-            StockMovement.warehouse_id,
-            StockMovement.qty,
-            StockMovement.type,
-            StockMovement.ref_type,
-            StockMovement.ref_id,
-            StockMovement.ref_no,
-            StockMovement.is_reversal,
-            is_count.label("is_count"),
-            StockMovement.created_at,
-            Product.code.label("product_code"),
-            Product.name.label("product_name"),
-            Product.unit,
-            Warehouse.name.label("warehouse_name"),
-            Member.user_id,
-            Member.name.label("user_name"),
-        )
-        .join(Product, Product.id == StockMovement.product_id)
-        .join(Warehouse, Warehouse.id == StockMovement.warehouse_id)
-        .join(Member, Member.id == StockMovement.member_id)
-        .where(
-            match_search(search, Product.search_text),
-            *match_date_range(StockMovement.created_at, from_date, to_date),
-        )
+) -> Select[*tuple[Any, ...]]:
+    statement = _MOVEMENTS.where(
+        match_search(search, Product.search_text),
+        *match_date_range(StockMovement.created_at, from_date, to_date),
     )
     if product_id:
         statement = statement.where(StockMovement.product_id == product_id)
@@ -148,8 +175,4 @@ def list_movements(
         statement = statement.where(StockMovement.warehouse_id == warehouse_id)
     if type:
         statement = statement.where(StockMovement.type == type)
-    return paginate(statement, page, [StockMovement.created_at, StockMovement.id], descending=True)
-
-
-def _sum_balances(balances: list[Any], warehouse_id: UUID | None) -> Decimal:
-    return sum((row.qty for row in balances if warehouse_id in (None, row.warehouse_id)), ZERO)
+    return statement

@@ -28,9 +28,9 @@ blueprint = Blueprint("stock", __name__)
 
 @blueprint.get("/stock")
 @require_module(Module.STOCK)
-@blueprint.arguments(StockQuerySchema, location="query")
+@blueprint.arguments(StockQuerySchema(), location="query")
 @blueprint.response(200, StockItemPageSchema)
-def list_stock(query: dict[str, Any]) -> Page[dict[str, Any]]:
+def list_stock(query: dict[str, Any]) -> Page[Any]:
     return queries.list_stock(**query)
 
 
@@ -51,7 +51,7 @@ def get_product_overview(product_id: UUID) -> dict[str, Any]:
 
 @blueprint.get("/stock/movements")
 @require_module(Module.STOCK)
-@blueprint.arguments(MovementQuerySchema, location="query")
+@blueprint.arguments(MovementQuerySchema(), location="query")
 @blueprint.response(200, MovementPageSchema)
 def list_movements(query: dict[str, Any]) -> Page[Any]:
     return queries.list_movements(**query)
@@ -59,7 +59,7 @@ def list_movements(query: dict[str, Any]) -> Page[Any]:
 
 @blueprint.post("/stock/movements")
 @require_module(Module.STOCK)
-@blueprint.arguments(StockDocumentCreationSchema)
+@blueprint.arguments(StockDocumentCreationSchema())
 @blueprint.response(201, StockDocumentSchema)
 def post_stock_document(values: dict[str, Any]) -> StockDocument:
     return documents.post_stock_document(**values)
@@ -74,7 +74,7 @@ def get_stock_document(document_id: UUID) -> StockDocument:
 
 @blueprint.post("/stock/documents/<uuid:document_id>/reverse")
 @require_module(Module.STOCK)
-@blueprint.arguments(ReasonSchema)
+@blueprint.arguments(ReasonSchema())
 @blueprint.response(200, StockDocumentSchema)
 def reverse_stock_document(values: dict[str, Any], document_id: UUID) -> StockDocument:
     return documents.reverse_stock_document(document_id, **values)
@@ -82,7 +82,7 @@ def reverse_stock_document(values: dict[str, Any], document_id: UUID) -> StockDo
 
 @blueprint.get("/stock/counts")
 @require_module(Module.STOCK)
-@blueprint.arguments(PageQuerySchema, location="query")
+@blueprint.arguments(PageQuerySchema(), location="query")
 @blueprint.response(200, StockCountPageSchema)
 def list_stock_counts(query: dict[str, Any]) -> Page[Any]:
     return counts.list_stock_counts(**query)
@@ -90,7 +90,7 @@ def list_stock_counts(query: dict[str, Any]) -> Page[Any]:
 
 @blueprint.post("/stock/counts")
 @require_module(Module.STOCK)
-@blueprint.arguments(StockCountCreationSchema)
+@blueprint.arguments(StockCountCreationSchema())
 @blueprint.response(201, StockDocumentSchema)
 def post_stock_count(values: dict[str, Any]) -> StockDocument:
     """409 balance_changed lists in details.changedLines each line whose basedOnQty is stale."""

@@ -23,7 +23,7 @@ blueprint = Blueprint("subcontracting", __name__)
 
 @blueprint.get("/subcontracts")
 @require_module(Module.SUBCONTRACTING)
-@blueprint.arguments(SubcontractQuerySchema, location="query")
+@blueprint.arguments(SubcontractQuerySchema(), location="query")
 @blueprint.response(200, SubcontractPageSchema)
 def list_subcontracts(query: dict[str, Any]) -> Page[SubcontractOrder]:
     return services.list_subcontracts(**query)
@@ -31,7 +31,7 @@ def list_subcontracts(query: dict[str, Any]) -> Page[SubcontractOrder]:
 
 @blueprint.post("/subcontracts")
 @require_module(Module.SUBCONTRACTING)
-@blueprint.arguments(SubcontractSchema)
+@blueprint.arguments(SubcontractSchema())
 @blueprint.response(201, SubcontractSchema)
 def create_subcontract(values: dict[str, Any]) -> SubcontractOrder:
     return services.create_subcontract(**values)
@@ -54,7 +54,7 @@ def update_subcontract(values: dict[str, Any], subcontract_id: UUID) -> Subcontr
 
 @blueprint.post("/subcontracts/<uuid:subcontract_id>/send")
 @require_module(Module.SUBCONTRACTING)
-@blueprint.arguments(DeliveryAttachmentsSchema)
+@blueprint.arguments(DeliveryAttachmentsSchema())
 @blueprint.response(200, SubcontractSchema)
 def send_subcontract(values: dict[str, Any], subcontract_id: UUID) -> SubcontractOrder:
     return posting.send_subcontract(subcontract_id, **values)
@@ -62,7 +62,7 @@ def send_subcontract(values: dict[str, Any], subcontract_id: UUID) -> Subcontrac
 
 @blueprint.post("/subcontracts/<uuid:subcontract_id>/receive")
 @require_module(Module.SUBCONTRACTING)
-@blueprint.arguments(SubcontractReturnSchema)
+@blueprint.arguments(SubcontractReturnSchema())
 @blueprint.response(200, SubcontractSchema)
 def receive_subcontract(values: dict[str, Any], subcontract_id: UUID) -> SubcontractOrder:
     return posting.receive_subcontract(subcontract_id, **values)
@@ -70,7 +70,7 @@ def receive_subcontract(values: dict[str, Any], subcontract_id: UUID) -> Subcont
 
 @blueprint.post("/subcontracts/<uuid:subcontract_id>/close")
 @require_module(Module.SUBCONTRACTING)
-@blueprint.arguments(SubcontractClosureSchema)
+@blueprint.arguments(SubcontractClosureSchema())
 @blueprint.response(200, SubcontractSchema)
 def close_subcontract(values: dict[str, Any], subcontract_id: UUID) -> SubcontractOrder:
     return posting.close_subcontract(subcontract_id, **values)

@@ -16,7 +16,7 @@ blueprint = Blueprint("warehouses", __name__)
 
 @blueprint.get("/warehouses")
 @require_module(Module.WAREHOUSES)
-@blueprint.arguments(WarehouseQuerySchema, location="query")
+@blueprint.arguments(WarehouseQuerySchema(), location="query")
 @blueprint.response(200, WarehousePageSchema)
 def list_warehouses(query: dict[str, Any]) -> Page[Warehouse]:
     return services.list_warehouses(**query)
@@ -24,7 +24,7 @@ def list_warehouses(query: dict[str, Any]) -> Page[Warehouse]:
 
 @blueprint.get("/lookups/warehouses")
 @require_member
-@blueprint.arguments(WarehouseQuerySchema, location="query")
+@blueprint.arguments(WarehouseQuerySchema(), location="query")
 @blueprint.response(200, WarehousePageSchema)
 def list_selectable_warehouses(query: dict[str, Any]) -> Page[Warehouse]:
     return services.list_warehouses(**{"active": True, **query})
@@ -32,7 +32,7 @@ def list_selectable_warehouses(query: dict[str, Any]) -> Page[Warehouse]:
 
 @blueprint.post("/warehouses")
 @require_module(Module.WAREHOUSES)
-@blueprint.arguments(WarehouseSchema)
+@blueprint.arguments(WarehouseSchema())
 @blueprint.response(201, WarehouseSchema)
 def create_warehouse(values: dict[str, Any]) -> Warehouse:
     return services.create_warehouse(**values)
