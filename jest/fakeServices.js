@@ -29,6 +29,7 @@ function CameraView(props) {
 /** Returns in-memory services for one test. */
 export function createFakeServices() {
   const cache = new Map();
+  let tokensToRevoke = [];
   return {
     apiUrl: 'http://127.0.0.1',
     backButton: { subscribe: jest.fn(() => () => {}) },
@@ -67,6 +68,10 @@ export function createFakeServices() {
       getToken: jest.fn(async () => null),
       setToken: jest.fn(),
       removeToken: jest.fn(),
+      getTokensToRevoke: async () => tokensToRevoke,
+      setTokensToRevoke: async tokens => {
+        tokensToRevoke = tokens;
+      },
     },
   };
 }

@@ -12,8 +12,9 @@ export function verifyCode(values) {
   return client.post('/auth/verify', values);
 }
 
-export function revokeSession() {
-  return client.delete('/auth/session');
+export function revokeSession(token) {
+  const headers = { Authorization: `Bearer ${token}` };
+  return client.delete('/auth/session', { headers });
 }
 
 /** @returns {Promise<Schemas['Profile']>} */

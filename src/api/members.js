@@ -8,6 +8,11 @@ export function listMembers(params) {
 }
 
 /** @returns {Promise<Schemas['Member']>} */
+export function getMember(id) {
+  return client.get(`/members/${id}`);
+}
+
+/** @returns {Promise<Schemas['Member']>} */
 export function updateMember(id, values) {
   return client.patch(`/members/${id}`, values);
 }
@@ -35,4 +40,9 @@ export function acceptInvite(id, values, config) {
 /** @returns {Promise<Schemas['Invite']>} */
 export function declineInvite(id, config) {
   return client.post(`/invites/${id}/decline`, {}, config);
+}
+
+/** @returns {Promise<Schemas['SaveOutcome']>} */
+export function resolveSave(key) {
+  return client.post('/me/saves/resolve', { key });
 }

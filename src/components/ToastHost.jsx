@@ -74,7 +74,7 @@ function Message({ icon: Icon, iconColor, isVisible, hide, ...toast }) {
         {toast.props.onRetry && (
           <Touchable onPress={toast.props.onRetry} style={styles.retry}>
             <AppText variant="title" color="illustrationLight">
-              {t('common.retry')}
+              {toast.props.retryLabel ?? t('common.retry')}
             </AppText>
           </Touchable>
         )}

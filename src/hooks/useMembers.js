@@ -1,11 +1,12 @@
 import {
   createInvite,
+  getMember,
   listInvites,
   listMembers,
   revokeInvite,
   updateMember,
 } from '../api/members';
-import { usePagedQuery } from './useApiQuery';
+import { useApiQuery, usePagedQuery } from './useApiQuery';
 import { useSave } from './useSave';
 import { useProfileSave } from './useSession';
 
@@ -14,6 +15,13 @@ export function useMembers(params) {
     queryKey: ['members', 'list'],
     fetchPage: listMembers,
     params,
+  });
+}
+
+export function useMember(id) {
+  return useApiQuery({
+    queryKey: ['members', 'detail', id],
+    queryFn: () => getMember(id),
   });
 }
 
@@ -27,6 +35,32 @@ export function usePendingInvites() {
 
 export function useUpdateMember(id, options) {
   return useProfileSave(values => updateMember(id, values), options);
+}
+
+/** Sends only what options.form changed, so that another admin's changes survive. */
+export function useSavePermissions(id, options) {
+  return useProfileSave(values => {
+    const { defaultValues } = options.form.formState;
+    return updateMember(id, buildPermissionChanges(defaultValues, values));
+  }, options);
+}
+
+function buildPermissionChanges(previous, { modules, isAdmin, canApprove }) {
+  const grantedModules = modules.filter(
+    name => !previous.modules.includes(name),
+  );
+  const hasAdminChange = isAdmin !== previous.isAdmin;
+  // Granting production turns canApprove on by default, and an admin's always reads as on.
+  const sendsCanApprove =
+    canApprove !== previous.canApprove ||
+    hasAdminChange ||
+    grantedModules.includes('production');
+  return {
+    grantedModules,
+    revokedModules: previous.modules.filter(name => !modules.includes(name)),
+    ...(hasAdminChange && { isAdmin }),
+    ...(sendsCanApprove && { canApprove }),
+  };
 }
 
 export function useCreateInvite(options) {

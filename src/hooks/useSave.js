@@ -4,13 +4,16 @@ import { nanoid } from 'nanoid/non-secure';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { ApiError } from '../api/client';
 import { useConnectionStore } from '../store/connectionStore';
+import { formatTimestamp } from '../utils/dates';
 import { describeError } from '../utils/errors';
+import { joinParts } from '../utils/format';
 import {
   applyFieldErrors,
   getChangedValues,
   validateForm,
 } from '../utils/forms';
 import { hideToast, showErrorToast, showSuccessToast } from '../utils/toast';
+import { useUnconfirmedSaves } from './useUnconfirmedSaves';
 
 /**
  * Sends a change. Returns { submit, isPending, error, result, reset }.
@@ -34,7 +37,7 @@ export function useSave(sendRequest, options = {}) {
     isPartial,
   } = options;
   const queryClient = useQueryClient();
-  const sendOnce = useIdempotentSender(sendRequest);
+  const { sendOnce, acknowledgeEarlierSave } = useIdempotentSender(sendRequest);
   const isSending = useRef(false);
   const hasFailed = useRef(false);
 
@@ -62,7 +65,10 @@ export function useSave(sendRequest, options = {}) {
       if (error.status === 409) {
         queryClient.invalidateQueries();
       }
-      showSaveError(error, Boolean(form), () => retry.current(values));
+      showSaveError(error, Boolean(form), () => {
+        acknowledgeEarlierSave();
+        retry.current(values);
+      });
       onError?.(error);
     },
     onSettled: () => {
@@ -120,35 +126,69 @@ export function useSave(sendRequest, options = {}) {
   };
 }
 
-/** Keeps one idempotency key until a request succeeds, even if the values change. */
+/**
+ * Keeps one idempotency key until a request succeeds, even if the values change.
+ * If another form's unconfirmed save turns out to be saved, these values may
+ * repeat it, so nothing is sent until acknowledgeEarlierSave is called.
+ */
 function useIdempotentSender(sendRequest) {
+  const { trackSave, findEarlierSave } = useUnconfirmedSaves();
   const key = useRef(null);
+  const earlierSave = useRef(null);
 
-  return async function sendOnce(values) {
+  async function sendOnce(values) {
     if (!useConnectionStore.getState().hasNetwork) {
       throw new ApiError({ code: 'offline', message: 'hasNetwork is false' });
     }
+    earlierSave.current ??= await findEarlierSave(key.current);
+    if (earlierSave.current) {
+      throw new ApiError({
+        code: 'earlier_save',
+        message: `the unconfirmed save of ${earlierSave.current.sentAt} was saved`,
+        details: earlierSave.current,
+        status: 409,
+      });
+    }
     key.current ??= nanoid(32);
+    const outcome = await trackSave(key.current, () => sendWithKey(values));
+    key.current = null;
+    // Without an outcome, the key was used on another record or resolved as unsaved.
+    return outcome ?? sendOnce(values);
+  }
+
+  async function sendWithKey(values) {
     try {
       const config = { headers: { 'Idempotency-Key': key.current } };
-      const result = await sendRequest(values, config);
-      key.current = null;
-      return { result };
+      return { result: await sendRequest(values, config) };
     } catch (error) {
       if (error.code !== 'idempotency_key_reused') {
         throw error;
       }
-      key.current = null;
-      // Without a response, the key was used on another record.
-      return error.details.response
-        ? { result: error.details.response, isFirstAttempt: true }
-        : sendOnce(values);
+      const { response } = error.details;
+      return response ? { result: response, isFirstAttempt: true } : null;
     }
-  };
+  }
+
+  function acknowledgeEarlierSave() {
+    earlierSave.current = null;
+  }
+
+  return { sendOnce, acknowledgeEarlierSave };
 }
 
 function showSaveError(error, hasForm, onRetry) {
   const { title, description } = describeError(error);
+  if (error.code === 'earlier_save') {
+    const { no, sentAt } = error.details;
+    const details = joinParts(no, formatTimestamp(sentAt));
+    showErrorToast({
+      title,
+      description: t('saves.earlierSaveHint', { details }),
+      onRetry,
+      retryLabel: t('saves.saveAsNew'),
+    });
+    return;
+  }
   const formHint = hasForm && error.isRetryable ? t('common.formKept') : null;
   showErrorToast({
     title,

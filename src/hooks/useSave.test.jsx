@@ -1,11 +1,12 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { createFakeServices } from '../../jest/fakeServices';
 import { renderScreen, server } from '../../jest/renderScreen';
 import { expectText, press } from '../../jest/userActions';
 import { WarehouseFormScreen } from '../screens/Warehouses/WarehouseFormScreen';
 import { useConnectionStore } from '../store/connectionStore';
 
-async function submitForm() {
-  renderScreen(WarehouseFormScreen);
+async function submitForm(services) {
+  renderScreen(WarehouseFormScreen, { services });
   await userEvent.paste(screen.getByLabelText('Depo adı'), 'Boyahane');
   await press('Kaydet');
 }
@@ -49,4 +50,80 @@ test('a save without a network is refused before any request', async () => {
 
   await screen.findByText('Çevrimdışıyken kayıt yapılamaz');
   expect(server.history.post).toEqual([]);
+});
+
+test('a form stays open while its save is pending', async () => {
+  server.onPost('/warehouses').reply(() => new Promise(() => {}));
+  await submitForm();
+  await press('Geri');
+
+  expect(screen.queryByText(/route: Home|Değişiklikler/)).toBeNull();
+});
+
+describe('a form that is entered again', () => {
+  const EARLIER_SAVE_TITLE = 'Yanıt alınamayan önceki işleminiz kaydedilmiş';
+
+  /** Submits a form, restarts the app once firstMessage shows, and submits it again. */
+  async function submitTwice(firstMessage, outcome) {
+    const services = createFakeServices();
+    server.onPost('/warehouses').reply(201, { id: 'warehouse-1' });
+    server.onPost('/me/saves/resolve').reply(200, outcome);
+    await submitForm(services);
+    await screen.findByText(firstMessage);
+    screen.unmount();
+    server.resetHistory();
+    await submitForm(services);
+  }
+
+  function submitAfterTimeout(outcome) {
+    server.onPost('/warehouses').timeoutOnce();
+    return submitTwice('Tekrar dene', outcome);
+  }
+
+  function listPostedUrls() {
+    return server.history.post.map(({ url }) => url);
+  }
+
+  test('names the document that a timed-out save created', async () => {
+    await submitAfterTimeout({ isSaved: true, no: 'TH-2026-0003' });
+
+    await expectText(/^TH-2026-0003/);
+  });
+
+  test('is not sent by a second tap after that warning', async () => {
+    await submitAfterTimeout({ isSaved: true, no: null });
+    await screen.findByText(EARLIER_SAVE_TITLE);
+    await press('Kaydet');
+    await screen.findByText(EARLIER_SAVE_TITLE);
+
+    expect(listPostedUrls()).toEqual(['/me/saves/resolve']);
+  });
+
+  test('is sent once the user says that it is another record', async () => {
+    await submitAfterTimeout({ isSaved: true, no: null });
+    await press('Bu farklı bir kayıt, kaydet');
+
+    await expectText('route: Home');
+  });
+
+  test('is sent without a question if the timed-out save was lost', async () => {
+    await submitAfterTimeout({ isSaved: false, no: null });
+
+    await expectText('route: Home');
+  });
+
+  test('resolves nothing after a refusal', async () => {
+    server.onPost('/warehouses').replyOnce(409, { code: 'duplicate_name' });
+    await submitTwice('Bu ad zaten kullanılıyor');
+    await screen.findByText('route: Home');
+
+    expect(listPostedUrls()).toEqual(['/warehouses']);
+  });
+
+  test('resolves nothing after a success', async () => {
+    await submitTwice('route: Home');
+    await screen.findByText('route: Home');
+
+    expect(listPostedUrls()).toEqual(['/warehouses']);
+  });
 });

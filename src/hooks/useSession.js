@@ -4,7 +4,6 @@ import {
   getProfile,
   renameMember,
   requestCode,
-  revokeSession,
   verifyCode,
 } from '../api/auth';
 import { createCompany, updateCompany } from '../api/companies';
@@ -101,13 +100,6 @@ export function switchCompany(companyId) {
 async function enterCompany(companyId) {
   useSessionStore.setState({ profile: await getProfile(), companyId });
   appliedRequestNumber = requestCount;
-}
-
-/** Signs out on this phone even when the server cannot be told. */
-export async function signOut() {
-  const revocation = revokeSession();
-  useSessionStore.setState(SIGNED_OUT);
-  await Promise.allSettled([revocation]);
 }
 
 /** Never rejects: without a response, the stored profile stays in use. */

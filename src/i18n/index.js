@@ -18,6 +18,7 @@ import products from './tr/products.json';
 import purchasing from './tr/purchasing.json';
 import reports from './tr/reports.json';
 import sales from './tr/sales.json';
+import saves from './tr/saves.json';
 import scan from './tr/scan.json';
 import stock from './tr/stock.json';
 import subcontracting from './tr/subcontracting.json';
@@ -42,6 +43,7 @@ const RESOURCE_FILES = [
   purchasing,
   reports,
   sales,
+  saves,
   scan,
   stock,
   subcontracting,

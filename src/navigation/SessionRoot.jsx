@@ -5,6 +5,7 @@ import { createQueryClient } from '../api/queryClient';
 import { useConnectionMonitor } from '../hooks/useConnectionMonitor';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { usePushNotifications } from '../hooks/usePushNotifications';
+import { usePendingSignOuts } from '../hooks/useSignOut';
 import { useStockPrefetch } from '../hooks/useStockPrefetch';
 import { useStoredSession } from '../hooks/useStoredSession';
 import { useServices } from '../services/ServicesContext';
@@ -38,6 +39,7 @@ function ScopedApp({ cacheScope }) {
 function BackgroundSync() {
   useConnectionMonitor();
   useLiveUpdates();
+  usePendingSignOuts();
   usePushNotifications();
   useStockPrefetch();
   return null;

@@ -63,6 +63,16 @@ describe('tokenStorage', () => {
     expect(await tokenStorage.getToken()).toBeNull();
   });
 
+  test('the tokens to revoke have an entry of their own', async () => {
+    await tokenStorage.setTokensToRevoke(['token']);
+
+    expect(Keychain.setGenericPassword).toHaveBeenCalledWith(
+      'session',
+      '["token"]',
+      { service: 'app.tezgah.revocation', accessible: 'this device only' },
+    );
+  });
+
   test("removing the token resets the app's entry", async () => {
     await tokenStorage.removeToken();
 

@@ -7,12 +7,12 @@ export function showSuccessToast(title) {
 }
 
 /** With onRetry, the toast has a retry button and stays until it is dismissed. */
-export function showErrorToast({ title, description, onRetry }) {
+export function showErrorToast({ title, description, onRetry, retryLabel }) {
   Toast.show({
     type: 'error',
     text1: title,
     text2: description,
-    props: { onRetry },
+    props: { onRetry, retryLabel },
     autoHide: !onRetry,
     visibilityTime: ERROR_VISIBILITY_MS,
   });

@@ -29,6 +29,7 @@ MEMBER_ROUTES = {
     "GET /notifications",
     "GET /scan",
     "PATCH /me",
+    "POST /me/saves/resolve",
     "POST /media",
     "POST /notifications/read-all",
     "POST /notifications/{notification_id}/read",

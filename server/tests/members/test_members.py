@@ -45,6 +45,19 @@ def test_adding_a_module_does_not_make_an_operator_an_approver(api):
     assert member["canApprove"] is False
 
 
+@pytest.mark.parametrize(
+    ("change", "expected_modules"),
+    [
+        ({"grantedModules": ["sales"]}, {"stock", "personnel", "sales"}),
+        ({"revokedModules": ["stock"]}, {"personnel"}),
+    ],
+)
+def test_granting_or_revoking_a_module_keeps_the_others(api, change, expected_modules):
+    member = create_member(api, "stock", "personnel")
+
+    assert set(api.patch(f"/members/{member.member_id}", change)["modules"]) == expected_modules
+
+
 def test_member_cannot_make_themselves_an_admin(api):
     member = create_member(api, "stock")
 

@@ -10,7 +10,7 @@ from tezgah.core.identity import Invite, Member
 from tezgah.core.pagination import Page
 from tezgah.core.records import get_record
 from tezgah.extensions import limiter
-from tezgah.members import deletion, invites, services
+from tezgah.members import deletion, invites, services, unconfirmed_saves
 from tezgah.members.schemas import (
     InviteAcceptanceSchema,
     InviteCreationSchema,
@@ -20,6 +20,8 @@ from tezgah.members.schemas import (
     MemberPageSchema,
     MemberQuerySchema,
     MemberUpdateSchema,
+    SaveKeySchema,
+    SaveOutcomeSchema,
 )
 
 INVITE_LIMIT_PER_COMPANY = "200/day"
@@ -63,6 +65,14 @@ def rename_current_member(values: dict[str, Any]) -> Member:
 @blueprint.response(204)
 def delete_current_user() -> None:
     deletion.delete_current_user()
+
+
+@blueprint.post("/me/saves/resolve")
+@require_member
+@blueprint.arguments(SaveKeySchema)
+@blueprint.response(200, SaveOutcomeSchema)
+def resolve_save(values: dict[str, Any]) -> dict[str, Any]:
+    return unconfirmed_saves.resolve_save(**values)
 
 
 @blueprint.get("/invites")

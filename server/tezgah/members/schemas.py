@@ -2,6 +2,7 @@ from marshmallow import fields
 
 from tezgah.companies.schemas import InviteSchema, MemberSchema
 from tezgah.core.fields import Choice, Email, Text
+from tezgah.core.idempotency import MAX_KEY_LENGTH
 from tezgah.core.identity import InviteStatus
 from tezgah.core.modules import Module
 from tezgah.core.schemas import ApiSchema, PageQuerySchema, SearchQuerySchema, build_page_schema
@@ -14,6 +15,10 @@ class PermissionsSchema(ApiSchema):
 
 
 class MemberUpdateSchema(PermissionsSchema):
+    """Unlike modules, grantedModules and revokedModules leave the other modules as they are."""
+
+    granted_modules = fields.List(Choice(Module))
+    revoked_modules = fields.List(Choice(Module))
     active = fields.Boolean()
 
 
@@ -23,6 +28,15 @@ class MemberQuerySchema(SearchQuerySchema):
 
 class MemberNameSchema(ApiSchema):
     name = Text(required=True)
+
+
+class SaveKeySchema(ApiSchema):
+    key = Text(MAX_KEY_LENGTH, required=True)
+
+
+class SaveOutcomeSchema(ApiSchema):
+    is_saved = fields.Boolean()
+    no = fields.String(allow_none=True)
 
 
 class InviteCreationSchema(PermissionsSchema):

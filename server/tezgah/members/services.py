@@ -32,11 +32,19 @@ def list_members(
     return paginate(statement, page, [Member.name, Member.id])
 
 
-def update_member(member_id: UUID, **values: Any) -> Member:
+def update_member(
+    member_id: UUID,
+    granted_modules: Collection[Module] = (),
+    revoked_modules: Collection[Module] = (),
+    **values: Any,
+) -> Member:
     company = lock_company()
     member = get_record(Member, member_id)
     if member.user_id is None:
         raise ConflictError("member_deleted", f"the user of member {member_id} was deleted")
+    if granted_modules or revoked_modules:
+        modules = {*values.get("modules", member.modules), *granted_modules}
+        values["modules"] = modules.difference(revoked_modules)
     update_record(member, normalize_permissions(values, member.modules))
     check_has_admin(company)
     mark_changed(Resource.MEMBERS)

@@ -34,7 +34,7 @@ export function FormContent({
           onPress={onSubmit}
         />
       </Footer>
-      <DiscardGuard control={form.control} />
+      <DiscardGuard control={form.control} isSaving={save.isPending} />
     </>
   );
 }

@@ -6,11 +6,8 @@ import { Divider } from '../../components/Card';
 import { Chip, ChipRow } from '../../components/Chip';
 import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
-import {
-  signOut,
-  useCheckInvites,
-  useCreateCompany,
-} from '../../hooks/useSession';
+import { useCheckInvites, useCreateCompany } from '../../hooks/useSession';
+import { useSignOut } from '../../hooks/useSignOut';
 import { selectInvites, useSessionStore } from '../../store/sessionStore';
 import { DeleteUserSheet } from '../Profile/DeleteUserSheet';
 import { AuthLayout } from './AuthLayout';
@@ -105,6 +102,7 @@ function InviteCheck() {
 
 function AccountActions() {
   const { t } = useTranslation();
+  const signOut = useSignOut();
   const [isDeleting, setIsDeleting] = useState(false);
   return (
     <Row wrap style={styles.actions}>

@@ -1,44 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { FormContent } from '../../components/forms/FormContent';
+import { FreshQueryContent } from '../../components/FreshQueryContent';
 import { Screen } from '../../components/Screen';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useAccess } from '../../hooks/useAccess';
-import { useUpdateMember } from '../../hooks/useMembers';
+import {
+  useMember,
+  useSavePermissions,
+  useUpdateMember,
+} from '../../hooks/useMembers';
 import { MemberCard } from './MemberCard';
 import { PermissionFields } from './PermissionFields';
 
-export function MemberFormScreen({ navigation, route }) {
+export function MemberFormScreen({ route }) {
   const { t } = useTranslation();
-  const { member } = route.params;
+  const query = useMember(route.params.id);
+  return (
+    <Screen title={t('members.permissions')}>
+      <FreshQueryContent query={query}>
+        {member => <MemberForm member={member} />}
+      </FreshQueryContent>
+    </Screen>
+  );
+}
+
+function MemberForm({ member }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const { modules, isAdmin, canApprove } = member;
   const isOwnMembership = useAccess().member.id === member.id;
   const form = useForm({ defaultValues: { modules, isAdmin, canApprove } });
-  const save = useUpdateMember(member.id, {
+  const save = useSavePermissions(member.id, {
     form,
     successMessage: t('common.saved'),
     onSuccess: () => navigation.goBack(),
   });
   return (
-    <Screen title={t('members.permissions')}>
-      <FormContent
-        form={form}
-        save={save}
-        extraButton={
-          !isOwnMembership && (
-            <ActivationButton
-              member={member}
-              onSaved={() => navigation.goBack()}
-            />
-          )
-        }
-      >
-        <MemberCard member={member} />
-        <PermissionFields form={form} />
-      </FormContent>
-    </Screen>
+    <FormContent
+      form={form}
+      save={save}
+      extraButton={
+        !isOwnMembership && (
+          <ActivationButton
+            member={member}
+            onSaved={() => navigation.goBack()}
+          />
+        )
+      }
+    >
+      <MemberCard member={member} />
+      <PermissionFields form={form} />
+    </FormContent>
   );
 }
 

@@ -46,7 +46,7 @@ function MemberRow({ member }) {
         )
       }
       hasChevron
-      onPress={() => navigation.navigate('MemberForm', { member })}
+      onPress={() => navigation.navigate('MemberForm', { id: member.id })}
     />
   );
 }

@@ -83,11 +83,40 @@ describe('the members screen', () => {
 });
 
 describe('the member form', () => {
-  beforeEach(() => {
-    renderScreen(MemberFormScreen, { params: { member: OPERATOR } });
+  function renderForm(member = OPERATOR) {
+    server.onGet('/members/member-2').reply(200, member);
+    renderScreen(MemberFormScreen, { params: { id: member.id } });
+  }
+
+  async function saveChoice(name, role) {
+    server.onPatch('/members/member-2').reply(200, OPERATOR);
+    await press(name, role);
+    await press('Kaydet');
+    await screen.findByText('route: Home');
+    return getSentBody('patch');
+  }
+
+  test('sends only the permission that was changed', async () => {
+    renderForm();
+
+    expect(await saveChoice('Stok', 'checkbox')).toEqual({
+      grantedModules: ['stock'],
+      revokedModules: [],
+    });
+  });
+
+  test('does not let a new operator approve', async () => {
+    renderForm({ ...OPERATOR, modules: ['stock'] });
+
+    expect(await saveChoice('Operatör', 'radio')).toEqual({
+      grantedModules: ['production'],
+      revokedModules: ['stock'],
+      canApprove: false,
+    });
   });
 
   test('deactivates the member after asking', async () => {
+    renderForm();
     server.onPatch('/members/member-2').reply(200, OPERATOR);
     await press('Pasife al');
     await press('Pasife al');
@@ -97,6 +126,7 @@ describe('the member form', () => {
   });
 
   test('explains the last-admin rule', async () => {
+    renderForm();
     server.onPatch().reply(409, {
       code: 'last_admin',
       details: { companyName: 'Örnek Metal' },

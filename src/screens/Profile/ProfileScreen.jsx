@@ -15,7 +15,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { Section } from '../../components/Section';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useAccess } from '../../hooks/useAccess';
-import { signOut } from '../../hooks/useSession';
+import { useSignOut } from '../../hooks/useSignOut';
 import { MemberCard } from '../Members/MemberCard';
 import { CompanySheet } from './CompanySheet';
 import { DeleteUserSheet } from './DeleteUserSheet';
@@ -24,6 +24,7 @@ import { RenameSheet } from './RenameSheet';
 export function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
   const { member, company, isAdmin } = useAccess();
+  const signOut = useSignOut();
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
   return (
