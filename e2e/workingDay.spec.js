@@ -68,7 +68,8 @@ test('an admin sets up a warehouse and a product, and invites a member', async (
   await tapEach(page, 'Ürünler', 'Yeni ürün');
   await getField(page, 'Ürün kodu').fill('HM-001');
   await getField(page, 'Ürün adı').fill('DKP Sac');
-  await tapEach(page, 'Kaydet', /DKP Sac/);
+  await tap(page, 'Kaydet');
+  await getText(page, 'Toplam stok').waitFor();
   await returnHome(page);
 
   await tapEach(page, 'Profil', /^Kullanıcılar/, 'Davet et');

@@ -1,4 +1,4 @@
-import { computeTotal, computeVat, toBig } from './decimals';
+import { computeRemaining, computeTotal, computeVat, toBig } from './decimals';
 import { getPhotoKeys } from './photos';
 
 export const NO_ATTACHMENTS = { dispatchNoteNo: '', photoKeys: [] };
@@ -37,6 +37,15 @@ function listPricedLines({ lines, id, returnedQty, unitFee }) {
 /** Returns "purchase", "sub_out", "sub_in" or "unprocessed". */
 export function getDeliveryKind(delivery) {
   return delivery.isUnprocessed ? 'unprocessed' : delivery.parentType;
+}
+
+/** Returns what can be reversed of a delivery's line: of a dispatch, what has not returned. */
+export function getReversibleQty(order, delivery, line) {
+  const qty = computeRemaining(line.qty, line.reversedQty);
+  const isCapped =
+    delivery.parentType === 'sub_out' &&
+    toBig(order.atSubcontractorQty).lt(qty);
+  return isCapped ? order.atSubcontractorQty : qty;
 }
 
 /** Returns the signed stock change of the unsigned qty of delivery. */

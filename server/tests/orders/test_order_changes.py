@@ -58,6 +58,15 @@ def test_shipped_line_cannot_be_dropped(api, cabinet, order):
     assert error["code"] == "order_line_in_use"
 
 
+def test_only_the_line_of_a_draft_receipt_is_in_use(api, cabinet):
+    order = create_order(api, build_line(cabinet, "1"), build_line(cabinet, "2"))
+    line = order["lines"][1]
+
+    create_draft(api, build_shipment_line(line, "1"), account={"id": order["accountId"]})
+
+    assert get_order(api, order)["lineIdsInUse"] == [line["id"]]
+
+
 def test_line_of_a_draft_receipt_cannot_be_dropped(api, cabinet, order):
     line = build_shipment_line(order["lines"][0], "1")
     create_draft(api, line, account={"id": order["accountId"]})

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.master_data import create_product
-from tests.support.orders import build_line, get_order
+from tests.support.orders import build_line, create_cabinet, create_order, get_order
 from tests.support.production import (
     close_work_order,
     create_assembly,
@@ -72,6 +72,25 @@ def test_work_order_closed_short_uncovers_its_remainder(api, order, work_order):
 
 def test_order_with_an_open_work_order_cannot_be_cancelled(api, order, work_order):
     assert api.post(f"/orders/{order['id']}/cancel", status=409)["code"] == "order_has_work_orders"
+
+
+def test_line_of_a_cancelled_work_order_is_in_use(api, order, work_order):
+    api.post(f"/work-orders/{work_order['id']}/cancel", {"reason": "Vazgeçildi"})
+
+    assert api.get(f"/orders/{order['id']}")["lineIdsInUse"] == [order["lines"][0]["id"]]
+
+
+@pytest.mark.parametrize(
+    ("change", "expected"),
+    [({"type": "semi"}, True), ({"type": "raw"}, False), ({"active": False}, False)],
+)
+def test_only_an_active_made_product_can_be_produced(api, change, expected):
+    product = create_cabinet(api)
+    order = create_order(api, build_line(product, "1"))
+
+    api.patch(f"/products/{product['id']}", change)
+
+    assert get_line(api, order)["canProduce"] is expected
 
 
 def test_line_with_a_work_order_cannot_be_dropped(api, cabinet, order, work_order):

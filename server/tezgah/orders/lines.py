@@ -4,9 +4,12 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import exists, or_, select
+
 from tezgah.core.decimals import ZERO
 from tezgah.core.errors import ConflictError, InvalidInputError
 from tezgah.core.records import check_all_found, flush_in_bulk
+from tezgah.extensions import db
 from tezgah.orders.models import CustomerOrder, OrderLine
 from tezgah.products.models import Product
 from tezgah.products.services import get_active_products
@@ -46,6 +49,18 @@ def replace_lines(order: CustomerOrder, line_values: list[dict[str, Any]]) -> No
     flush_in_bulk([existing_lines[line_id] for line_id in kept_ids], EDITABLE_LINE_COLUMNS)
     order.lines = lines
     order.total = sum((line.amount for line in lines), ZERO)
+
+
+def list_line_ids_in_use(order: CustomerOrder) -> list[UUID]:
+    """Return the lines that a receipt or work order references, even a cancelled one."""
+    references = [
+        exists().where(key.parent == OrderLine.id)
+        for table in db.metadata.tables.values()
+        for key in table.foreign_keys
+        if key.target_fullname == "order_lines.id"
+    ]
+    statement = select(OrderLine.id).where(OrderLine.order_id == order.id, or_(*references))
+    return list(db.session.scalars(statement))
 
 
 def _check_kept_ids(kept_ids: list[UUID], existing_lines: dict[UUID, OrderLine]) -> None:

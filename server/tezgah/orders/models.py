@@ -21,7 +21,7 @@ from tezgah.core.models import (
     search_column,
 )
 from tezgah.core.search import search_index
-from tezgah.products.models import Product
+from tezgah.products.models import Product, ProductType
 
 
 class OrderStatus(StrEnum):
@@ -126,6 +126,10 @@ class OrderLine(CompanyRecord):
     def has_live_work_order(self) -> bool:
         """False if every work order was cancelled, or closed without output."""
         return self.planned_qty > 0
+
+    @property
+    def can_produce(self) -> bool:
+        return self.product.active and self.product.type != ProductType.RAW
 
     @property
     def remaining_qty(self) -> Decimal:

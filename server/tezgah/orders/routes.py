@@ -12,6 +12,7 @@ from tezgah.orders.models import CustomerOrder
 from tezgah.orders.schemas import (
     ORDER_UPDATE_FIELDS,
     OrderClosingSchema,
+    OrderDetailSchema,
     OrderPageSchema,
     OrderQuerySchema,
     OrderSchema,
@@ -38,7 +39,7 @@ def create_order(values: dict[str, Any]) -> CustomerOrder:
 
 @blueprint.get("/orders/<uuid:order_id>")
 @require_module(Module.ORDERS)
-@blueprint.response(200, OrderSchema)
+@blueprint.response(200, OrderDetailSchema)
 def get_order(order_id: UUID) -> CustomerOrder:
     return get_record(CustomerOrder, order_id)
 

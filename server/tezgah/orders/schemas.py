@@ -12,6 +12,7 @@ from tezgah.core.fields import (
     Text,
 )
 from tezgah.core.schemas import ApiSchema, SearchQuerySchema, build_page_schema
+from tezgah.orders.lines import list_line_ids_in_use
 from tezgah.orders.models import OrderStatus
 from tezgah.products.schemas import ProductSummarySchema
 
@@ -35,6 +36,7 @@ class OrderLineSchema(PricedLineSchema):
     planned_qty = Quantity(dump_only=True)
     remaining_qty = Quantity(dump_only=True)
     uncovered_qty = Quantity(dump_only=True)
+    can_produce = fields.Boolean(dump_only=True)
     has_live_work_order = fields.Boolean(dump_only=True)
 
 
@@ -53,6 +55,13 @@ class OrderSchema(ApiSchema):
     total = Money(dump_only=True)
     created_at = fields.DateTime(dump_only=True)
     lines = Lines(OrderLineSchema, required=True)
+
+
+class OrderDetailSchema(OrderSchema):
+    line_ids_in_use = fields.Function(
+        list_line_ids_in_use,
+        metadata={"type": "array", "items": {"type": "string", "format": "uuid"}},
+    )
 
 
 # A tuple of names, since partial=True would also make each line's fields optional.

@@ -71,12 +71,14 @@ export function DeliveryCard({
                 onPress={onAddPhotos}
               />
             )}
-            <Button
-              variant="dangerText"
-              label={t('common.reversal')}
-              aria-label={`${t('common.reversal')}: ${no}`}
-              onPress={onReverse}
-            />
+            {onReverse && (
+              <Button
+                variant="dangerText"
+                label={t('common.reversal')}
+                aria-label={`${t('common.reversal')}: ${no}`}
+                onPress={onReverse}
+              />
+            )}
           </Row>
         </Column>
       )}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getReversibleQty } from '../../utils/deliveries';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Section } from '../Section';
@@ -25,7 +26,10 @@ export function DeliveryHistory({ order, showsPhotos = true }) {
           delivery={delivery}
           showsPhotos={showsPhotos}
           onAddPhotos={() => setDeliveryToPhotograph(delivery)}
-          onReverse={() => setDeliveryToReverse(delivery)}
+          onReverse={
+            isReversible(order, delivery) &&
+            (() => setDeliveryToReverse(delivery))
+          }
         />
       ))}
       {deliveryToReverse && (
@@ -42,5 +46,11 @@ export function DeliveryHistory({ order, showsPhotos = true }) {
         />
       )}
     </Section>
+  );
+}
+
+function isReversible(order, delivery) {
+  return delivery.lines.some(
+    line => getReversibleQty(order, delivery, line) !== '0',
   );
 }

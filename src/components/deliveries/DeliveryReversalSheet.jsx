@@ -5,10 +5,11 @@ import {
   useOrderBeforePosting,
   useReverseDelivery,
 } from '../../hooks/useDeliveries';
-import { computeRemaining, toBig } from '../../utils/decimals';
+import { toBig } from '../../utils/decimals';
 import {
   computeCredit,
   getDeliveryKind,
+  getReversibleQty,
   hasEnteredQty,
 } from '../../utils/deliveries';
 import { formatQuantity, joinParts } from '../../utils/format';
@@ -29,7 +30,7 @@ export function DeliveryReversalSheet({ order: liveOrder, delivery, onClose }) {
       reason: '',
       lines: delivery.lines.map(line => ({
         lineId: line.lineId,
-        qty: getUnreversedQty(line),
+        qty: getReversibleQty(liveOrder, delivery, line),
       })),
     },
   });
@@ -80,6 +81,7 @@ export function DeliveryReversalSheet({ order: liveOrder, delivery, onClose }) {
           control={form.control}
           name={`lines.${index}.qty`}
           line={line}
+          maxQty={getReversibleQty(order, delivery, line)}
         />
       ))}
       <ReasonField control={form.control} />
@@ -87,14 +89,9 @@ export function DeliveryReversalSheet({ order: liveOrder, delivery, onClose }) {
   );
 }
 
-function getUnreversedQty(line) {
-  return computeRemaining(line.qty, line.reversedQty);
-}
-
-function ReversedQtyField({ line, ...props }) {
+function ReversedQtyField({ line, maxQty, ...props }) {
   const { t } = useTranslation();
   const { name, unit } = line.product;
-  const maxQty = getUnreversedQty(line);
   return maxQty === '0' ? null : (
     <StepperField
       label={`${name} (${t(`units.${unit}`)})`}

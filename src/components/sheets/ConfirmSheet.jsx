@@ -17,6 +17,7 @@ export function ConfirmSheet({
   effects = [],
   confirmLabel,
   isDestructive,
+  isDisabled,
   save,
   onConfirm = save.submit,
   onClose,
@@ -46,6 +47,7 @@ export function ConfirmSheet({
             fill
             variant={isDestructive ? 'danger' : 'primary'}
             label={confirmLabel}
+            disabled={isDisabled}
             isLoading={save?.isPending}
             onPress={onConfirm}
           />

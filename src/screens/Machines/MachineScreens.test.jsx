@@ -194,3 +194,19 @@ test('the repeat interval is sent as a number', async () => {
 
   expect((await getSentBody('patch')).repeatDays).toBe(45);
 });
+
+test.each([
+  [0, 'Henüz makine yok', []],
+  [1, MACHINE.name, [MACHINE]],
+])(
+  'the list offers %i label buttons beside "%s"',
+  async (expectedCount, text, machines) => {
+    server.onGet('/machines').reply(200, buildPage(machines));
+    renderScreen(MachinesScreen);
+    await screen.findByText(text);
+
+    expect(screen.queryAllByLabelText('QR etiketlerini yazdır')).toHaveLength(
+      expectedCount,
+    );
+  },
+);

@@ -6,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import { ShareFileButton } from '../../components/ShareFileButton';
 import { TabBar } from '../../components/TabBar';
 import { useAccess } from '../../hooks/useAccess';
+import { useMachines } from '../../hooks/useMachines';
 import { MachineList } from './MachineList';
 import { MaintenanceList } from './MaintenanceList';
 
@@ -20,13 +21,7 @@ export function MachinesScreen({ navigation, route }) {
       title={t('modules.machines')}
       actions={
         <>
-          {tab === 'machines' && hasModule('machines') && (
-            <ShareFileButton
-              icon={Printer}
-              label={t('common.printLabels')}
-              path="/documents/machine-labels"
-            />
-          )}
+          {tab === 'machines' && hasModule('machines') && <PrintLabelsButton />}
           <HeaderButton
             icon={LayoutGrid}
             label={t('machines.twin.title')}
@@ -57,4 +52,16 @@ export function MachinesScreen({ navigation, route }) {
       )}
     </Screen>
   );
+}
+
+function PrintLabelsButton() {
+  const { t } = useTranslation();
+  const machines = useMachines().data;
+  return machines?.length > 0 ? (
+    <ShareFileButton
+      icon={Printer}
+      label={t('common.printLabels')}
+      path="/documents/machine-labels"
+    />
+  ) : null;
 }

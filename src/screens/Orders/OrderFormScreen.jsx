@@ -84,9 +84,7 @@ function OrderForm({ order, onSaved }) {
       <ProductLines
         control={control}
         createLine={createSalesLine}
-        canRemove={line =>
-          toBig(line.shippedQty).eq(0) && toBig(line.plannedQty).eq(0)
-        }
+        canRemove={line => !order?.lineIdsInUse?.includes(line.id)}
         renderFields={(path, line) => (
           <OrderLineFields control={control} path={path} line={line} />
         )}

@@ -24,7 +24,9 @@ export function OrderLineCard({ line }) {
       <PricedLineRow line={line} style={styles.header} />
       <ProgressBar {...computeLineProgress(line)} color="success" />
       <LineFigures line={line} />
-      {toBig(line.uncoveredQty).gt(0) && <UncoveredQty line={line} />}
+      {line.canProduce && toBig(line.uncoveredQty).gt(0) && (
+        <UncoveredQty line={line} />
+      )}
     </Card>
   );
 }

@@ -57,6 +57,12 @@ describe('detail', () => {
     await expectText('route: WorkOrderForm');
   });
 
+  test('offers no work order for a product that cannot be produced', async () => {
+    await renderOrder(OrderDetailScreen, buildOrder({}, { canProduce: false }));
+
+    expect(screen.queryByText(/İş emri/)).toBeNull();
+  });
+
   test('hides the actions of modules that the member lacks', async () => {
     const member = { isAdmin: false, canApprove: false, modules: ['orders'] };
     await renderOrder(OrderDetailScreen, buildOrder(), { member });
@@ -99,6 +105,23 @@ describe('form', () => {
 
     await expectText('En az bir ürün ekleyin');
   });
+
+  test.each([
+    [[], 1],
+    [['order-line-1'], 0],
+  ])(
+    'with the lines %j in use, offers %i removals',
+    async (lineIdsInUse, expectedCount) => {
+      await renderOrder(
+        OrderFormScreen,
+        buildOrder({ lineIdsInUse }, { shippedQty: '0', plannedQty: '0' }),
+      );
+
+      expect(screen.queryAllByRole('button', { name: /^Kaldır/ })).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
 
   test('refuses a quantity below what was shipped', async () => {
     await renderOrder(OrderFormScreen, buildOrder());

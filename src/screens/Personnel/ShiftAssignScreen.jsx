@@ -129,7 +129,7 @@ function AssignForm({ weekStart, personIds, templates, onSuccess }) {
           onPress={save.submit}
         />
       </Footer>
-      <DiscardGuard control={control} />
+      <DiscardGuard control={control} isSaving={save.isPending} />
       {conflicts && (
         <OverlapSheet
           conflicts={conflicts}

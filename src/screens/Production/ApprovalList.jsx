@@ -95,7 +95,7 @@ function ApprovalCard({ entry, ...buttonProps }) {
       </Touchable>
       <ApprovalEffects entry={entry} />
       <Row>
-        <ReviewButtons {...buttonProps} />
+        <ReviewButtons entry={entry} {...buttonProps} />
       </Row>
     </Card>
   );

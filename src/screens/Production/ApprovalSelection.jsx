@@ -20,7 +20,7 @@ import { joinParts } from '../../utils/format';
 import { showErrorToast } from '../../utils/toast';
 import { PendingEntryList } from './ApprovalList';
 import { describeEntryAmounts } from './presentation';
-import { StockEffects } from './StockEffects';
+import { StockEffects, useIsBlocked } from './StockEffects';
 
 const MAX_APPROVAL_COUNT = 50;
 
@@ -116,6 +116,7 @@ function JointApprovalSheet({ entryIds, onFinish, onClose }) {
   const preview = useApprovalPreview(entryIds, {
     enabled: !save.isPending && !save.result,
   });
+  const isBlocked = useIsBlocked(preview.data?.effects);
   const count = entryIds.length;
 
   if (save.result) {
@@ -137,6 +138,7 @@ function JointApprovalSheet({ entryIds, onFinish, onClose }) {
       title={t('production.approvals.jointTitle', { count })}
       message={t('production.approvals.jointMessage')}
       confirmLabel={t('production.approvals.approve')}
+      isDisabled={isBlocked}
       save={{
         isPending: save.isPending || preview.isLoading,
         submit: save.submit,

@@ -9,7 +9,7 @@ import { useAccess } from '../../hooks/useAccess';
 import { useApproveEntry, useEntryAction } from '../../hooks/useProduction';
 import { joinParts } from '../../utils/format';
 import { describeEntryAmounts } from './presentation';
-import { ApprovalEffects, StockEffects } from './StockEffects';
+import { ApprovalEffects, StockEffects, useIsBlocked } from './StockEffects';
 
 export function ApprovalResultSheet({ entry, onClose }) {
   const { t } = useTranslation();
@@ -32,6 +32,7 @@ export function SubmissionResultSheet({ entry, onClose }) {
   const { t } = useTranslation();
   const { canApprove } = useAccess();
   const approval = useApproveEntry();
+  const isBlocked = useIsBlocked(entry.nextEffects);
   if (approval.result) {
     return <ApprovalResultSheet entry={approval.result} onClose={onClose} />;
   }
@@ -40,7 +41,8 @@ export function SubmissionResultSheet({ entry, onClose }) {
       title={t('production.entry.submitted')}
       subtitle={describeEntryAmounts(entry)}
       extraButton={
-        canApprove && (
+        canApprove &&
+        !isBlocked && (
           <Button
             fill
             variant="secondary"

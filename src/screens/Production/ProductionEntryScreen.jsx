@@ -172,6 +172,7 @@ function EntryActions({ entry }) {
       {isPending && canApprove && (
         <Footer>
           <ReviewButtons
+            entry={entry}
             isApproving={approval.isPending}
             onApprove={() => approval.submit(entry.id)}
             onReject={() => setOpenSheet('reject')}

@@ -48,6 +48,26 @@ describe('approvals', () => {
     await expectText('DKP Sac · Ana Depo: gereken 12 kg, mevcut 7 kg');
   });
 
+  test.each([
+    [false, true],
+    [true, false],
+  ])(
+    'with allowNegativeStock %s, a shortfall disables approval: %s',
+    async (allowNegativeStock, disabled) => {
+      const [effect] = buildEntry().nextEffects;
+      const entry = buildEntry({
+        nextEffects: [{ ...effect, availableQty: '7' }],
+      });
+      renderRecord(ProductionEntryScreen, '/production-entries', entry, {
+        member: { company: { allowNegativeStock } },
+      });
+
+      expect(
+        await screen.findByRole('button', { name: 'Onayla', disabled }),
+      ).toBeOnTheScreen();
+    },
+  );
+
   test('a joint approval sends only the selected entries', async () => {
     server
       .onGet('/production-entries/approval-preview')

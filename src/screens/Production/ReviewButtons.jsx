@@ -1,9 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { useIsBlocked } from './StockEffects';
 
-export function ReviewButtons({ isApproving, onApprove, onReject }) {
+export function ReviewButtons({ entry, isApproving, onApprove, onReject }) {
   const { t } = useTranslation();
+  const isBlocked = useIsBlocked(entry.nextEffects);
   return (
     <>
       <Button
@@ -18,6 +20,7 @@ export function ReviewButtons({ isApproving, onApprove, onReject }) {
         icon={Check}
         label={t('production.approvals.approve')}
         isLoading={isApproving}
+        disabled={isBlocked}
         onPress={onApprove}
       />
     </>

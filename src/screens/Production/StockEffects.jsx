@@ -4,6 +4,7 @@ import { Panel } from '../../components/Card';
 import { buildStockEffect, EffectList } from '../../components/EffectList';
 import { Column } from '../../components/Layout';
 import { ShortfallNotice } from '../../components/Notice';
+import { useAccess } from '../../hooks/useAccess';
 import { toBig } from '../../utils/decimals';
 
 /** The API's stock effects under a title, with a warning for each balance that is too low. */
@@ -50,6 +51,12 @@ export function ApprovalEffects({ entry }) {
       )}
     </Column>
   );
+}
+
+/** Whether the server would refuse to post effects, for lack of stock. */
+export function useIsBlocked(effects = []) {
+  const { company } = useAccess();
+  return !company.allowNegativeStock && effects.some(isShort);
 }
 
 function isShort({ qty, availableQty }) {

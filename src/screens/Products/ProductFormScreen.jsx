@@ -12,6 +12,7 @@ import { SuggestionChips } from '../../components/forms/SuggestionChips';
 import { SwitchField } from '../../components/forms/SwitchField';
 import { TextField } from '../../components/forms/TextField';
 import { FreshQueryContent } from '../../components/FreshQueryContent';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import {
@@ -63,7 +64,10 @@ function ProductForm({ product }) {
   const save = useSaveProduct(product?.id, {
     form,
     successMessage: t('common.saved'),
-    onSuccess: () => navigation.goBack(),
+    onSuccess: ({ id }) =>
+      product
+        ? navigation.goBack()
+        : navigation.replace('ProductDetail', { id }),
   });
   return (
     <FormContent form={form} save={save}>
@@ -100,7 +104,11 @@ function ProductForm({ product }) {
           hint={t('products.activeHint')}
         />
       </Card>
-      {product && <ProductQrCard product={product} />}
+      {product ? (
+        <ProductQrCard product={product} />
+      ) : (
+        <Notice title={t('products.qrAfterSave')} />
+      )}
       {product && !product.isInUse && (
         <DeleteButton product={product} form={form} />
       )}

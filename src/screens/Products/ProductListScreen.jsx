@@ -33,6 +33,8 @@ export function ProductListScreen({ navigation }) {
   const categories = useCategories();
   const filters = { search: search.term, active, category };
   const query = useProducts(filters);
+  const isFiltered = Boolean(search.term || category) || active === false;
+  const hasLabels = isFiltered || query.data?.length !== 0;
   const statusOptions = [
     { value: true, label: t('common.active') },
     { value: false, label: t('common.inactive') },
@@ -41,7 +43,7 @@ export function ProductListScreen({ navigation }) {
   return (
     <Screen
       title={t('modules.products')}
-      actions={<ListActions filters={filters} />}
+      actions={<ListActions filters={filters} hasLabels={hasLabels} />}
     >
       <PagedList
         query={query}
@@ -67,7 +69,7 @@ export function ProductListScreen({ navigation }) {
             </FilterChips>
           </>
         }
-        isFiltered={Boolean(search.term || category) || active === false}
+        isFiltered={isFiltered}
         emptyState={{
           icon: Package,
           badgeIcon: Plus,
@@ -84,7 +86,7 @@ export function ProductListScreen({ navigation }) {
   );
 }
 
-function ListActions({ filters }) {
+function ListActions({ filters, hasLabels }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { share } = useShareFile();
@@ -103,7 +105,7 @@ function ListActions({ filters }) {
             icon: ListTree,
             onPress: () => navigation.navigate('Import', { kind: 'recipes' }),
           },
-          {
+          hasLabels && {
             label: t('common.printLabels'),
             description: t('products.printLabelsHint'),
             icon: Printer,

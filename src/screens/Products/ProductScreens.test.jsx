@@ -56,6 +56,26 @@ async function saveForm(method) {
   return getSentBody(method);
 }
 
+test('a new product opens its detail, which has its QR code', async () => {
+  server.onPost('/products').reply(201, SHEET);
+  renderScreen(ProductFormScreen, { otherRoutes: ['ProductDetail'] });
+  await enterText('Ürün kodu', SHEET.code);
+  await enterText('Ürün adı', SHEET.name);
+  await press('Kaydet');
+
+  await expectText('route: ProductDetail');
+});
+
+test('a company without products is offered no labels', async () => {
+  server.onGet('/products').reply(200, buildPage([]));
+  renderScreen(ProductListScreen);
+  await screen.findByText('Henüz ürün yok');
+  await press('Diğer işlemler');
+  await screen.findByText("Ürünleri Excel'den aktar");
+
+  expect(screen.queryByText('QR etiketlerini yazdır')).toBeNull();
+});
+
 test('the inactive filter lists inactive products', async () => {
   server
     .onGet('/products')

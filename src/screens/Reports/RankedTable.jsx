@@ -9,6 +9,7 @@ import { QueryContent } from '../../components/QueryContent';
 import { useReport } from '../../hooks/useReports';
 import { computeRatio } from '../../utils/decimals';
 import { FiguresCaption } from './FiguresCaption';
+import { ShareChart } from './ShareChart';
 import { formatFigure, getGroupLabel, getMeasure } from './subjects';
 
 /** The groups of params.groupBy, largest first; each opens its records. */
@@ -32,6 +33,7 @@ function Ranking({ report, params }) {
   }
   return (
     <>
+      <ShareChart report={report} params={params} />
       <RowGroup>
         {items.map(group => {
           const title = getGroupLabel(params.groupBy, group);

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
 import { expectText, press } from '../../../jest/userActions';
 import { buildChartBuckets } from './chartBuckets';
+import { RankedTable } from './RankedTable';
 import { ReportRecordsScreen } from './ReportRecordsScreen';
 import { ReportsScreen } from './ReportsScreen';
 
@@ -49,6 +50,47 @@ test('an unknown margin is not shown as zero', async () => {
   ]);
 
   await expectText('Bilinmiyor');
+});
+
+describe('the share chart', () => {
+  function renderRanking(
+    amounts,
+    { groupCount = amounts.length, total = '0' } = {},
+  ) {
+    const items = amounts.map((amount, index) => ({
+      key: `account-${index}`,
+      name: `Firma ${index}`,
+      amount,
+    }));
+    server
+      .onGet('/reports/purchasing')
+      .reply(200, { items, totals: [{ amount: total }], groupCount });
+    const params = { subject: 'purchasing', groupBy: 'supplier', ...RANGE };
+    renderScreen(() => <RankedTable params={params} />);
+  }
+
+  async function listShares() {
+    await screen.findAllByText('Firma 0');
+    return screen.queryAllByText(/^%/).map(text => text.props.children);
+  }
+
+  test('joins the groups after the fourth', async () => {
+    renderRanking(['40', '20', '15', '10', '9', '6']);
+
+    expect(await listShares()).toEqual(['%40', '%20', '%15', '%10', '%15']);
+  });
+
+  test('counts the groups that the ranking leaves out', async () => {
+    renderRanking(['40', '20'], { groupCount: 3, total: '80' });
+
+    expect(await listShares()).toEqual(['%50', '%25', '%25']);
+  });
+
+  test('is left out when a group is negative', async () => {
+    renderRanking(['40', '20', '-5']);
+
+    expect(await listShares()).toEqual([]);
+  });
 });
 
 test('a record is no link for a member without its module', async () => {

@@ -117,6 +117,31 @@ test('dispatch and return photos share one gallery', async () => {
   ).toBeOnTheScreen();
 });
 
+describe('reversing a dispatch', () => {
+  const lines = [{ ...DELIVERY.lines[0], qty: '100' }];
+  const deliveries = [{ ...DELIVERY, parentType: 'sub_out', lines }];
+
+  test('starts from what is still at the subcontractor', async () => {
+    renderSubcontract(SubcontractDetailScreen, { deliveries });
+    await press(/^Ters kayıt/);
+
+    expect(await screen.findByLabelText('DKP Sac (kg)')).toHaveDisplayValue(
+      '40',
+    );
+  });
+
+  test('is not offered once everything has returned', async () => {
+    renderSubcontract(SubcontractDetailScreen, {
+      deliveries,
+      status: 'closed',
+      atSubcontractorQty: '0',
+    });
+    await screen.findByText('Fotoğraf ekle');
+
+    expect(screen.queryByText('Ters kayıt')).toBeNull();
+  });
+});
+
 test('closing shows what is not returned unprocessed as loss', async () => {
   renderSubcontract(SubcontractDetailScreen);
   await press('Diğer işlemler');
