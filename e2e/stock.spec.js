@@ -33,8 +33,10 @@ test('acceptance 11: offline, Stock shows cached data and refuses a transfer', a
   await openApp(page, api);
   await page.waitForFunction(
     () =>
-      Object.keys(localStorage).filter(key => /catalog|"warehouses"/.test(key))
-        .length === 3,
+      Object.entries(localStorage).filter(
+        ([key, value]) =>
+          key.includes('"warehouses"') || value.includes('downloadedAt'),
+      ).length === 3,
   );
   await page.context().setOffline(true);
 

@@ -2,6 +2,7 @@
 const QUERY_KEY_PREFIX = 'query:';
 const DRAFT_KEY_PREFIX = 'draft:';
 
+export const MAX_CACHE_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 // Lengths are in characters. Android cannot read back a value of over 2 MB.
 export const MAX_ENTRY_LENGTH = 1600000;
 export const MAX_TOTAL_LENGTH = 4500000;

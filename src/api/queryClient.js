@@ -1,9 +1,22 @@
 import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
 import { QueryClient } from '@tanstack/react-query';
 import { selectMembers, useSessionStore } from '../store/sessionStore';
-import { createBoundedStorage, getCacheScope } from './offlineCache';
+import {
+  createBoundedStorage,
+  getCacheScope,
+  MAX_CACHE_AGE_MS,
+} from './offlineCache';
 
-const CACHE_MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
+let readGate = Promise.resolve();
+
+/** Delays the requests of queries until the returned function is called. Stored copies still load. */
+export function holdReads() {
+  let releaseReads;
+  readGate = new Promise(resolve => {
+    releaseReads = resolve;
+  });
+  return releaseReads;
+}
 
 export function createQueryClient(cacheStorage, cacheScope) {
   // A response can arrive after the sign-out that cleared its scope.
@@ -11,17 +24,19 @@ export function createQueryClient(cacheStorage, cacheScope) {
     selectMembers(useSessionStore.getState())
       .map(getCacheScope)
       .includes(cacheScope);
-  const persister = experimental_createQueryPersister({
+  const { persisterFn } = experimental_createQueryPersister({
     storage: createBoundedStorage(cacheStorage, cacheScope, isScopeValid),
     prefix: cacheScope,
-    maxAge: CACHE_MAX_AGE_MS,
+    maxAge: MAX_CACHE_AGE_MS,
     refetchOnRestore: 'always',
   });
+  const persister = (queryFn, context, query) =>
+    persisterFn(() => readGate.then(() => queryFn(context)), context, query);
   // The default network mode would queue a save made offline and replay it.
   const networkOptions = { networkMode: 'always', retry: false };
   return new QueryClient({
     defaultOptions: {
-      queries: { ...networkOptions, persister: persister.persisterFn },
+      queries: { ...networkOptions, persister },
       mutations: networkOptions,
     },
   });

@@ -41,10 +41,15 @@ function useOldestUpdateTime() {
   return useSyncExternalStore(subscribe, () => {
     const times = cache
       .findAll({ type: 'active' })
-      .map(query => query.state.dataUpdatedAt)
+      .map(getFetchTime)
       .filter(Boolean);
     return times.length > 0 ? Math.min(...times) : undefined;
   });
+}
+
+/** A catalog's query only reads storage, so its data carries the time. */
+function getFetchTime({ state: { data, dataUpdatedAt } }) {
+  return data && (data.downloadedAt ?? dataUpdatedAt);
 }
 
 const styles = StyleSheet.create({

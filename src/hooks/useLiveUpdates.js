@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 import { client } from '../api/client';
-import { invalidateResources } from '../api/queryClient';
+import { holdReads, invalidateResources } from '../api/queryClient';
 import { openSocket } from '../api/socket';
 import { useServices } from '../services/ServicesContext';
 import { selectMember, useSessionStore } from '../store/sessionStore';
@@ -12,6 +12,7 @@ import { refreshProfile } from './useSession';
 const BATCH_DELAY_MS = 150;
 const MAX_BATCH_DELAY_MS = 700;
 const RECONNECT_DELAY_MS = 5000;
+const MAX_READ_HOLD_MS = 2000;
 
 /** Keeps the open screen and the member's permissions current. */
 export function useLiveUpdates() {
@@ -36,7 +37,7 @@ export function useLiveUpdates() {
     }
     const socket = openSocket(apiUrl, { token, companyId });
     let reconnectTimer;
-    socket.on('connect', refetchAll);
+    const stopSyncing = syncOnConnect(socket, refetchAll);
     socket.on('changed', event => handleChange(event));
     socket.on('profileChanged', refreshProfile);
     // The request's outcome also tells the offline banner whether the server is gone.
@@ -50,6 +51,7 @@ export function useLiveUpdates() {
     });
     return () => {
       clearTimeout(reconnectTimer);
+      stopSyncing();
       socket.off();
       socket.disconnect();
     };
@@ -62,6 +64,34 @@ export function useLiveUpdates() {
     const interceptorId = response.use(null, refreshProfileIfForbidden);
     return () => response.eject(interceptorId);
   }, []);
+}
+
+/**
+ * Holds the first reads until socket has connected, so that they miss no change and
+ * need no repeat. If it fails or is slow they are sent anyway; every later connection
+ * calls refetchAll. Returns the clean-up function.
+ */
+function syncOnConnect(socket, refetchAll) {
+  const releaseReads = holdReads();
+  const holdTimer = setTimeout(sendFirstReads, MAX_READ_HOLD_MS);
+  let isHolding = true;
+
+  function stopHolding() {
+    isHolding = false;
+    clearTimeout(holdTimer);
+    releaseReads();
+  }
+
+  function sendFirstReads() {
+    if (isHolding) {
+      stopHolding();
+      refreshProfile();
+    }
+  }
+
+  socket.on('connect', () => (isHolding ? sendFirstReads() : refetchAll()));
+  socket.on('connect_error', sendFirstReads);
+  return stopHolding;
 }
 
 /** Returns a function that collects changed resources, and invalidates a burst of them once. */

@@ -47,6 +47,7 @@ function getMember() {
 
 beforeEach(async () => {
   socket = Object.assign(new EventEmitter(), {
+    active: true,
     off: jest.fn(),
     disconnect: jest.fn(),
   });
@@ -78,12 +79,23 @@ test('50 events refetch each dependent query once, and no other', async () => {
   ]);
 });
 
-test('a reconnection refetches the open screen', async () => {
+test('the first connection repeats no read', async () => {
   socket.emit('connect');
-  await waitForRefetch('/orders');
+  await waitForRefetch('/me');
 
-  expect(countRequests('/stock')).toBe(1);
+  expect(countRequests('/stock')).toBe(0);
 });
+
+test.each(['connect', 'connect_error'])(
+  'a connection after %s refetches the open screen',
+  async firstEvent => {
+    socket.emit(firstEvent);
+    socket.emit('connect');
+    await waitForRefetch('/orders');
+
+    expect(countRequests('/stock')).toBe(1);
+  },
+);
 
 test('returning to the foreground refreshes the profile', async () => {
   const [, handleStateChange] = AppState.addEventListener.mock.lastCall;

@@ -21,9 +21,9 @@ const PRODUCT_CATALOG = {
 };
 
 /** Caches what the product and warehouse pickers need offline. */
-export function prefetchLookups(queryClient) {
+export function prefetchLookups(queryClient, cacheStorage) {
   return Promise.all([
-    prefetchCatalog(queryClient, PRODUCT_CATALOG),
+    prefetchCatalog(queryClient, cacheStorage, PRODUCT_CATALOG),
     queryClient.prefetchInfiniteQuery({
       queryKey: ['warehouses', 'lookup', ALL_WAREHOUSES],
       queryFn: () => lookUpWarehouses(ALL_WAREHOUSES),

@@ -27,12 +27,12 @@ const STOCK_CATALOG = {
 };
 
 /** Caches what the current member needs to look up stock and products offline. */
-export async function prefetchStock(queryClient) {
+export async function prefetchStock(queryClient, cacheStorage) {
   const member = selectMember(useSessionStore.getState());
   const hasStockModule = member.isAdmin || member.modules.includes('stock');
   await Promise.all([
-    prefetchLookups(queryClient),
-    hasStockModule && prefetchCatalog(queryClient, STOCK_CATALOG),
+    prefetchLookups(queryClient, cacheStorage),
+    hasStockModule && prefetchCatalog(queryClient, cacheStorage, STOCK_CATALOG),
     hasStockModule && queryClient.prefetchQuery(SUMMARY_OPTIONS),
   ]);
 }

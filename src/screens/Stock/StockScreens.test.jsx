@@ -45,8 +45,8 @@ describe('Stock', () => {
     serveStock(
       names.map(name => ({ ...ITEM, productId: name, productName: name })),
     );
-    const { queryClient } = renderScreen(StockScreen);
-    await act(() => prefetchStock(queryClient));
+    const { queryClient, services } = renderScreen(StockScreen);
+    await act(() => prefetchStock(queryClient, services.cacheStorage));
     server.onGet('/stock').networkError();
     act(() => useConnectionStore.setState({ hasNetwork: false }));
 
