@@ -39,12 +39,12 @@ const server = {
   },
 };
 
-export default defineConfig({
+export default defineConfig(({ mode }) => ({
   root: resolvePath('preview'),
   cacheDir: resolvePath('../node_modules/.vite'),
   logLevel: 'warn',
   plugins: [react()],
-  define: { __DEV__: 'true', global: 'globalThis' },
+  define: { __DEV__: mode === 'development', global: 'globalThis' },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
   build: {
@@ -61,4 +61,4 @@ export default defineConfig({
   },
   server,
   preview: server,
-});
+}));
