@@ -1,9 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import {
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
 } from '@tanstack/react-query';
+import { startTransition, useCallback, useState } from 'react';
 import { usePageWindow } from './usePageWindow';
 
 /**
@@ -12,7 +13,7 @@ import { usePageWindow } from './usePageWindow';
  * A screen that is covered by another does not refetch until it is shown again.
  */
 export function useApiQuery({ dependsOn = [], ...options }) {
-  const subscribed = useIsFocused();
+  const subscribed = useDeferredFocus();
   return useQuery({ subscribed, meta: { dependsOn }, ...options });
 }
 
@@ -27,7 +28,7 @@ export function usePagedQuery({
   dependsOn = [],
   ...options
 }) {
-  const subscribed = useIsFocused();
+  const subscribed = useDeferredFocus();
   const listKey = [...queryKey, params];
   const pageWindow = usePageWindow(listKey);
   const query = useInfiniteQuery({
@@ -51,6 +52,19 @@ export function usePagedQuery({
   }
 
   return { ...query, setVisibleRowIndex };
+}
+
+/** As useIsFocused, but a covered screen renders again only after the new one is drawn. */
+function useDeferredFocus() {
+  const navigation = useNavigation();
+  const [isFocused, setIsFocused] = useState(() => navigation.isFocused());
+  useFocusEffect(
+    useCallback(() => {
+      setIsFocused(true);
+      return () => startTransition(() => setIsFocused(false));
+    }, []),
+  );
+  return isFocused;
 }
 
 function selectItems(data) {

@@ -3,6 +3,7 @@ import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { countDaysUntil, formatDate } from '../../utils/dates';
 import { computeVat, toBig } from '../../utils/decimals';
 import { formatMoney, joinParts } from '../../utils/format';
+import { Panel } from '../Card';
 import { DetailRow } from '../DetailRow';
 import { DocumentTotals } from '../DocumentTotals';
 import { Column } from '../Layout';
@@ -40,6 +41,19 @@ export function SupplyOrderDetails({
         <DetailRow label={t('common.note')} value={order.note} />
       )}
     </Column>
+  );
+}
+
+export function SupplyOrderTotalsPanel({ order }) {
+  const { total, vatRate, postedAmount } = order;
+  return (
+    <Panel>
+      <SupplyOrderTotals
+        total={total}
+        vatRate={vatRate}
+        postedAmount={postedAmount}
+      />
+    </Panel>
   );
 }
 

@@ -1,16 +1,13 @@
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MAX_NOTE_LENGTH } from '../../config/limits';
 import { Card, Panel } from '../Card';
 import { DateField } from '../forms/DateField';
 import { VatRateField } from '../forms/DecimalField';
 import { TextField } from '../forms/TextField';
-import { SupplyOrderTotals } from './SupplyOrderDetails';
 
-/** The due date, VAT rate and note of a purchase or subcontract, above its total. */
-export function SupplyOrderTermsFields({ control, total, isVatLocked }) {
+/** The due date, VAT rate and note of a purchase or subcontract, above children, its totals. */
+export function SupplyOrderTermsFields({ control, isVatLocked, children }) {
   const { t } = useTranslation();
-  const vatRate = useWatch({ control, name: 'vatRate' });
   return (
     <Card>
       <DateField control={control} name="dueDate" label={t('common.dueDate')} />
@@ -22,9 +19,7 @@ export function SupplyOrderTermsFields({ control, total, isVatLocked }) {
         multiline
       />
       <VatRateField control={control} readOnly={isVatLocked} />
-      <Panel>
-        <SupplyOrderTotals total={total} vatRate={vatRate} />
-      </Panel>
+      <Panel>{children}</Panel>
     </Card>
   );
 }

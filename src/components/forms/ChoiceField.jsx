@@ -1,9 +1,8 @@
-import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip } from '../Chip';
 import { Row } from '../Layout';
 import { Field } from './Field';
+import { useChoiceField } from './useChoiceField';
 
 /** One of a few { value, label } options, as chips. An optional choice can be unset. */
 export function ChoiceField({
@@ -15,9 +14,7 @@ export function ChoiceField({
   isRequired = true,
   disabled,
 }) {
-  const { t } = useTranslation();
-  const rules = { required: isRequired && t('errors.choice_required') };
-  const { field, fieldState } = useController({ control, name, rules });
+  const { field, fieldState } = useChoiceField({ control, name, isRequired });
 
   function select(value) {
     field.onChange(value === field.value && !isRequired ? null : value);

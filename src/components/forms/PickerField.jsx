@@ -1,7 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../theme';
@@ -10,6 +9,7 @@ import { IconButton } from '../IconButton';
 import { Touchable } from '../Touchable';
 import { controlStyles } from './controlStyles';
 import { Field } from './Field';
+import { useChoiceField } from './useChoiceField';
 
 /**
  * A field whose value is chosen in a sheet. The form holds the whole record.
@@ -34,11 +34,12 @@ export function PickerField({
 }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const rules = {
-    required: isRequired && t('errors.choice_required'),
+  const { field, fieldState } = useChoiceField({
+    control,
+    name,
+    isRequired,
     validate,
-  };
-  const { field, fieldState } = useController({ control, name, rules });
+  });
   const text = field.value ? getText(field.value) : null;
   const canClear = Boolean(text) && !isRequired && !disabled;
 

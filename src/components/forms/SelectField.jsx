@@ -2,13 +2,13 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import DropDownPicker from 'react-native-dropdown-picker';
 import { colors, radii, sizes, typography } from '../../theme';
 import { controlStyles } from './controlStyles';
 import { Field } from './Field';
+import { useChoiceField } from './useChoiceField';
 
 const ICON_COMPONENTS = {
   ArrowDownIconComponent: () => <ChevronDown size={20} color={colors.text} />,
@@ -30,11 +30,12 @@ export function SelectField({
 }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const rules = {
-    required: isRequired && t('errors.choice_required'),
+  const { field, fieldState } = useChoiceField({
+    control,
+    name,
+    isRequired,
     validate,
-  };
-  const { field, fieldState } = useController({ control, name, rules });
+  });
   const text = options.find(option => option.value === field.value)?.label;
   return (
     <Field

@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { FormContent } from '../../components/forms/FormContent';
 import { TextField } from '../../components/forms/TextField';
-import { FreshQueryContent } from '../../components/FreshQueryContent';
+import { WithEditedRecord } from '../../components/forms/WithEditedRecord';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { MAX_CODE_LENGTH } from '../../config/limits';
@@ -24,16 +24,10 @@ export function AccountFormScreen({ route }) {
   const id = route.params?.id;
   return (
     <Screen title={t(id ? 'accounts.edit' : 'accounts.create')}>
-      {id ? <SavedAccountForm id={id} /> : <AccountForm />}
+      <WithEditedRecord id={id} useRecord={useAccount}>
+        {account => <AccountForm account={account} />}
+      </WithEditedRecord>
     </Screen>
-  );
-}
-
-function SavedAccountForm({ id }) {
-  return (
-    <FreshQueryContent query={useAccount(id)}>
-      {account => <AccountForm account={account} />}
-    </FreshQueryContent>
   );
 }
 

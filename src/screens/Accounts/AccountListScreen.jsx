@@ -11,9 +11,8 @@ import { FilterChips } from '../../components/FilterChips';
 import { HeaderButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { MenuChip } from '../../components/MenuChip';
-import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
+import { SearchableList } from '../../components/SearchableList';
 import { StatusChip } from '../../components/StatusChip';
 import { useAccounts, useAccountTotals } from '../../hooks/useAccounts';
 import { useSearch } from '../../hooks/useSearch';
@@ -52,21 +51,20 @@ export function AccountListScreen({ navigation }) {
         </>
       }
     >
-      <PagedList
+      <SearchableList
         query={query}
-        filters={
-          <>
-            <SearchField search={search} placeholder={t('accounts.search')} />
-            <FilterChips options={sideOptions} value={side} onChange={setSide}>
-              <MenuChip
-                title={t('accounts.kind')}
-                allLabel={t('accounts.allKinds')}
-                options={listKindOptions()}
-                value={kind}
-                onChange={setKind}
-              />
-            </FilterChips>
-          </>
+        search={search}
+        searchPlaceholder={t('accounts.search')}
+        chips={
+          <FilterChips options={sideOptions} value={side} onChange={setSide}>
+            <MenuChip
+              title={t('accounts.kind')}
+              allLabel={t('accounts.allKinds')}
+              options={listKindOptions()}
+              value={kind}
+              onChange={setKind}
+            />
+          </FilterChips>
         }
         header={showsTotals && <TotalsCard totals={totals} />}
         isFiltered={isFiltered}

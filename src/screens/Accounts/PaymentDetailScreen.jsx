@@ -2,13 +2,12 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { Card, Divider } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
-import { Footer } from '../../components/Footer';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { QueryContent } from '../../components/QueryContent';
+import { ReversalFooter } from '../../components/ReversalFooter';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { ReasonSheet } from '../../components/sheets/ReasonSheet';
@@ -96,15 +95,7 @@ function Reversal({ payment }) {
   return (
     <>
       {!payment.reversalReason && (
-        <Footer>
-          <Button
-            fill
-            variant="secondary"
-            icon={Undo2}
-            label={t('common.reverse')}
-            onPress={() => setIsConfirming(true)}
-          />
-        </Footer>
+        <ReversalFooter onPress={() => setIsConfirming(true)} />
       )}
       {isConfirming && (
         <ReasonSheet

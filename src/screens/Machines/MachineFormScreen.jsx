@@ -7,7 +7,7 @@ import { FormContent } from '../../components/forms/FormContent';
 import { SuggestionChips } from '../../components/forms/SuggestionChips';
 import { SwitchField } from '../../components/forms/SwitchField';
 import { TextField } from '../../components/forms/TextField';
-import { FreshQueryContent } from '../../components/FreshQueryContent';
+import { WithEditedRecord } from '../../components/forms/WithEditedRecord';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { MAX_CODE_LENGTH, MAX_NOTE_LENGTH } from '../../config/limits';
@@ -22,16 +22,10 @@ export function MachineFormScreen({ route }) {
   const id = route.params?.id;
   return (
     <Screen title={t(id ? 'machines.edit' : 'machines.create')}>
-      {id ? <SavedMachineForm id={id} /> : <MachineForm />}
+      <WithEditedRecord id={id} useRecord={useMachine}>
+        {machine => <MachineForm machine={machine} />}
+      </WithEditedRecord>
     </Screen>
-  );
-}
-
-function SavedMachineForm({ id }) {
-  return (
-    <FreshQueryContent query={useMachine(id)}>
-      {machine => <MachineForm machine={machine} />}
-    </FreshQueryContent>
   );
 }
 

@@ -4,8 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
-import { PagedList } from '../../components/PagedList';
-import { SearchField } from '../../components/SearchField';
+import { SearchableList } from '../../components/SearchableList';
 import { StatusChip } from '../../components/StatusChip';
 import { useAccess } from '../../hooks/useAccess';
 import { useMachines } from '../../hooks/useMachines';
@@ -41,16 +40,11 @@ export function MachineList() {
   const query = useMachines({ search: search.term });
   const emptyState = useNoMachinesState();
   return (
-    <PagedList
+    <SearchableList
       query={query}
-      filters={
-        <SearchField
-          search={search}
-          placeholder={t('machines.search')}
-          canScan
-        />
-      }
-      isFiltered={Boolean(search.term)}
+      search={search}
+      searchPlaceholder={t('machines.search')}
+      canScan
       emptyState={emptyState}
       action={emptyState.action}
       renderItem={machine => {

@@ -6,7 +6,7 @@ import { DateField } from '../../components/forms/DateField';
 import { DecimalField } from '../../components/forms/DecimalField';
 import { FormContent } from '../../components/forms/FormContent';
 import { TextField } from '../../components/forms/TextField';
-import { FreshQueryContent } from '../../components/FreshQueryContent';
+import { WithEditedRecord } from '../../components/forms/WithEditedRecord';
 import { MachineField } from '../../components/pickers/MachineField';
 import { Screen } from '../../components/Screen';
 import { MAX_NOTE_LENGTH } from '../../config/limits';
@@ -24,20 +24,12 @@ export function MaintenanceFormScreen({ route }) {
   const id = route.params?.id;
   return (
     <Screen title={t(id ? 'machines.planned.edit' : 'machines.planned.create')}>
-      {id ? (
-        <SavedMaintenanceForm id={id} />
-      ) : (
-        <MaintenanceForm machine={route.params?.machine} />
-      )}
+      <WithEditedRecord id={id} useRecord={useMaintenanceRecord}>
+        {record => (
+          <MaintenanceForm record={record} machine={route.params?.machine} />
+        )}
+      </WithEditedRecord>
     </Screen>
-  );
-}
-
-function SavedMaintenanceForm({ id }) {
-  return (
-    <FreshQueryContent query={useMaintenanceRecord(id)}>
-      {record => <MaintenanceForm record={record} />}
-    </FreshQueryContent>
   );
 }
 

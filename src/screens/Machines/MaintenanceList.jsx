@@ -3,8 +3,7 @@ import History from 'lucide-react-native/icons/history';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterChips } from '../../components/FilterChips';
-import { PagedList } from '../../components/PagedList';
-import { SearchField } from '../../components/SearchField';
+import { SearchableList } from '../../components/SearchableList';
 import { useMaintenanceRecords } from '../../hooks/useMaintenance';
 import { useSearch } from '../../hooks/useSearch';
 import { MaintenanceCard } from './MaintenanceCard';
@@ -36,26 +35,21 @@ export function MaintenanceList({ kind, formRoute }) {
     },
   };
   return (
-    <PagedList
+    <SearchableList
       query={query}
       variant="cards"
-      filters={
-        <>
-          <SearchField
-            search={search}
-            placeholder={t('machines.records.search')}
-          />
-          <FilterChips
-            options={Object.keys(FILTERS).map(value => ({
-              value,
-              label: t(`machines.records.${value}`),
-            }))}
-            value={filter}
-            onChange={setFilter}
-          />
-        </>
+      search={search}
+      searchPlaceholder={t('machines.records.search')}
+      chips={
+        <FilterChips
+          options={Object.keys(FILTERS).map(value => ({
+            value,
+            label: t(`machines.records.${value}`),
+          }))}
+          value={filter}
+          onChange={setFilter}
+        />
       }
-      isFiltered={Boolean(search.term)}
       emptyState={emptyStates[filter]}
       action={
         formRoute && {

@@ -4,8 +4,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
-import { PagedList } from '../../components/PagedList';
-import { SearchField } from '../../components/SearchField';
+import { SearchableList } from '../../components/SearchableList';
 import { StatusChip } from '../../components/StatusChip';
 import { usePersons } from '../../hooks/usePersonnel';
 import { useSearch } from '../../hooks/useSearch';
@@ -35,15 +34,10 @@ export function PersonList() {
   const query = usePersons({ search: search.term });
   const emptyState = useNoPersonsState();
   return (
-    <PagedList
+    <SearchableList
       query={query}
-      filters={
-        <SearchField
-          search={search}
-          placeholder={t('personnel.person.search')}
-        />
-      }
-      isFiltered={Boolean(search.term)}
+      search={search}
+      searchPlaceholder={t('personnel.person.search')}
       emptyState={emptyState}
       action={emptyState.action}
       renderItem={person => (

@@ -2,8 +2,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterChips } from '../../components/FilterChips';
-import { PagedList } from '../../components/PagedList';
-import { SearchField } from '../../components/SearchField';
+import { SearchableList } from '../../components/SearchableList';
 import { useCards } from '../../hooks/useProduction';
 import { useSearch } from '../../hooks/useSearch';
 import { CardItem } from './CardItem';
@@ -23,20 +22,16 @@ export function CardList() {
     })),
   ];
   return (
-    <PagedList
+    <SearchableList
       query={query}
       variant="cards"
-      filters={
-        <>
-          <SearchField
-            search={search}
-            placeholder={t('production.card.search')}
-            canScan
-          />
-          <FilterChips options={options} value={status} onChange={setStatus} />
-        </>
+      search={search}
+      searchPlaceholder={t('production.card.search')}
+      canScan
+      chips={
+        <FilterChips options={options} value={status} onChange={setStatus} />
       }
-      isFiltered={Boolean(search.term) || status !== OPEN_STATUSES}
+      isFiltered={status !== OPEN_STATUSES}
       emptyState={{
         icon: Layers,
         title: t('production.card.emptyTitle'),

@@ -6,7 +6,7 @@ import { DateField } from '../../components/forms/DateField';
 import { DecimalField } from '../../components/forms/DecimalField';
 import { FormContent } from '../../components/forms/FormContent';
 import { TextField } from '../../components/forms/TextField';
-import { FreshQueryContent } from '../../components/FreshQueryContent';
+import { WithEditedRecord } from '../../components/forms/WithEditedRecord';
 import { MachineField } from '../../components/pickers/MachineField';
 import { ProductField } from '../../components/pickers/ProductPicker';
 import {
@@ -35,28 +35,19 @@ export function WorkOrderFormScreen({ route }) {
       )}
     >
       <WithWarehouses>
-        {warehouses =>
-          id ? (
-            <SavedWorkOrderForm id={id} warehouses={warehouses} />
-          ) : (
-            <WorkOrderForm
-              initialValues={initialValues}
-              warehouses={warehouses}
-            />
-          )
-        }
+        {warehouses => (
+          <WithEditedRecord id={id} useRecord={useWorkOrder}>
+            {workOrder => (
+              <WorkOrderForm
+                workOrder={workOrder}
+                initialValues={initialValues}
+                warehouses={warehouses}
+              />
+            )}
+          </WithEditedRecord>
+        )}
       </WithWarehouses>
     </Screen>
-  );
-}
-
-function SavedWorkOrderForm({ id, warehouses }) {
-  return (
-    <FreshQueryContent query={useWorkOrder(id)}>
-      {workOrder => (
-        <WorkOrderForm workOrder={workOrder} warehouses={warehouses} />
-      )}
-    </FreshQueryContent>
   );
 }
 

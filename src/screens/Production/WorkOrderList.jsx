@@ -5,8 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DocumentCard } from '../../components/DocumentCard';
 import { FilterChips } from '../../components/FilterChips';
-import { PagedList } from '../../components/PagedList';
-import { SearchField } from '../../components/SearchField';
+import { SearchableList } from '../../components/SearchableList';
 import { useAccess } from '../../hooks/useAccess';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { useWorkOrders } from '../../hooks/useProduction';
@@ -37,20 +36,16 @@ export function WorkOrderList() {
     { value: undefined, label: t('common.all') },
   ];
   return (
-    <PagedList
+    <SearchableList
       query={query}
       variant="cards"
-      filters={
-        <>
-          <SearchField
-            search={search}
-            placeholder={t('production.workOrder.search')}
-            canScan
-          />
-          <FilterChips options={options} value={status} onChange={setStatus} />
-        </>
+      search={search}
+      searchPlaceholder={t('production.workOrder.search')}
+      canScan
+      chips={
+        <FilterChips options={options} value={status} onChange={setStatus} />
       }
-      isFiltered={Boolean(search.term) || status !== OPEN_WORK_ORDER_STATUSES}
+      isFiltered={status !== OPEN_WORK_ORDER_STATUSES}
       emptyState={{
         icon: Factory,
         badgeIcon: canApprove ? Plus : undefined,

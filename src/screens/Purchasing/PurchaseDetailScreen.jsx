@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Card, Panel, RowGroup } from '../../components/Card';
+import { Card, RowGroup } from '../../components/Card';
 import { DeliveryHistory } from '../../components/deliveries/DeliveryHistory';
 import {
   SupplyOrderDetails,
-  SupplyOrderTotals,
+  SupplyOrderTotalsPanel,
 } from '../../components/deliveries/SupplyOrderDetails';
 import { SupplyOrderScreen } from '../../components/deliveries/SupplyOrderScreen';
 import { DetailRow } from '../../components/DetailRow';
@@ -98,13 +98,7 @@ function PurchaseSummary({ order }) {
           value={order.warehouseName}
         />
       </SupplyOrderDetails>
-      <Panel>
-        <SupplyOrderTotals
-          total={order.total}
-          vatRate={order.vatRate}
-          postedAmount={order.postedAmount}
-        />
-      </Panel>
+      <SupplyOrderTotalsPanel order={order} />
     </Card>
   );
 }

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { SupplyOrderTermsFields } from '../../components/deliveries/SupplyOrderTermsFields';
 import { FormContent } from '../../components/forms/FormContent';
+import { FormTotals } from '../../components/forms/PricedLineFields';
 import { ProductLines } from '../../components/forms/ProductLines';
-import { FreshQueryContent } from '../../components/FreshQueryContent';
+import { WithEditedRecord } from '../../components/forms/WithEditedRecord';
 import { Notice } from '../../components/Notice';
 import { AccountField } from '../../components/pickers/AccountField';
 import {
@@ -16,7 +17,6 @@ import {
 import { Screen } from '../../components/Screen';
 import { useAccess } from '../../hooks/useAccess';
 import { usePurchase, useSavePurchase } from '../../hooks/usePurchasing';
-import { computeTotal } from '../../utils/decimals';
 import { buildOrderDefaults, includeWarehouse } from '../../utils/deliveries';
 import { PurchaseLineFields } from './PurchaseLineFields';
 
@@ -27,35 +27,27 @@ export function PurchaseFormScreen({ route }) {
   return (
     <Screen title={t(id ? 'purchasing.edit' : 'purchasing.create')}>
       <WithWarehouses>
-        {warehouses =>
-          id ? (
-            <SavedPurchaseForm id={id} warehouses={warehouses} />
-          ) : (
-            <PurchaseForm
-              suggestion={route.params?.suggestion}
-              warehouses={warehouses}
-            />
-          )
-        }
+        {warehouses => (
+          <WithEditedRecord id={id} useRecord={usePurchase}>
+            {order => (
+              <PurchaseForm
+                order={order}
+                suggestion={route.params?.suggestion}
+                warehouses={
+                  order
+                    ? includeWarehouse(
+                        warehouses,
+                        order.warehouseId,
+                        order.warehouseName,
+                      )
+                    : warehouses
+                }
+              />
+            )}
+          </WithEditedRecord>
+        )}
       </WithWarehouses>
     </Screen>
-  );
-}
-
-function SavedPurchaseForm({ id, warehouses }) {
-  return (
-    <FreshQueryContent query={usePurchase(id)}>
-      {order => (
-        <PurchaseForm
-          order={order}
-          warehouses={includeWarehouse(
-            warehouses,
-            order.warehouseId,
-            order.warehouseName,
-          )}
-        />
-      )}
-    </FreshQueryContent>
   );
 }
 
@@ -108,17 +100,14 @@ function PurchaseForm({ order, suggestion, warehouses }) {
           <PurchaseLineFields form={form} path={path} line={line} />
         )}
       />
-      <PurchaseTerms
+      <SupplyOrderTermsFields
         control={control}
         isVatLocked={
           order?.status === 'partial' || order?.status === 'received'
         }
-      />
+      >
+        <FormTotals control={control} />
+      </SupplyOrderTermsFields>
     </FormContent>
   );
-}
-
-function PurchaseTerms(props) {
-  const lines = useWatch({ control: props.control, name: 'lines' });
-  return <SupplyOrderTermsFields total={computeTotal(lines)} {...props} />;
 }

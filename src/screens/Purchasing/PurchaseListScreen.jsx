@@ -1,13 +1,10 @@
-import Plus from 'lucide-react-native/icons/plus';
 import Truck from 'lucide-react-native/icons/truck';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SupplyOrderCard } from '../../components/deliveries/SupplyOrderCard';
+import { SupplyOrderList } from '../../components/deliveries/SupplyOrderList';
 import { ExportButton } from '../../components/ExportButton';
-import { FilterChips } from '../../components/FilterChips';
-import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
 import { TabBar } from '../../components/TabBar';
 import { usePurchases } from '../../hooks/usePurchasing';
 import { useSearch } from '../../hooks/useSearch';
@@ -28,7 +25,7 @@ const TAB_STATUSES = {
 const TABS = ['pending', 'received', 'suggestions', 'cancelled'];
 
 /** With the isDue param, it opens on the deliveries that are due today or overdue. */
-export function PurchaseListScreen({ navigation, route }) {
+export function PurchaseListScreen({ route }) {
   const { t } = useTranslation();
   const [tab, setTab] = useState('pending');
   const showsSuggestions = tab === 'suggestions';
@@ -54,54 +51,33 @@ export function PurchaseListScreen({ navigation, route }) {
       {showsSuggestions ? (
         <SuggestionList method="purchase" />
       ) : (
-        <PagedList
+        <SupplyOrderList
           query={query}
-          variant="cards"
-          filters={
-            <>
-              <SearchField
-                search={search}
-                placeholder={t('purchasing.search')}
-                canScan
-              />
-              {tab === 'pending' && (
-                <FilterChips
-                  options={[
-                    { value: false, label: t('common.all') },
-                    { value: true, label: t('purchasing.due') },
-                  ]}
-                  value={isDueOnly}
-                  onChange={setIsDueOnly}
-                />
-              )}
-            </>
+          search={search}
+          searchPlaceholder={t('purchasing.search')}
+          canScan
+          dueFilter={
+            tab === 'pending' && {
+              label: t('purchasing.due'),
+              value: isDueOnly,
+              onChange: setIsDueOnly,
+            }
           }
-          isFiltered={Boolean(search.term || dueBy)}
           emptyState={{
             icon: Truck,
-            badgeIcon: Plus,
             title: t(`purchasing.empty.${tab}`),
             hint: t('purchasing.emptyHint'),
           }}
-          action={{
-            label: t('purchasing.create'),
-            onPress: () => navigation.navigate('PurchaseForm'),
-          }}
-          renderItem={order => (
-            <PurchaseCard
-              order={order}
-              onPress={() =>
-                navigation.navigate('PurchaseDetail', { id: order.id })
-              }
-            />
-          )}
+          createLabel={t('purchasing.create')}
+          formRoute="PurchaseForm"
+          renderItem={order => <PurchaseCard order={order} />}
         />
       )}
     </Screen>
   );
 }
 
-function PurchaseCard({ order, onPress }) {
+function PurchaseCard({ order }) {
   const { t } = useTranslation();
   const status = getPurchaseStatus(order);
   return (
@@ -119,7 +95,7 @@ function PurchaseCard({ order, onPress }) {
           color: status.tone,
         }
       }
-      onPress={onPress}
+      refType="purchase"
     />
   );
 }

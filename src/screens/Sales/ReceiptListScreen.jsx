@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { ChipRow } from '../../components/Chip';
 import { DateRangeFilter } from '../../components/DateRangeFilter';
 import { DocumentCard } from '../../components/DocumentCard';
-import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
+import { SearchableList } from '../../components/SearchableList';
 import { TabBar } from '../../components/TabBar';
 import { useReceipts } from '../../hooks/useSales';
 import { useSearch } from '../../hooks/useSearch';
@@ -34,22 +33,21 @@ export function ReceiptListScreen({ navigation }) {
       title={t('modules.sales')}
       tabBar={<TabBar tabs={tabs} value={tab} onChange={setTab} />}
     >
-      <PagedList
+      <SearchableList
         query={query}
         variant="cards"
-        filters={
-          <>
-            <SearchField search={search} placeholder={t('sales.search')} />
-            <ChipRow>
-              <DateRangeFilter
-                value={dateRange}
-                onChange={setDateRange}
-                allLabel={t('dateRanges.all')}
-              />
-            </ChipRow>
-          </>
+        search={search}
+        searchPlaceholder={t('sales.search')}
+        chips={
+          <ChipRow>
+            <DateRangeFilter
+              value={dateRange}
+              onChange={setDateRange}
+              allLabel={t('dateRanges.all')}
+            />
+          </ChipRow>
         }
-        isFiltered={Boolean(search.term || dateRange.from)}
+        isFiltered={Boolean(dateRange.from)}
         emptyState={{
           icon: ReceiptText,
           badgeIcon: Plus,

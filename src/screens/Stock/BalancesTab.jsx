@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Boxes from 'lucide-react-native/icons/boxes';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../components/Chip';
 import { ListRow } from '../../components/ListRow';
-import { PagedList } from '../../components/PagedList';
 import { QuantityText } from '../../components/QuantityText';
-import { SearchField } from '../../components/SearchField';
+import { SearchableList } from '../../components/SearchableList';
 import { StatusChip } from '../../components/StatusChip';
 import { useAccess } from '../../hooks/useAccess';
 import { useWarehouseLookup } from '../../hooks/useLookups';
@@ -49,31 +48,27 @@ export function BalancesTab({ params, tabBar }) {
       exportPath="/exports/stock"
       filters={filters}
     >
-      <PagedList
+      <SearchableList
         query={query}
         getKey={item => item.productId}
-        filters={
-          <>
-            <SearchField
-              search={search}
-              placeholder={t('pickers.productSearch')}
-              canScan
+        search={search}
+        searchPlaceholder={t('pickers.productSearch')}
+        canScan
+        chips={
+          <ChipRow>
+            <Chip
+              label={t('common.all')}
+              isSelected={!isCriticalOnly}
+              onPress={() => setIsCriticalOnly(false)}
             />
-            <ChipRow>
-              <Chip
-                label={t('common.all')}
-                isSelected={!isCriticalOnly}
-                onPress={() => setIsCriticalOnly(false)}
-              />
-              <Chip
-                label={t('stock.critical')}
-                count={summary.data?.criticalCount}
-                isSelected={isCriticalOnly}
-                onPress={() => setIsCriticalOnly(true)}
-              />
-              <WarehouseFilter value={warehouseId} onChange={setWarehouseId} />
-            </ChipRow>
-          </>
+            <Chip
+              label={t('stock.critical')}
+              count={summary.data?.criticalCount}
+              isSelected={isCriticalOnly}
+              onPress={() => setIsCriticalOnly(true)}
+            />
+            <WarehouseFilter value={warehouseId} onChange={setWarehouseId} />
+          </ChipRow>
         }
         isFiltered={Object.values(filters).some(Boolean)}
         emptyState={{
@@ -89,15 +84,15 @@ export function BalancesTab({ params, tabBar }) {
   );
 }
 
-function StockRow({ item, warehouseId }) {
+// Memoized, since each keystroke of the search and each refetch renders the list.
+const StockRow = memo(function StockRowContent({ item, warehouseId }) {
   const { t } = useTranslation();
   const getOpenHandler = useOpenRecord();
-  const caption = useItemCaption(item, warehouseId);
   const isDanger = item.isCritical || toBig(item.qty).lt(0);
   return (
     <ListRow
       title={item.productName}
-      subtitle={caption}
+      subtitle={describeItem(item, warehouseId, t)}
       trailing={
         <>
           <QuantityText
@@ -114,10 +109,9 @@ function StockRow({ item, warehouseId }) {
       onPress={getOpenHandler('product', item.productId)}
     />
   );
-}
+});
 
-function useItemCaption(item, warehouseId) {
-  const { t } = useTranslation();
+function describeItem(item, warehouseId, t) {
   const { unit, warehouses, isCritical, atSubcontractorQty } = item;
   const location =
     warehouses.length > 1

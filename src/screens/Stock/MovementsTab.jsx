@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../components/Chip';
 import { DateRangeFilter } from '../../components/DateRangeFilter';
 import { MenuChip } from '../../components/MenuChip';
-import { PagedList } from '../../components/PagedList';
-import { SearchField } from '../../components/SearchField';
+import { SearchableList } from '../../components/SearchableList';
 import { useSearch } from '../../hooks/useSearch';
 import { useMovements } from '../../hooks/useStock';
 import { MovementRow } from './MovementRow';
@@ -47,45 +46,43 @@ export function MovementsTab({ params, tabBar }) {
       exportPath="/exports/movements"
       filters={filters}
     >
-      <PagedList
+      <SearchableList
         query={query}
-        filters={
-          <>
-            <SearchField
-              search={search}
-              placeholder={t('pickers.productSearch')}
-              refTypes={['product']}
-              onScan={result => setProduct(result.product)}
+        search={search}
+        searchPlaceholder={t('pickers.productSearch')}
+        scanProps={{
+          refTypes: ['product'],
+          onScan: result => setProduct(result.product),
+        }}
+        chips={
+          <ChipRow>
+            {product && (
+              <Chip
+                icon={X}
+                label={product.name}
+                aria-label={t('common.clearField', { label: product.name })}
+                isSelected
+                onPress={() => setProduct(undefined)}
+              />
+            )}
+            <MenuChip
+              title={t('stock.movements.type')}
+              allLabel={t('stock.movements.allTypes')}
+              options={MOVEMENT_TYPES.map(value => ({
+                value,
+                label: t(`stock.movementTypes.${value}`),
+              }))}
+              value={type}
+              onChange={setType}
             />
-            <ChipRow>
-              {product && (
-                <Chip
-                  icon={X}
-                  label={product.name}
-                  aria-label={t('common.clearField', { label: product.name })}
-                  isSelected
-                  onPress={() => setProduct(undefined)}
-                />
-              )}
-              <MenuChip
-                title={t('stock.movements.type')}
-                allLabel={t('stock.movements.allTypes')}
-                options={MOVEMENT_TYPES.map(value => ({
-                  value,
-                  label: t(`stock.movementTypes.${value}`),
-                }))}
-                value={type}
-                onChange={setType}
-              />
-              <WarehouseFilter value={warehouseId} onChange={setWarehouseId} />
-              <DateRangeFilter
-                isCompact
-                allLabel={t('dateRanges.all')}
-                value={dateRange}
-                onChange={setDateRange}
-              />
-            </ChipRow>
-          </>
+            <WarehouseFilter value={warehouseId} onChange={setWarehouseId} />
+            <DateRangeFilter
+              isCompact
+              allLabel={t('dateRanges.all')}
+              value={dateRange}
+              onChange={setDateRange}
+            />
+          </ChipRow>
         }
         isFiltered={Object.values(filters).some(Boolean)}
         emptyState={{

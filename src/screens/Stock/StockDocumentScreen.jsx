@@ -1,16 +1,14 @@
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { Card, Divider } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
 import { CardHeader } from '../../components/DocumentCard';
-import { Footer } from '../../components/Footer';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { PagedList } from '../../components/PagedList';
 import { QuantityText } from '../../components/QuantityText';
 import { QueryContent } from '../../components/QueryContent';
+import { ReversalFooter } from '../../components/ReversalFooter';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { ReasonSheet } from '../../components/sheets/ReasonSheet';
@@ -77,17 +75,7 @@ function DocumentContent({ document }) {
         }
         renderItem={renderLine}
       />
-      {canReverse && (
-        <Footer>
-          <Button
-            fill
-            variant="secondary"
-            icon={Undo2}
-            label={t('common.reverse')}
-            onPress={() => setIsReversing(true)}
-          />
-        </Footer>
-      )}
+      {canReverse && <ReversalFooter onPress={() => setIsReversing(true)} />}
       {isReversing && (
         <ReversalSheet
           document={document}

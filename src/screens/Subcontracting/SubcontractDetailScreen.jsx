@@ -3,12 +3,12 @@ import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { Card, Panel, RowGroup } from '../../components/Card';
+import { Card, RowGroup } from '../../components/Card';
 import { DeliveryHistory } from '../../components/deliveries/DeliveryHistory';
 import { listDeliveryPhotos } from '../../components/deliveries/deliveryPhotos';
 import {
   SupplyOrderDetails,
-  SupplyOrderTotals,
+  SupplyOrderTotalsPanel,
 } from '../../components/deliveries/SupplyOrderDetails';
 import { SupplyOrderScreen } from '../../components/deliveries/SupplyOrderScreen';
 import { DetailRow } from '../../components/DetailRow';
@@ -201,15 +201,7 @@ function SubcontractTerms({ order }) {
           />
         )}
       </SupplyOrderDetails>
-      {hasFee && (
-        <Panel>
-          <SupplyOrderTotals
-            total={order.total}
-            vatRate={order.vatRate}
-            postedAmount={order.postedAmount}
-          />
-        </Panel>
-      )}
+      {hasFee && <SupplyOrderTotalsPanel order={order} />}
     </Card>
   );
 }

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
+import { SupplyOrderTotals } from '../../components/deliveries/SupplyOrderDetails';
 import { SupplyOrderTermsFields } from '../../components/deliveries/SupplyOrderTermsFields';
 import { DecimalField, MoneyField } from '../../components/forms/DecimalField';
 import { FormContent } from '../../components/forms/FormContent';
-import { FreshQueryContent } from '../../components/FreshQueryContent';
+import { WithEditedRecord } from '../../components/forms/WithEditedRecord';
 import { Notice } from '../../components/Notice';
 import { AccountField } from '../../components/pickers/AccountField';
 import { ProductField } from '../../components/pickers/ProductPicker';
@@ -32,26 +33,19 @@ export function SubcontractFormScreen({ route }) {
   return (
     <Screen title={t(id ? 'subcontracting.edit' : 'subcontracting.create')}>
       <WithWarehouses>
-        {warehouses =>
-          id ? (
-            <SavedSubcontractForm id={id} warehouses={warehouses} />
-          ) : (
-            <SubcontractForm
-              suggestion={route.params?.suggestion}
-              warehouses={warehouses}
-            />
-          )
-        }
+        {warehouses => (
+          <WithEditedRecord id={id} useRecord={useSubcontract}>
+            {order => (
+              <SubcontractForm
+                order={order}
+                suggestion={route.params?.suggestion}
+                warehouses={warehouses}
+              />
+            )}
+          </WithEditedRecord>
+        )}
       </WithWarehouses>
     </Screen>
-  );
-}
-
-function SavedSubcontractForm({ id, warehouses }) {
-  return (
-    <FreshQueryContent query={useSubcontract(id)}>
-      {order => <SubcontractForm order={order} warehouses={warehouses} />}
-    </FreshQueryContent>
   );
 }
 
@@ -75,9 +69,10 @@ function SubcontractForm({ order, suggestion, warehouses }) {
     },
   });
   const { control } = form;
-  const { sentProduct, returnProduct, expectedQty, unitFee } = useWatch({
-    control,
-  });
+  const { sentProduct, returnProduct, expectedQty, unitFee, vatRate } =
+    useWatch({
+      control,
+    });
   const save = useSaveSubcontract(order?.id, {
     form,
     successMessage: t('common.saved'),
@@ -166,11 +161,12 @@ function SubcontractForm({ order, suggestion, warehouses }) {
           />
         </Card>
       </Section>
-      <SupplyOrderTermsFields
-        control={control}
-        total={computeTotal([{ qty: expectedQty, unitPrice: unitFee }])}
-        isVatLocked={hasReturns}
-      />
+      <SupplyOrderTermsFields control={control} isVatLocked={hasReturns}>
+        <SupplyOrderTotals
+          total={computeTotal([{ qty: expectedQty, unitPrice: unitFee }])}
+          vatRate={vatRate}
+        />
+      </SupplyOrderTermsFields>
     </FormContent>
   );
 }

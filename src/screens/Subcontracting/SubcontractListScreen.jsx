@@ -1,12 +1,9 @@
-import Plus from 'lucide-react-native/icons/plus';
 import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SupplyOrderCard } from '../../components/deliveries/SupplyOrderCard';
-import { FilterChips } from '../../components/FilterChips';
-import { PagedList } from '../../components/PagedList';
+import { SupplyOrderList } from '../../components/deliveries/SupplyOrderList';
 import { Screen } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
 import { TabBar } from '../../components/TabBar';
 import { useSearch } from '../../hooks/useSearch';
 import { useSubcontracts } from '../../hooks/useSubcontracting';
@@ -24,7 +21,7 @@ const TAB_STATUSES = {
 const TABS = ['open', 'closed', 'suggestions'];
 
 /** With the isDue param, it opens on the overdue returns. */
-export function SubcontractListScreen({ navigation, route }) {
+export function SubcontractListScreen({ route }) {
   const { t } = useTranslation();
   const [tab, setTab] = useState('open');
   const showsSuggestions = tab === 'suggestions';
@@ -50,53 +47,32 @@ export function SubcontractListScreen({ navigation, route }) {
       {showsSuggestions ? (
         <SuggestionList method="subcontract" />
       ) : (
-        <PagedList
+        <SupplyOrderList
           query={query}
-          variant="cards"
-          filters={
-            <>
-              <SearchField
-                search={search}
-                placeholder={t('subcontracting.search')}
-              />
-              {tab === 'open' && (
-                <FilterChips
-                  options={[
-                    { value: false, label: t('common.all') },
-                    { value: true, label: t('subcontracting.overdue') },
-                  ]}
-                  value={isDueOnly}
-                  onChange={setIsDueOnly}
-                />
-              )}
-            </>
+          search={search}
+          searchPlaceholder={t('subcontracting.search')}
+          dueFilter={
+            tab === 'open' && {
+              label: t('subcontracting.overdue'),
+              value: isDueOnly,
+              onChange: setIsDueOnly,
+            }
           }
-          isFiltered={Boolean(search.term || filters.dueBy)}
           emptyState={{
             icon: Repeat2,
-            badgeIcon: Plus,
             title: t(`subcontracting.empty.${tab}`),
             hint: t('subcontracting.emptyHint'),
           }}
-          action={{
-            label: t('subcontracting.create'),
-            onPress: () => navigation.navigate('SubcontractForm'),
-          }}
-          renderItem={order => (
-            <SubcontractCard
-              order={order}
-              onPress={() =>
-                navigation.navigate('SubcontractDetail', { id: order.id })
-              }
-            />
-          )}
+          createLabel={t('subcontracting.create')}
+          formRoute="SubcontractForm"
+          renderItem={order => <SubcontractCard order={order} />}
         />
       )}
     </Screen>
   );
 }
 
-function SubcontractCard({ order, onPress }) {
+function SubcontractCard({ order }) {
   const status = getSubcontractStatus(order);
   const { name, unit } = order.returnProduct;
   return (
@@ -112,7 +88,7 @@ function SubcontractCard({ order, onPress }) {
         ratio: computeRatio(order.returnedQty, order.expectedQty),
         color: order.isSent ? status.tone : undefined,
       }}
-      onPress={onPress}
+      refType="subcontract"
     />
   );
 }

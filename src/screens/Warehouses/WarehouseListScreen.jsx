@@ -3,9 +3,8 @@ import Warehouse from 'lucide-react-native/icons/warehouse';
 import { useTranslation } from 'react-i18next';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
-import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
+import { SearchableList } from '../../components/SearchableList';
 import { StatusChip } from '../../components/StatusChip';
 import { useSearch } from '../../hooks/useSearch';
 import { useWarehouses } from '../../hooks/useWarehouses';
@@ -16,12 +15,10 @@ export function WarehouseListScreen({ navigation }) {
   const query = useWarehouses({ search: search.term });
   return (
     <Screen title={t('modules.warehouses')}>
-      <PagedList
+      <SearchableList
         query={query}
-        filters={
-          <SearchField search={search} placeholder={t('warehouses.search')} />
-        }
-        isFiltered={Boolean(search.term)}
+        search={search}
+        searchPlaceholder={t('warehouses.search')}
         emptyState={{
           icon: Warehouse,
           badgeIcon: Plus,

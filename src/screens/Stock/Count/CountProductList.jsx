@@ -1,8 +1,7 @@
 import Boxes from 'lucide-react-native/icons/boxes';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ListRow';
-import { PagedList } from '../../../components/PagedList';
-import { SearchField } from '../../../components/SearchField';
+import { SearchableList } from '../../../components/SearchableList';
 import { useSearch } from '../../../hooks/useSearch';
 import { useStockItems } from '../../../hooks/useStock';
 import { formatQuantity, joinParts } from '../../../utils/format';
@@ -40,13 +39,11 @@ export function CountProductList({ draft, onSelect }) {
   }
 
   return (
-    <PagedList
+    <SearchableList
       query={query}
       getKey={item => item.productId}
-      filters={
-        <SearchField search={search} placeholder={t('pickers.productSearch')} />
-      }
-      isFiltered={Boolean(search.term)}
+      search={search}
+      searchPlaceholder={t('pickers.productSearch')}
       emptyState={{
         icon: Boxes,
         title: t('stock.count.noStockTitle'),
