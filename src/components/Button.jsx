@@ -33,6 +33,7 @@ export function Button({
         styles.button,
         isText ? styles.text : styles[variant],
         fill && styles.fill,
+        fill && variant !== 'secondary' && styles.mainFill,
         style,
       ]}
     >
@@ -73,5 +74,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 0,
   },
   fill: { flexGrow: 1, flexShrink: 1 },
+  mainFill: { flexGrow: 2 },
   label: { flexShrink: 1 },
 });

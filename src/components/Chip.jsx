@@ -59,6 +59,11 @@ export function ChipRow({ children }) {
   );
 }
 
+/** Chips of a form, which wrap instead of scrolling. */
+export function ChipGroup(props) {
+  return <View style={styles.group} {...props} />;
+}
+
 const styles = StyleSheet.create({
   target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   chip: {
@@ -77,6 +82,14 @@ const styles = StyleSheet.create({
   },
   selected: { backgroundColor: colors.brand, borderColor: colors.brand },
   label: { flexShrink: 1 },
+  // A chip's touch target is taller than the chip, and spaces the rows.
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    marginVertical: -spacing.xs,
+  },
   row: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -6 },
   rowContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

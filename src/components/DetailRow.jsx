@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 export function DetailRow({ label, value, color, onPress }) {
   return (
     <Touchable role="link" onPress={onPress} style={onPress && styles.link}>
-      <Row align="flex-start" style={styles.row}>
+      <Row align="baseline" style={styles.row}>
         <AppText color="textSecondary" style={styles.label}>
           {label}
         </AppText>

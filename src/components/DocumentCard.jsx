@@ -29,8 +29,8 @@ export function DocumentCard({
       <CardHeader title={title} subtitle={subtitle} status={status} />
       {progress && <Progress {...progress} />}
       {Boolean(date || amountText) && (
-        <Row wrap style={styles.spread}>
-          <Row gap="sm">
+        <Row wrap style={styles.footer}>
+          <Row gap="sm" style={styles.date}>
             {Boolean(date) && (
               <DocumentDate date={date} isDueDate={isDueDate} />
             )}
@@ -58,7 +58,7 @@ export function CardHeader({ title, subtitle, status }) {
 function Progress({ label, ...bar }) {
   return (
     <Column gap="xs">
-      <Row style={styles.spread}>
+      <Row align="flex-end">
         <AppText variant="caption" style={styles.progressLabel}>
           {label}
         </AppText>
@@ -87,6 +87,7 @@ function DocumentDate({ date, isDueDate }) {
 }
 
 const styles = StyleSheet.create({
-  spread: { justifyContent: 'space-between' },
+  footer: { justifyContent: 'flex-end', rowGap: 0 },
+  date: { flexGrow: 1 },
   progressLabel: { flex: 1 },
 });

@@ -23,7 +23,9 @@ export function DocumentTotals({ total, vatRate, vatAmount }) {
         </>
       )}
       <Row wrap style={styles.total}>
-        <AppText variant="title">{t('pricing.total')}</AppText>
+        <AppText variant="title" style={styles.label}>
+          {t('pricing.total')}
+        </AppText>
         <AppText variant="display">
           {formatMoney(toBig(total).plus(toBig(vatAmount)))}
         </AppText>
@@ -33,5 +35,6 @@ export function DocumentTotals({ total, vatRate, vatAmount }) {
 }
 
 const styles = StyleSheet.create({
-  total: { justifyContent: 'space-between' },
+  total: { justifyContent: 'flex-end', rowGap: 0 },
+  label: { flexGrow: 1 },
 });

@@ -3,7 +3,12 @@ import { spacing } from '../theme';
 
 /** Children side by side. gap is a key of the theme's spacing; fill takes the free width. */
 export function Row({ gap = 'md', align = 'center', wrap, fill, ...props }) {
-  const layout = { gap: spacing[gap], alignItems: align };
+  // Two properties instead of gap, so that style can override either one.
+  const layout = {
+    columnGap: spacing[gap],
+    rowGap: spacing[gap],
+    alignItems: align,
+  };
   return (
     <View
       {...props}

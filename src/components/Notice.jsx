@@ -4,9 +4,17 @@ import { StyleSheet } from 'react-native';
 import { radii, spacing, tones } from '../theme';
 import { describeError } from '../utils/errors';
 import { AppText } from './AppText';
+import { Button } from './Button';
 import { Column, Row } from './Layout';
 
-export function Notice({ tone = 'info', title, description, children }) {
+/** action is an optional text button: { label, isLoading, onPress }. */
+export function Notice({
+  tone = 'info',
+  title,
+  description,
+  action,
+  children,
+}) {
   const { color, background } = tones[tone];
   const Icon = tone === 'warning' || tone === 'danger' ? CircleAlert : Info;
   return (
@@ -26,6 +34,7 @@ export function Notice({ tone = 'info', title, description, children }) {
           </AppText>
         )}
         {children}
+        {action && <Button variant="text" style={styles.action} {...action} />}
       </Column>
     </Row>
   );
@@ -40,4 +49,5 @@ export function ShortfallNotice({ error }) {
 
 const styles = StyleSheet.create({
   notice: { padding: spacing.md, borderRadius: radii.field },
+  action: { alignSelf: 'flex-start', marginVertical: -spacing.md },
 });

@@ -49,7 +49,10 @@ export function PagedList({
   return (
     <View style={styles.container}>
       {Boolean(filters) && <View style={styles.filters}>{filters}</View>}
-      <QueryContent query={query}>
+      <QueryContent
+        query={query}
+        skeletonStyle={filters && styles.underFilters}
+      >
         {items =>
           isEmpty && !listProps.header ? (
             emptyContent
@@ -161,6 +164,7 @@ function NextPageStatus({ query }) {
 const styles = StyleSheet.create({
   container: { flex: 1 },
   filters: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.md },
+  underFilters: { paddingTop: 0 },
   header: { gap: spacing.md, paddingBottom: spacing.md },
   card: { paddingBottom: spacing.md },
   row: {

@@ -11,7 +11,7 @@ import { Skeleton } from './Skeleton';
  * Renders children(query.data), or the loading, error or no-permission state.
  * Cached data stays on screen when a refetch fails, unless the server refused it.
  */
-export function QueryContent({ query, children }) {
+export function QueryContent({ query, skeletonStyle, children }) {
   const { t } = useTranslation();
   const { data, error } = query;
 
@@ -50,5 +50,5 @@ export function QueryContent({ query, children }) {
       />
     );
   }
-  return <Skeleton />;
+  return <Skeleton style={skeletonStyle} />;
 }

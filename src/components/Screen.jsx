@@ -30,7 +30,7 @@ export function Screen({ title, subtitle, actions, tabBar, children }) {
               role="heading"
               variant="header"
               color="onBrand"
-              numberOfLines={1}
+              numberOfLines={2}
             >
               {title}
             </AppText>

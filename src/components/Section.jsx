@@ -5,9 +5,9 @@ import { Button } from './Button';
 import { Column, Row } from './Layout';
 
 /** A titled part of a screen; action is an optional { label, onPress }. */
-export function Section({ title, action, children }) {
+export function Section({ title, hint, action, children }) {
   return (
-    <Column gap="sm">
+    <Column>
       <Row style={styles.header}>
         <AppText
           role="heading"
@@ -19,13 +19,19 @@ export function Section({ title, action, children }) {
         </AppText>
         {action && <Button variant="text" style={styles.action} {...action} />}
       </Row>
+      {Boolean(hint) && (
+        <AppText variant="caption" style={styles.hint}>
+          {hint}
+        </AppText>
+      )}
       {children}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: spacing.xxl },
+  header: { minHeight: spacing.xxl, marginBottom: -spacing.xs },
   title: { flex: 1 },
-  action: { marginVertical: -spacing.sm },
+  action: { justifyContent: 'flex-end', marginVertical: -spacing.sm },
+  hint: { marginTop: -spacing.sm, marginBottom: -spacing.xs },
 });

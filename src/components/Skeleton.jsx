@@ -6,14 +6,14 @@ import { Column, Row } from './Layout';
 
 const TITLE_WIDTHS = ['70%', '50%', '80%', '60%', '45%'];
 
-export function Skeleton() {
+export function Skeleton({ style }) {
   const { t } = useTranslation();
   return (
     <View
       accessible
       role="progressbar"
       aria-label={t('common.loading')}
-      style={styles.container}
+      style={[styles.container, style]}
     >
       {TITLE_WIDTHS.map(width => (
         <Card key={width}>

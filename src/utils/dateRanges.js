@@ -26,8 +26,11 @@ export function getPresetRange(preset) {
   return RANGE_BUILDERS[preset](getToday());
 }
 
-/** 04.01 – 10.01.2027, with both years when they differ. */
+/** 04.01 – 10.01.2027, with both years when they differ; 10.01.2027 for one day. */
 export function formatDateRange({ from, to }) {
+  if (from === to) {
+    return formatDate(to);
+  }
   const isSameYear = from.slice(0, 4) === to.slice(0, 4);
   return `${formatDate(from, isSameYear ? 'dd.MM' : undefined)} – ${formatDate(to)}`;
 }

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { formatDecimalInput } from '../../utils/decimalInput';
 import { AppText } from '../AppText';
-import { Chip } from '../Chip';
-import { Row } from '../Layout';
+import { Chip, ChipGroup } from '../Chip';
 
 /** Asks what an ambiguous "1.250" means; field is a useDecimalField. */
 export function ReadingChoice({ field }) {
@@ -11,7 +10,7 @@ export function ReadingChoice({ field }) {
     return null;
   }
   return (
-    <Row wrap gap="sm">
+    <ChipGroup>
       <AppText variant="label" color="warning">
         {t('common.whichReading')}
       </AppText>
@@ -22,6 +21,6 @@ export function ReadingChoice({ field }) {
           onPress={() => field.setValue(reading)}
         />
       ))}
-    </Row>
+    </ChipGroup>
   );
 }

@@ -1,5 +1,6 @@
 import Cog from 'lucide-react-native/icons/cog';
 import { useTranslation } from 'react-i18next';
+import { useCreateAction } from '../../hooks/useCreateAction';
 import { useMachineLookup } from '../../hooks/useLookups';
 import { joinParts } from '../../utils/format';
 import { PickerField } from '../forms/PickerField';
@@ -23,6 +24,12 @@ export function MachineField(props) {
 
 function MachinePicker({ title, onSelect, onClose }) {
   const { t } = useTranslation();
+  const action = useCreateAction({
+    module: 'machines',
+    route: 'MachineForm',
+    label: t('machines.create'),
+    onOpen: onClose,
+  });
   return (
     <SearchSheet
       title={title}
@@ -31,6 +38,7 @@ function MachinePicker({ title, onSelect, onClose }) {
         icon: Cog,
         title: t('pickers.noMachines'),
         hint: t('pickers.noMachinesHint'),
+        action,
       }}
       onClose={onClose}
       renderItem={machine => (

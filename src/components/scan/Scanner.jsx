@@ -10,7 +10,6 @@ import { useScan } from '../../hooks/useScan';
 import { useServices } from '../../services/ServicesContext';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
-import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { HeaderButton } from '../IconButton';
 import { Row } from '../Layout';
@@ -120,16 +119,12 @@ function FailureNotice({ title, description, onRetry }) {
   const { t } = useTranslation();
   return (
     <View role="alert" aria-live="assertive">
-      <Notice tone="danger" title={title} description={description}>
-        {onRetry && (
-          <Button
-            variant="text"
-            label={t('common.retry')}
-            onPress={onRetry}
-            style={styles.retryButton}
-          />
-        )}
-      </Notice>
+      <Notice
+        tone="danger"
+        title={title}
+        description={description}
+        action={onRetry && { label: t('common.retry'), onPress: onRetry }}
+      />
     </View>
   );
 }
@@ -149,5 +144,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   panelContent: { gap: spacing.md, padding: spacing.lg },
-  retryButton: { alignSelf: 'flex-start', marginVertical: -spacing.sm },
 });

@@ -56,6 +56,7 @@ export function AccountDetailScreen({ navigation, route }) {
               emptyState={{
                 icon: ReceiptText,
                 title: t('accounts.emptyLedger'),
+                hint: t('accounts.emptyLedgerHint'),
               }}
               renderItem={row => <LedgerRow row={row} />}
             />

@@ -1,14 +1,13 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
-import { Chip } from '../../components/Chip';
+import { Chip, ChipGroup } from '../../components/Chip';
 import { EffectList } from '../../components/EffectList';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { DateField } from '../../components/forms/DateField';
 import { MoneyField } from '../../components/forms/DecimalField';
 import { FormContent } from '../../components/forms/FormContent';
 import { TextField } from '../../components/forms/TextField';
-import { Row } from '../../components/Layout';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ResultSheet } from '../../components/sheets/ResultSheet';
@@ -82,7 +81,7 @@ function PaymentForm({ account, type, onDone }) {
           isRequired
         />
         {canSettle && (
-          <Row>
+          <ChipGroup>
             <Chip
               label={t('accounts.wholeBalance')}
               onPress={() =>
@@ -92,7 +91,7 @@ function PaymentForm({ account, type, onDone }) {
                 })
               }
             />
-          </Row>
+          </ChipGroup>
         )}
         <DateField
           control={control}

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Panel } from '../../components/Card';
-import { IconCircle } from '../../components/IconCircle';
 import { Column, Row } from '../../components/Layout';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useAcceptInvite, useDeclineInvite } from '../../hooks/useSession';
+import { colors } from '../../theme';
 import { describeModules } from '../../utils/permissions';
 import { MemberNameField } from './MemberNameField';
 
@@ -26,7 +26,7 @@ export function JoinForm({ invite, memberName = '', onDecline }) {
     <Column gap="lg">
       <Panel>
         <Row>
-          <IconCircle icon={Building2} tone="info" size={48} />
+          <Building2 size={32} strokeWidth={1.6} color={colors.brand} />
           <Column fill gap="none">
             <AppText variant="heading">{invite.companyName}</AppText>
             <AppText variant="caption">{describeModules(invite)}</AppText>

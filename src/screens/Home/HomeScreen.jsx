@@ -31,14 +31,8 @@ export function HomeScreen({ navigation }) {
             tone="warning"
             title={t('home.loadFailed')}
             description={describeError(error).title}
-          >
-            <Button
-              variant="text"
-              label={t('common.retry')}
-              onPress={refetch}
-              style={styles.retry}
-            />
-          </Notice>
+            action={{ label: t('common.retry'), onPress: refetch }}
+          />
         )}
         {home?.setupSteps && <SetupChecklist steps={home.setupSteps} />}
         <ModuleGrid />
@@ -61,5 +55,4 @@ export function HomeScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
-  retry: { alignSelf: 'flex-start', marginVertical: -8 },
 });

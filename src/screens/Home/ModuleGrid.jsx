@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -15,6 +16,7 @@ export function ModuleGrid() {
   const navigation = useNavigation();
   const { hasModule } = useAccess();
   const modules = MODULES.filter(module => hasModule(module.name));
+  const isSingle = modules.length === 1;
   // One or two tiles fill the row.
   const cellStyle = [
     styles.cell,
@@ -24,13 +26,22 @@ export function ModuleGrid() {
     <View style={styles.grid}>
       {modules.map(({ name, route, icon: Icon, color }) => (
         <View key={name} style={cellStyle}>
-          <Card onPress={() => navigation.navigate(route)} style={styles.tile}>
+          <Card
+            onPress={() => navigation.navigate(route)}
+            style={[styles.tile, isSingle && styles.singleTile]}
+          >
             <View style={[styles.icon, { backgroundColor: colors[color] }]}>
               <Icon size={20} color={colors.onBrand} />
             </View>
-            <AppText variant="label" align="center">
+            <AppText
+              variant={isSingle ? 'heading' : 'label'}
+              style={isSingle ? styles.singleLabel : styles.label}
+            >
               {t(`modules.${name}`)}
             </AppText>
+            {isSingle && (
+              <ChevronRight size={20} color={colors.textSecondary} />
+            )}
           </Card>
         </View>
       ))}
@@ -49,6 +60,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
   },
+  singleTile: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  label: { textAlign: 'center' },
+  singleLabel: { flex: 1 },
   icon: {
     width: 40,
     height: 40,

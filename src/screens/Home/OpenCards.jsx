@@ -3,7 +3,6 @@ import Layers from 'lucide-react-native/icons/layers';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/Card';
 import { IconCircle } from '../../components/IconCircle';
-import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { CardItem } from '../Production/CardItem';
@@ -17,20 +16,18 @@ export function OpenCards({ cards }) {
   };
   return (
     <Section title={t('home.cards.title')} action={cards.length > 0 && showAll}>
-      <Column>
-        {cards.map(card => (
-          <CardItem key={card.id} card={card} />
-        ))}
-        {cards.length === 0 && (
-          <RowGroup>
-            <ListRow
-              title={t('home.cards.none')}
-              subtitle={t('home.cards.noneHint')}
-              leading={<IconCircle icon={Layers} />}
-            />
-          </RowGroup>
-        )}
-      </Column>
+      {cards.map(card => (
+        <CardItem key={card.id} card={card} />
+      ))}
+      {cards.length === 0 && (
+        <RowGroup>
+          <ListRow
+            title={t('home.cards.none')}
+            subtitle={t('home.cards.noneHint')}
+            leading={<IconCircle icon={Layers} />}
+          />
+        </RowGroup>
+      )}
     </Section>
   );
 }

@@ -17,8 +17,7 @@ export function ColumnList({ kind, report, isBusy, onChangeOptions }) {
     column.header ?? t('imports.column', { letter: column.letter });
 
   return (
-    <Section title={t('imports.columns')}>
-      <AppText variant="caption">{t('imports.columnsHint')}</AppText>
+    <Section title={t('imports.columns')} hint={t('imports.columnsHint')}>
       <RowGroup>
         {report.columns.map(column => (
           <ListRow

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { colors, radii, spacing } from '../../theme';
 
@@ -6,7 +6,11 @@ import { colors, radii, spacing } from '../../theme';
 export function ExampleSheet({ rows }) {
   const [header, ...dataRows] = rows;
   return (
-    <View style={styles.sheet}>
+    <ScrollView
+      horizontal
+      style={styles.sheet}
+      contentContainerStyle={styles.columns}
+    >
       {header.map((title, columnIndex) => (
         <View
           key={title}
@@ -15,7 +19,6 @@ export function ExampleSheet({ rows }) {
           <AppText
             variant="badge"
             color="brand"
-            numberOfLines={1}
             style={[styles.cell, styles.headerCell]}
           >
             {title}
@@ -25,7 +28,6 @@ export function ExampleSheet({ rows }) {
               key={rowIndex}
               variant="caption"
               color="text"
-              numberOfLines={1}
               style={[styles.cell, styles.dataCell]}
             >
               {row[columnIndex]}
@@ -33,19 +35,18 @@ export function ExampleSheet({ rows }) {
           ))}
         </View>
       ))}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   sheet: {
-    flexDirection: 'row',
-    overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.field,
   },
-  column: { flexGrow: 1, flexShrink: 1 },
+  columns: { flexGrow: 1 },
+  column: { flexGrow: 1 },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.border },
   cell: { paddingHorizontal: spacing.sm, paddingVertical: 6 },
   headerCell: { backgroundColor: colors.tint },

@@ -1,7 +1,6 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { Card, RowGroup } from '../../components/Card';
 import { IconCircle } from '../../components/IconCircle';
 import { Column, Row } from '../../components/Layout';
@@ -61,12 +60,7 @@ function FailureNotice({ error, file, retry }) {
       tone="danger"
       title={t('imports.readFailed', { name: file.name })}
       description={describeError(error).title}
-    >
-      {error.isRetryable && (
-        <Row>
-          <Button variant="text" label={t('common.retry')} onPress={retry} />
-        </Row>
-      )}
-    </Notice>
+      action={error.isRetryable && { label: t('common.retry'), onPress: retry }}
+    />
   );
 }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { Chip } from '../../components/Chip';
-import { Column, Row } from '../../components/Layout';
+import { Chip, ChipGroup } from '../../components/Chip';
+import { Column } from '../../components/Layout';
 import { useWarehouseLookup } from '../../hooks/useLookups';
 
 const SEPARATORS = ['comma', 'point'];
@@ -52,18 +52,18 @@ function ChoiceCard({ title, hint, choices, value, disabled, onSelect }) {
       <Column gap="xs">
         <AppText variant="title">{title}</AppText>
         {Boolean(hint) && <AppText variant="caption">{hint}</AppText>}
-        <Row role="radiogroup" aria-label={title} wrap gap="sm">
-          {choices.map(choice => (
-            <Chip
-              key={choice.value}
-              label={choice.label}
-              isSelected={choice.value === value}
-              disabled={disabled}
-              onPress={() => onSelect(choice.value)}
-            />
-          ))}
-        </Row>
       </Column>
+      <ChipGroup role="radiogroup" aria-label={title}>
+        {choices.map(choice => (
+          <Chip
+            key={choice.value}
+            label={choice.label}
+            isSelected={choice.value === value}
+            disabled={disabled}
+            onPress={() => onSelect(choice.value)}
+          />
+        ))}
+      </ChipGroup>
     </Card>
   );
 }

@@ -25,8 +25,11 @@ export function IssueList({ kind, tone, title, hint, issues, totalCount }) {
   };
 
   return (
-    <Section title={joinParts(title, formatNumber(totalCount))} action={action}>
-      {Boolean(hint) && <AppText variant="caption">{hint}</AppText>}
+    <Section
+      title={joinParts(title, formatNumber(totalCount))}
+      hint={hint}
+      action={action}
+    >
       <RowGroup>
         {visibleIssues.map((issue, index) => (
           <IssueRow key={index} kind={kind} tone={tone} issue={issue} />

@@ -14,6 +14,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { ShareFileButton } from '../../components/ShareFileButton';
 import { useAccess } from '../../hooks/useAccess';
 import { useMachine } from '../../hooks/useMachines';
+import { spacing } from '../../theme';
 import { joinParts } from '../../utils/format';
 import {
   ActiveCards,
@@ -131,7 +132,7 @@ function MachineActions({ machine, onEdit }) {
 function Summary({ machine }) {
   const details = joinParts(machine.model, machine.location);
   return (
-    <StatusCard machine={machine}>
+    <StatusCard machine={machine} gutter={spacing.lg}>
       <AppText variant="header">{machine.name}</AppText>
       {Boolean(details) && <AppText color="textSecondary">{details}</AppText>}
     </StatusCard>

@@ -130,12 +130,15 @@ function Photos({ record, onAdd }) {
         }
       }
     >
-      <PhotoGallery photos={photos} />
-      {photos.length === 0 && (
-        <AppText color="textSecondary">
-          {t('machines.records.noPhotos')}
-        </AppText>
-      )}
+      <Card>
+        {photos.length > 0 ? (
+          <PhotoGallery photos={photos} />
+        ) : (
+          <AppText color="textSecondary">
+            {t('machines.records.noPhotos')}
+          </AppText>
+        )}
+      </Card>
     </Section>
   );
 }

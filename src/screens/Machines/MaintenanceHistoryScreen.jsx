@@ -1,4 +1,5 @@
 import History from 'lucide-react-native/icons/history';
+import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
@@ -7,7 +8,7 @@ import { joinParts } from '../../utils/format';
 import { MaintenanceCard } from './MaintenanceCard';
 
 /** Every record of route.params.machine, newest first. */
-export function MaintenanceHistoryScreen({ route }) {
+export function MaintenanceHistoryScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { machine } = route.params;
   const query = useMaintenanceRecords({ machineId: machine.id });
@@ -23,6 +24,11 @@ export function MaintenanceHistoryScreen({ route }) {
           icon: History,
           title: t('machines.records.noHistoryTitle'),
           hint: t('machines.records.noHistoryHint'),
+          action: {
+            label: t('machines.fault.create'),
+            icon: Plus,
+            onPress: () => navigation.navigate('FaultReport', { machine }),
+          },
         }}
         renderItem={record => <MaintenanceCard record={record} />}
       />

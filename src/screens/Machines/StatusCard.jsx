@@ -5,15 +5,29 @@ import { Column, Row } from '../../components/Layout';
 import { sizes, spacing, tones } from '../../theme';
 import { getMachineStatus, MACHINE_STATUSES } from './statuses';
 
-/** A card under a band that gives the machine's status and code in the status's colour. */
-export function StatusCard({ machine, onPress, style, children }) {
+/**
+ * A card under a band that gives the machine's status and code in the status's colour.
+ * gutter is the space on each side of the content, in dp.
+ */
+export function StatusCard({
+  machine,
+  gutter = spacing.md,
+  onPress,
+  style,
+  children,
+}) {
   const { icon: Icon, tone, color } = MACHINE_STATUSES[machine.status];
+  const gutterStyle = { paddingHorizontal: gutter };
   return (
     <Card onPress={onPress} style={[styles.card, style]}>
       <Row
         gap="xs"
         wrap
-        style={[styles.band, { backgroundColor: tones[tone].background }]}
+        style={[
+          styles.band,
+          gutterStyle,
+          { backgroundColor: tones[tone].background },
+        ]}
       >
         <Icon size={sizes.smallIcon} color={tones[tone].color} />
         <AppText variant="label" color={color} style={styles.status}>
@@ -28,7 +42,7 @@ export function StatusCard({ machine, onPress, style, children }) {
           {machine.code}
         </AppText>
       </Row>
-      <Column gap="xs" style={styles.body}>
+      <Column gap="xs" style={[styles.body, gutterStyle]}>
         {children}
       </Column>
     </Card>
@@ -37,8 +51,8 @@ export function StatusCard({ machine, onPress, style, children }) {
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: 'hidden' },
-  band: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  band: { paddingVertical: spacing.sm },
   status: { flexGrow: 1 },
   code: { flexShrink: 1 },
-  body: { flexGrow: 1, padding: spacing.md },
+  body: { flexGrow: 1, paddingVertical: spacing.md },
 });

@@ -1,10 +1,10 @@
-import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { Checkbox } from '../../components/Checkbox';
 import { Touchable } from '../../components/Touchable';
 import { MODULES } from '../../config/modules';
-import { colors, sizes, spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 
 /** A checkbox for each module, in two columns; onToggle receives the module's name. */
 export function ModuleChecklist({ modules, onToggle }) {
@@ -21,15 +21,7 @@ export function ModuleChecklist({ modules, onToggle }) {
             onPress={() => onToggle(name)}
             style={styles.cell}
           >
-            <View style={[styles.box, isChecked && styles.checkedBox]}>
-              {isChecked && (
-                <Check
-                  size={sizes.smallIcon}
-                  strokeWidth={3}
-                  color={colors.onBrand}
-                />
-              )}
-            </View>
+            <Checkbox isChecked={isChecked} />
             <AppText
               variant={isChecked ? 'title' : 'body'}
               style={styles.label}
@@ -52,15 +44,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  box: {
-    width: 24,
-    height: 24,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 6,
-    borderWidth: 1.5,
-    borderColor: colors.slate,
-  },
-  checkedBox: { backgroundColor: colors.brand, borderColor: colors.brand },
   label: { flex: 1 },
 });

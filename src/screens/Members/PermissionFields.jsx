@@ -1,14 +1,11 @@
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Card, Divider } from '../../components/Card';
-import { Chip } from '../../components/Chip';
+import { Chip, ChipGroup } from '../../components/Chip';
 import { Field } from '../../components/forms/Field';
 import { SwitchField } from '../../components/forms/SwitchField';
-import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { ROLES } from '../../config/roles';
-import { spacing } from '../../theme';
 import { findRole } from '../../utils/permissions';
 import { ModuleChecklist } from './ModuleChecklist';
 
@@ -56,13 +53,7 @@ export function PermissionFields({ form }) {
         hint={t('members.roleHint')}
         error={fieldState.error}
       >
-        <Row
-          role="radiogroup"
-          aria-label={t('members.role')}
-          wrap
-          gap="none"
-          style={styles.roles}
-        >
+        <ChipGroup role="radiogroup" aria-label={t('members.role')}>
           {ROLES.map(role => (
             <Chip
               key={role.name}
@@ -71,7 +62,7 @@ export function PermissionFields({ form }) {
               onPress={() => selectRole(role)}
             />
           ))}
-        </Row>
+        </ChipGroup>
       </Field>
       <Divider />
       {isAdmin ? (
@@ -98,5 +89,3 @@ export function PermissionFields({ form }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ roles: { columnGap: spacing.sm } });

@@ -40,11 +40,14 @@ export function SuggestionCard({ requirements, onShowCauses }) {
             }),
           )}
           trailing={
-            <QuantityText
-              qty={requirement.suggestedQty}
-              unit={requirement.product.unit}
-              color="danger"
-            />
+            <>
+              <QuantityText
+                qty={requirement.suggestedQty}
+                unit={requirement.product.unit}
+                color="danger"
+              />
+              <AppText variant="caption">{t('planning.shortage')}</AppText>
+            </>
           }
           hasChevron
           onPress={() => onShowCauses(requirement)}
@@ -112,4 +115,4 @@ function PartnerRow({ requirements }) {
   );
 }
 
-const styles = StyleSheet.create({ action: { padding: spacing.md } });
+const styles = StyleSheet.create({ action: { padding: spacing.lg } });

@@ -1,11 +1,10 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
-import { Chip } from '../../components/Chip';
+import { Chip, ChipGroup } from '../../components/Chip';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { StepperField } from '../../components/forms/StepperField';
-import { Column, Row } from '../../components/Layout';
+import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { PersonField } from '../../components/pickers/PersonField';
 import { toBig } from '../../utils/decimals';
@@ -40,7 +39,7 @@ export function EntryFields({ form, card }) {
           isLarge
           allowZero
         />
-        <Row wrap gap="sm" style={styles.chips}>
+        <ChipGroup>
           {INCREMENTS.map(increment => (
             <Chip
               key={increment}
@@ -56,7 +55,7 @@ export function EntryFields({ form, card }) {
               onPress={() => setGoodQty(remainingQty)}
             />
           )}
-        </Row>
+        </ChipGroup>
         {warnings.length > 0 && (
           <Notice
             tone="warning"
@@ -93,5 +92,3 @@ export function EntryFields({ form, card }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ chips: { rowGap: 0, columnGap: 6 } });

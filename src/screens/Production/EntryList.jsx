@@ -13,12 +13,14 @@ import { useEntries } from '../../hooks/useProduction';
 import { formatTimestamp } from '../../utils/dates';
 import { joinParts } from '../../utils/format';
 import { describeEntryAmounts, getEntryStatus } from './presentation';
+import { useOpenCardsAction } from './useOpenCardsAction';
 
 const FILTER_STATUSES = ['pending', 'approved', 'rejected'];
 
 /** The history of entries; params narrow it to a work order, a card or a submitter. */
 export function EntryList({ params }) {
   const { t } = useTranslation();
+  const openCardsAction = useOpenCardsAction();
   const [status, setStatus] = useState();
   const query = useEntries({ ...params, status });
   const options = [
@@ -39,6 +41,7 @@ export function EntryList({ params }) {
         icon: ClipboardCheck,
         title: t('production.entry.emptyTitle'),
         hint: t('production.entry.emptyHint'),
+        action: openCardsAction,
       }}
       renderItem={entry => <EntryRow entry={entry} />}
     />

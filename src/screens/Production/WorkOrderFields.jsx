@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
-import { Button } from '../../components/Button';
 import { PickerField } from '../../components/forms/PickerField';
 import { Notice } from '../../components/Notice';
 import { WarehouseField } from '../../components/pickers/WarehouseField';
@@ -110,13 +109,11 @@ export function RecipeAvailability({ control, product, warehouseId }) {
   const query = useAvailability({ productId: product.id, warehouseId, qty });
   if (query.error) {
     return (
-      <Notice tone="warning" title={t('production.materials.loadFailed')}>
-        <Button
-          variant="text"
-          label={t('common.retry')}
-          onPress={query.refetch}
-        />
-      </Notice>
+      <Notice
+        tone="warning"
+        title={t('production.materials.loadFailed')}
+        action={{ label: t('common.retry'), onPress: query.refetch }}
+      />
     );
   }
   return query.data ? (

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
 import { Card, Divider } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
 import { useRecipeCost } from '../../hooks/usePlanning';
@@ -19,6 +20,9 @@ export function RecipeCostCard({ recipe }) {
   );
   return (
     <Card>
+      <AppText variant="label" color="textSecondary">
+        {t('planning.unitCost')}
+      </AppText>
       {recipe.lines.map(({ component }) => (
         <DetailRow
           key={component.id}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow } from '../../components/Chip';
+import { Chip, ChipGroup } from '../../components/Chip';
 import { DecimalField } from '../../components/forms/DecimalField';
 import { Field } from '../../components/forms/Field';
 import { FormContent } from '../../components/forms/FormContent';
@@ -104,7 +104,7 @@ function StepChoice({ control, name }) {
   const selectedIndex = getStepIndex(steps, field.value);
   return (
     <Field label={t('products.recipe.usedAt')}>
-      <ChipRow>
+      <ChipGroup>
         {steps.map((step, index) => (
           <Chip
             key={step.stepKey}
@@ -116,7 +116,7 @@ function StepChoice({ control, name }) {
             onPress={() => field.onChange(step.stepKey)}
           />
         ))}
-      </ChipRow>
+      </ChipGroup>
     </Field>
   );
 }

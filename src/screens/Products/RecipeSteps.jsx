@@ -25,8 +25,10 @@ export function RecipeSteps({ control }) {
     name: 'steps',
   });
   return (
-    <Section title={t('products.recipe.steps')}>
-      <AppText variant="caption">{t('products.recipe.stepsHint')}</AppText>
+    <Section
+      title={t('products.recipe.steps')}
+      hint={t('products.recipe.stepsHint')}
+    >
       {fields.map((field, index) => {
         const name = t('products.recipe.step', { seq: index + 1 });
         return (

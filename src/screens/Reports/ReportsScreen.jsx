@@ -92,14 +92,16 @@ function Report({ params, range, onRangeChange }) {
                 total={total}
                 groups={items.filter(item => item.unit === unit)}
               />
-              <FilterChips
-                options={rankings.map(value => ({
-                  value,
-                  label: t(`reports.rankings.${value}`),
-                }))}
-                value={groupBy}
-                onChange={setGroupBy}
-              />
+              {rankings.length > 1 && (
+                <FilterChips
+                  options={rankings.map(value => ({
+                    value,
+                    label: t(`reports.rankings.${value}`),
+                  }))}
+                  value={groupBy}
+                  onChange={setGroupBy}
+                />
+              )}
               <RankedTable params={{ ...params, groupBy, unit }} />
             </ScrollContent>
           ) : (

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -38,6 +39,7 @@ export function CountsTab({ tabBar }) {
         }
         emptyState={{
           icon: ListChecks,
+          badgeIcon: Plus,
           title: t('stock.count.emptyTitle'),
           hint: t('stock.count.emptyHint'),
         }}

@@ -16,8 +16,6 @@ import { toBig } from '../../utils/decimals';
 import { joinParts } from '../../utils/format';
 
 const ICON_SIZE = 40;
-// At 360 dp, a longer quantity and the icon would leave no room for the title.
-const MAX_QTY_LENGTH_BESIDE_ICON = 8;
 
 /** A movement that opens its document, or else with showsProduct, its product. */
 export function MovementRow({ movement, showsProduct }) {
@@ -28,7 +26,6 @@ export function MovementRow({ movement, showsProduct }) {
     t(`stock.movementTypes.${movement.isCount ? 'count' : movement.type}`),
     movement.isReversal && t('common.reversal'),
   );
-  const hasIcon = movement.qty.length <= MAX_QTY_LENGTH_BESIDE_ICON;
   const openProduct = showsProduct
     ? getOpenHandler('product', movement.productId)
     : undefined;
@@ -37,28 +34,22 @@ export function MovementRow({ movement, showsProduct }) {
       title={showsProduct ? movement.productName : typeLabel}
       subtitle={joinParts(showsProduct && typeLabel, movement.warehouseName)}
       leading={
-        hasIcon && (
-          <IconCircle
-            size={ICON_SIZE}
-            {...getMovementIcon(movement, isIncrease)}
-          />
-        )
+        <IconCircle
+          size={ICON_SIZE}
+          {...getMovementIcon(movement, isIncrease)}
+        />
       }
       trailing={
         <QuantityText
           qty={movement.qty}
           unit={movement.unit}
           signed
-          variant={hasIcon ? 'heading' : 'title'}
           color={isIncrease ? 'success' : 'text'}
         />
       }
       onPress={getOpenHandler(movement.refType, movement.refId) ?? openProduct}
     >
-      <AppText
-        variant="caption"
-        style={[styles.reference, hasIcon && styles.indented]}
-      >
+      <AppText variant="caption" style={styles.reference}>
         {joinParts(movement.refNo, formatTimestamp(movement.createdAt))}
       </AppText>
     </ListRow>
@@ -82,6 +73,5 @@ function getMovementIcon({ type, isReversal }, isIncrease) {
 
 const styles = StyleSheet.create({
   // The third line of the row, which also runs under the quantity.
-  reference: { marginTop: -spacing.sm },
-  indented: { marginLeft: ICON_SIZE + spacing.md },
+  reference: { marginTop: -spacing.sm, marginLeft: ICON_SIZE + spacing.md },
 });

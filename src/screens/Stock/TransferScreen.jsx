@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +12,7 @@ import {
   WithWarehouses,
 } from '../../components/pickers/WarehouseField';
 import { Screen } from '../../components/Screen';
-import { useAccess } from '../../hooks/useAccess';
+import { useCreateAction } from '../../hooks/useCreateAction';
 import { usePostTransfer } from '../../hooks/useStock';
 import { DocumentResultSheet } from './DocumentResultSheet';
 import { FormEffects, LineQuantityField } from './StockFormParts';
@@ -111,20 +109,17 @@ function TransferForm({ sources, destinations, sourceId, product }) {
 
 function OneWarehouseState() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { hasModule } = useAccess();
+  const action = useCreateAction({
+    module: 'warehouses',
+    route: 'WarehouseForm',
+    label: t('warehouses.create'),
+  });
   return (
     <EmptyState
       icon={Warehouse}
       title={t('stock.transfer.oneWarehouseTitle')}
       hint={t('stock.transfer.oneWarehouseHint')}
-      action={
-        hasModule('warehouses') && {
-          label: t('warehouses.create'),
-          icon: Plus,
-          onPress: () => navigation.navigate('WarehouseForm'),
-        }
-      }
+      action={action}
     />
   );
 }

@@ -12,7 +12,12 @@ export function CountLineRow({ line, onPress }) {
     <ListRow
       title={product.name}
       subtitle={joinParts(
-        t('stock.count.recordedQty', { qty: formatNumber(basedOnQty) }),
+        t('stock.count.recordedQty', {
+          qty:
+            countedQty === null
+              ? formatQuantity(basedOnQty, product.unit)
+              : formatNumber(basedOnQty),
+        }),
         countedQty !== null &&
           t('stock.count.countedQtyOf', {
             qty: formatQuantity(countedQty, product.unit),

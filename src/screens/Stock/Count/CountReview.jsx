@@ -9,7 +9,7 @@ import { computeDifference } from '../../../utils/stock';
 import { CountLineRow } from './CountLineRow';
 
 /** The counted lines: those to count again, then the differences, then the matches. */
-export function CountReview({ draft, onSelect }) {
+export function CountReview({ draft, onSelect, onShowProducts }) {
   const { t } = useTranslation();
   const staleLines = draft.lines.filter(line => line.countedQty === null);
   const countedLines = draft.lines.filter(line => line.countedQty !== null);
@@ -26,6 +26,10 @@ export function CountReview({ draft, onSelect }) {
         icon={ListChecks}
         title={t('stock.count.noLinesTitle')}
         hint={t('stock.count.noLinesHint')}
+        action={{
+          label: t('stock.count.showProducts'),
+          onPress: onShowProducts,
+        }}
       />
     );
   }

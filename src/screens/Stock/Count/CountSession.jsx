@@ -69,7 +69,11 @@ export function CountSession({ draft, saveDraft }) {
         </>
       ) : (
         <>
-          <CountReview draft={draft} onSelect={selectProduct} />
+          <CountReview
+            draft={draft}
+            onSelect={selectProduct}
+            onShowProducts={() => setTab('products')}
+          />
           <Footer>
             <Button
               fill

@@ -7,6 +7,7 @@ import { PagedList } from '../../../components/PagedList';
 import { QueryContent } from '../../../components/QueryContent';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
+import { useCreateAction } from '../../../hooks/useCreateAction';
 import { useWarehouseLookup } from '../../../hooks/useLookups';
 import { useCountDraft } from '../../../hooks/useStockCount';
 import { CountSession } from './CountSession';
@@ -15,6 +16,11 @@ export function StockCountScreen() {
   const { t } = useTranslation();
   const { query, saveDraft } = useCountDraft();
   const warehouseQuery = useWarehouseLookup();
+  const createWarehouse = useCreateAction({
+    module: 'warehouses',
+    route: 'WarehouseForm',
+    label: t('warehouses.create'),
+  });
   const [chosenWarehouse, setChosenWarehouse] = useState(null);
   const onlyWarehouse =
     warehouseQuery.data?.length === 1 ? warehouseQuery.data[0] : null;
@@ -41,7 +47,12 @@ export function StockCountScreen() {
           <PagedList
             query={warehouseQuery}
             header={<Section title={t('stock.count.chooseWarehouse')} />}
-            emptyState={{ icon: Warehouse, title: t('warehouses.emptyTitle') }}
+            emptyState={{
+              icon: Warehouse,
+              title: t('warehouses.emptyTitle'),
+              hint: t('warehouses.emptyHint'),
+              action: createWarehouse,
+            }}
             renderItem={item => (
               <ListRow
                 title={item.name}
