@@ -37,6 +37,7 @@ test('payments with long text', async ({ page, api }) => {
     kind: 'customer',
     phone: '0212 000 00 00',
   });
+  await captureRoute(page, 'accounts-detail-empty', 'AccountDetail', { id });
   await api.post(`/accounts/${id}/entries`, {
     type: 'opening_balance',
     side: 'debit',

@@ -22,12 +22,43 @@ export async function auditScreen(page) {
     ),
     ...describeMatches(elements, 'raw text', hasRawText),
     ...describeMatches(elements, 'horizontal overflow', isOverflowing),
+    ...(await describeBrokenWords(page, 'broken word')),
   ];
 }
 
 export async function auditScaledText(page) {
   const elements = await page.evaluate(measureElements);
-  return describeMatches(elements, 'overflow of scaled text', isOverflowing);
+  return [
+    ...describeMatches(elements, 'overflow of scaled text', isOverflowing),
+    ...(await describeBrokenWords(page, 'broken word in scaled text')),
+  ];
+}
+
+async function describeBrokenWords(page, problem) {
+  const words = await page.evaluate(listBrokenWords);
+  return words.map(word => `${problem}: "${word}"`);
+}
+
+/** Runs in the page: returns the words and numbers that span two lines, except e-mail addresses. */
+function listBrokenWords() {
+  function isBroken(node, { 0: word, index }) {
+    const range = document.createRange();
+    range.setStart(node, index);
+    range.setEnd(node, index + word.length);
+    return new Set([...range.getClientRects()].map(({ top }) => top)).size > 1;
+  }
+
+  return [...document.querySelectorAll('#root :is([dir], span)')]
+    .filter(element => !element.closest('[aria-hidden="true"]'))
+    .flatMap(element => [...element.childNodes])
+    .filter(node => node.nodeType === node.TEXT_NODE)
+    .flatMap(node =>
+      [...node.data.matchAll(/[^\s–-]+/g)].filter(match =>
+        isBroken(node, match),
+      ),
+    )
+    .map(([word]) => word)
+    .filter(word => !word.includes('@'));
 }
 
 async function findAxeViolations(page) {

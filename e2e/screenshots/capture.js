@@ -78,6 +78,7 @@ export async function captureStates(page, name, route, params) {
   );
   await openRoute(page, route, params);
   await capture(page, `${name}-loading`, { isLoading: true });
+  await expect(page.getByRole('progressbar')).toBeVisible();
   releaseRequests();
   await capture(page, `${name}-error`);
   await page.unrouteAll({ behavior: 'wait' });

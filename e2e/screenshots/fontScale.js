@@ -14,7 +14,11 @@ export async function runWithFontScale(page, fontScale, action) {
 function scaleText(fontScale) {
   const scaleLength = length =>
     length === 'normal' ? length : `${parseFloat(length) * fontScale}px`;
-  return [...document.querySelectorAll('#root :is([dir], input, textarea)')]
+  return [
+    ...document.querySelectorAll(
+      '#root :is([dir], [dir] > span, input, textarea)',
+    ),
+  ]
     .map(element => {
       const { fontSize, lineHeight } = getComputedStyle(element);
       return [

@@ -14,8 +14,15 @@ test('home of the demo company', async ({ page }) => {
   await page.mouse.wheel(0, 420);
   await capture(page, 'home-due');
   await captureStates(page, 'home-inbox', 'Notifications');
-  for (const loginKey of ['operator', 'warehouse', 'planner']) {
+  for (const loginKey of [
+    'supervisor',
+    'operator',
+    'warehouse',
+    'sales',
+    'planner',
+  ]) {
     await openDemo(page, loginKey);
+    await page.getByRole('heading').first().waitFor();
     await capture(page, `home-${loginKey}`);
   }
 });

@@ -84,7 +84,12 @@ test('machines of a new company', async ({ page, api }) => {
     status: 'fault',
     statusNote: LONG_NAME,
   });
-  await api.post('/machines', { code: 'GY-01', name: 'Giyotin Makas' });
+  await captureRoute(page, 'machines-history-empty', 'MaintenanceHistory', {
+    machine: await api.post('/machines', {
+      code: 'GY-01',
+      name: 'Giyotin Makas',
+    }),
+  });
   await openRoute(page, 'FaultReport', { machine });
   await tap(page, 'Yağ kaçağı', 'radio');
   await choosePhoto(page);

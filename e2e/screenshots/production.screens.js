@@ -72,6 +72,7 @@ test('production empty states and long text', async ({ page, api }) => {
   for (const tab of ['workOrders', 'cards', 'approvals']) {
     await captureRoute(page, `production-empty-${tab}`, 'Production', { tab });
   }
+  await captureRoute(page, 'production-empty-entries', 'ProductionEntries');
   const { body } = await createBodyRecipe(api, ['Kesim', 'Kaynak'], {
     name: LONG_NAME,
   });

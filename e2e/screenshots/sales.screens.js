@@ -1,7 +1,13 @@
 import { getField, openApp, tap } from '../support/app';
 import { test } from '../support/fixtures';
 import { createCabinet, createCustomer } from '../support/sales';
-import { capture, captureRoute, captureStates, openDemo } from './capture';
+import {
+  capture,
+  captureRoute,
+  captureStates,
+  openDemo,
+  openRoute,
+} from './capture';
 
 const LONG_NAME =
   'Örnek Uluslararası Elektromekanik Pano ve Otomasyon Sistemleri Sanayi Ticaret AŞ';
@@ -84,8 +90,9 @@ test('order', async ({ page, api }) => {
       }),
     );
   await openApp(page, api);
-  await captureRoute(page, 'orders-form-edit', 'OrderForm', { id });
   await captureStates(page, 'orders-detail', 'OrderDetail', { id });
+  await captureRoute(page, 'orders-form-edit', 'OrderForm', { id });
+  await openRoute(page, 'OrderDetail', { id });
   await tap(page, 'Diğer işlemler');
   await tap(page, /^Eksik kapat/);
   await capture(page, 'orders-close');
@@ -118,8 +125,8 @@ test('shipment and reversal', async ({ page, api }) => {
   await tap(page, 'Vazgeç');
   await tap(page, 'Kesinleştir');
   await tapInSheet(page, 'Kesinleştir');
-  await capture(page, 'sales-shortfall');
   await tap(page, 'İletiyi gizle');
+  await capture(page, 'sales-shortfall');
   await tap(page, 'Vazgeç');
   await tap(page, 'Düzenle');
   await getField(page, 'Miktar').last().fill('60');

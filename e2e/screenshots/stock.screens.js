@@ -89,6 +89,9 @@ test('stock count', async ({ page, api }) => {
   await createProduct(api, { code: 'HM-003', name: LONG_NAME, stock: '12' });
   await openApp(page, api);
   await openRoute(page, 'StockCount');
+  await tap(page, 'Sayılanlar', 'tab');
+  await capture(page, 'stock-count-review-empty');
+  await tap(page, 'Saymaya başla');
   await tap(page, /DKP Sac/);
   await getField(page, 'Sayılan miktar').fill('921');
   await capture(page, 'stock-count-entry');

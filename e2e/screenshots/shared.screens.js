@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+import { createProduct } from '../support/api';
+import { getField, openApp, tap } from '../support/app';
+import { test } from '../support/fixtures';
+import { capture, captureRoute, openDemo, openRoute } from './capture';
+
+async function capturePicker(page, name, buttonName) {
+  await tap(page, buttonName);
+  await capture(page, `picker-${name}`);
+  await tap(page, 'Kapat');
+}
+
+test('pickers', async ({ page }) => {
+  const api = await openDemo(page);
+  await openRoute(page, 'PurchaseForm');
+  await capturePicker(page, 'account', 'Tedarikçi');
+  await capturePicker(page, 'product', 'Ürün ekle');
+  await tap(page, /^Giriş deposu/);
+  await capture(page, 'picker-warehouse');
+  const { items } = await api.get('/operation-cards');
+  await openRoute(page, 'OperationCard', { id: items[0].id });
+  await capturePicker(page, 'person', /^Operatör/);
+  await capturePicker(page, 'machine', /^Makine: /);
+});
+
+test('pickers of a new company', async ({ page, api }) => {
+  await openApp(page, api);
+  await openRoute(page, 'OrderForm');
+  await capturePicker(page, 'account-empty', 'Müşteri');
+  await capturePicker(page, 'product-empty', 'Ürün ekle');
+  await openRoute(page, 'FaultReport');
+  await capturePicker(page, 'machine-empty', 'Makine');
+});
+
+test('states that every screen shares', async ({ page, api }) => {
+  await createProduct(api, { stock: '186.5' });
+  await openApp(page, api);
+  await openRoute(page, 'Products');
+  await page.getByPlaceholder('Ürün adı veya kodu').fill('vida');
+  await page.getByText('Aramayı veya filtreleri değiştirin.').waitFor();
+  await capture(page, 'state-no-results');
+  await captureRoute(page, 'state-not-found', 'OrderDetail', {
+    id: randomUUID(),
+  });
+
+  await openRoute(page, 'WarehouseForm');
+  await getField(page, 'Depo adı').fill('Hurda Deposu');
+  await page.context().setOffline(true);
+  await tap(page, 'Kaydet');
+  await capture(page, 'state-offline-save');
+  await page.context().setOffline(false);
+
+  await openDemo(page, 'planner');
+  await captureRoute(page, 'state-no-permission', 'Orders');
+});
