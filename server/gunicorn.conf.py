@@ -16,4 +16,6 @@ def post_worker_init(worker: Any) -> None:
     install_wait_callback(worker.wsgi.config["DATABASE_TIMEOUT_SECONDS"])
     # The loaded application lives as long as the worker, so no collection needs to scan it.
     gc.freeze()
+    # Most objects die with their request, so a collection during one would scan them in vain.
+    gc.set_threshold(10_000)
     worker.log.info("Worker is ready")

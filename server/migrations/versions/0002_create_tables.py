@@ -71,6 +71,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_accounts")),
         sa.UniqueConstraint("company_id", "id", name=op.f("uq_accounts_company_id_id")),
+        postgresql_with={"fillfactor": 70},
     )
     op.create_index(
         op.f("ix_accounts_company_id_name_id"),
@@ -275,6 +276,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
         sa.UniqueConstraint("company_id", "code_key", name=op.f("uq_products_company_id_code_key")),
         sa.UniqueConstraint("company_id", "id", name=op.f("uq_products_company_id_id")),
+        postgresql_with={"fillfactor": 70},
     )
     op.create_index(
         op.f("ix_products_company_id_category"),
@@ -950,6 +952,7 @@ def upgrade() -> None:
             ["company_id"], ["companies.id"], name=op.f("fk_stock_balances_company_id")
         ),
         sa.PrimaryKeyConstraint("product_id", "warehouse_id", name=op.f("pk_stock_balances")),
+        postgresql_with={"fillfactor": 70},
     )
     op.create_index(
         op.f("ix_stock_balances_warehouse_id"), "stock_balances", ["warehouse_id"], unique=False

@@ -8,6 +8,7 @@ from tests.support.master_data import adjust_stock, create_product, create_wareh
 from tests.support.notifications import (
     list_notifications,
 )
+from tests.support.orders import build_line, create_order
 from tests.support.production import (
     approve_entry,
     close_work_order,
@@ -165,6 +166,19 @@ def test_statement_count_does_not_grow_with_components(app, api):
         return count_statements(app, lambda: approve_entry(api, entry))
 
     assert count_approval_statements(10) == count_approval_statements(1) <= 20
+
+
+def test_joint_approval_statement_count_does_not_grow_with_entries(app, api):
+    def submit_ordered_entry():
+        assembly = create_assembly(api, (create_product(api, stock="50"), "1"))
+        [line] = create_order(api, build_line(assembly, "10", unitPrice="5"))["lines"]
+        return submit_entry(api, create_work_order(api, assembly, orderLineId=line["id"]), "10")
+
+    def count_approval_statements(entry_count):
+        body = {"entryIds": [submit_ordered_entry()["id"] for _ in range(entry_count)]}
+        return count_statements(app, lambda: api.post("/production-entries/approve", body))
+
+    assert count_approval_statements(4) == count_approval_statements(1)
 
 
 def test_reversal_restores_stock(api, sheet, work_order):

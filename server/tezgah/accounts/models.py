@@ -9,6 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from tezgah.core.decimals import ZERO
 from tezgah.core.identity import Member
 from tezgah.core.models import (
+    FREQUENT_UPDATES,
     MONEY,
     TURKISH_TEXT,
     CompanyRecord,
@@ -32,7 +33,12 @@ class AccountKind(StrEnum):
 
 class Account(CompanyRecord):
     __tablename__ = "accounts"
-    __table_args__ = (company_key(), Index(None, "company_id", "name", "id"), search_index())
+    __table_args__ = (
+        company_key(),
+        Index(None, "company_id", "name", "id"),
+        search_index(),
+        FREQUENT_UPDATES,
+    )
 
     name: Mapped[str] = mapped_column(TURKISH_TEXT)
     kind: Mapped[AccountKind] = mapped_column(enum_type(AccountKind))

@@ -24,11 +24,12 @@ from sqlalchemy import (
     select,
     update,
 )
+from sqlalchemy.orm import lazyload
 
 from tezgah.core.clock import get_current_time
 from tezgah.core.context import get_company_id
 from tezgah.core.ids import create_id
-from tezgah.core.models import CompanyRecord
+from tezgah.core.models import CompanyRecord, RecordT
 from tezgah.extensions import Base, db
 
 Rows = Sequence[Mapping[str, Any]]
@@ -53,15 +54,21 @@ def build_row_update(table: Table, source: TableValuedAlias) -> Update:
 
 def execute_with_rows(statement: Executable, rows: Rows) -> CursorResult[*tuple[Any, ...]]:
     """Execute a statement that reads build_row_source. It does not flush the session."""
-    rows_json = orjson.dumps(rows, default=str).decode()
-    return db.session.connection().execute(statement, {"rows": rows_json})
+    return db.session.connection().execute(statement, _encode_rows(rows))
 
 
 def insert_in_bulk(model: type[CompanyRecord], rows: Rows) -> None:
     """Insert rows that all have the same keys; other columns get their default."""
-    rows = [{"id": create_id(), "created_at": get_current_time(), **row} for row in rows]
-    if rows:
+    if rows := _add_identities(rows):
         execute_with_rows(_build_insert(get_table(model), tuple(rows[0])), rows)
+
+
+def create_in_bulk(model: type[RecordT], rows: Rows) -> Sequence[RecordT]:
+    """Insert one or more rows as insert_in_bulk does, and return their records in that order."""
+    rows = _add_identities(rows)
+    statement = _build_returning_insert(model, tuple(rows[0]))
+    records = {record.id: record for record in db.session.scalars(statement, _encode_rows(rows))}
+    return [records[row["id"]] for row in rows]
 
 
 def update_in_bulk(model: type[CompanyRecord], rows: Rows) -> None:
@@ -69,9 +76,26 @@ def update_in_bulk(model: type[CompanyRecord], rows: Rows) -> None:
     execute_with_rows(_build_update(get_table(model), tuple(rows[0])), rows)
 
 
+def _add_identities(rows: Rows) -> Rows:
+    return [{"id": create_id(), "created_at": get_current_time(), **row} for row in rows]
+
+
+def _encode_rows(rows: Rows) -> dict[str, str]:
+    return {"rows": orjson.dumps(rows, default=str).decode()}
+
+
 @cache
 def _build_insert(table: Table, column_names: tuple[str, ...]) -> Insert:
     return insert(table).from_select(column_names, select(build_row_source(table, column_names)))
+
+
+@cache
+def _build_returning_insert(
+    model: type[CompanyRecord], column_names: tuple[str, ...]
+) -> Executable:
+    table = get_table(model)
+    statement = _build_insert(table, column_names).returning(table)
+    return select(model).options(lazyload("*")).from_statement(statement)
 
 
 @cache

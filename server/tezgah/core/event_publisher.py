@@ -4,7 +4,10 @@ import json
 import logging
 import threading
 import time
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
+from contextvars import ContextVar
+from functools import partial
 from typing import Any
 
 from redis import Redis, RedisError
@@ -13,6 +16,8 @@ from socketio import PubSubManager
 RETRY_INTERVAL_SECONDS = 1
 
 logger = logging.getLogger(__name__)
+
+_current_pipeline: ContextVar[Redis] = ContextVar("current_pipeline")
 
 
 class EventPublisher(PubSubManager):
@@ -33,11 +38,26 @@ class EventPublisher(PubSubManager):
         if self._recovery_lock.acquire(blocking=False):
             threading.Thread(target=self._recover, daemon=True).start()
 
+    @contextmanager
+    def batch_events(self) -> Iterator[None]:
+        """Send the events that the block emits in one round trip, at its end."""
+        with self._redis.pipeline(transaction=False) as pipeline:
+            reset_token = _current_pipeline.set(pipeline)
+            try:
+                yield
+            finally:
+                _current_pipeline.reset(reset_token)
+            self._send(pipeline.execute)
+
     def _publish(self, data: dict[str, Any]) -> None:
+        client = _current_pipeline.get(self._redis)
+        self._send(partial(client.publish, self.channel, json.dumps(data)))
+
+    def _send(self, command: Callable[[], object]) -> None:
         if self._recovery_lock.locked():
             return
         try:
-            self._redis.publish(self.channel, json.dumps(data))
+            command()
         except RedisError as error:
             logger.warning("dropping live updates until Redis answers: %s", error)
             self.start_recovery()

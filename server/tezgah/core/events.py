@@ -15,6 +15,7 @@ from sqlalchemy.orm import load_only
 
 from tezgah.config import REDIS_TIMEOUTS
 from tezgah.core.clock import get_current_time
+from tezgah.core.context import get_company_id
 from tezgah.core.event_publisher import EventPublisher
 from tezgah.core.identity import Member, UserSession
 from tezgah.core.modules import Module
@@ -80,8 +81,13 @@ def emit_full_change(manager: PubSubManager) -> None:
     manager.emit("changed", {"resources": list(Resource)})
 
 
+def get_event_publisher() -> EventPublisher:
+    publisher: EventPublisher = current_app.extensions["event_publisher"]
+    return publisher
+
+
 def report_lost_event() -> None:
-    current_app.extensions["event_publisher"].start_recovery()
+    get_event_publisher().start_recovery()
 
 
 def get_event_channel(app: Flask) -> str:
@@ -100,13 +106,17 @@ def get_user_room(user_id: UUID) -> str:
 def list_member_rooms() -> dict[Member, list[str]]:
     """Return the current company's active members, each with the rooms of their valid sessions.
 
-    They are read from the database each time, so a revoked permission applies at once.
+    Each transaction reads them once, so a revoked permission applies to the next.
     """
-    rows = db.session.execute(_build_member_query(), {"now": get_current_time()})
-    return {
-        member: [get_socket_room(member.id, session_id) for session_id in session_ids or ()]
-        for member, session_ids in rows
-    }
+    key = ("member_rooms", get_company_id())
+    if key not in db.session.info:
+        rows = db.session.execute(_build_member_query(), {"now": get_current_time()})
+        db.session.info[key] = {
+            member: [get_socket_room(member.id, session_id) for session_id in session_ids or ()]
+            for member, session_ids in rows
+        }
+    member_rooms: dict[Member, list[str]] = db.session.info[key]
+    return member_rooms
 
 
 @cache
@@ -127,8 +137,7 @@ def list_recipient_rooms(resources: Collection[Resource]) -> dict[tuple[Resource
         resources = {*resources, Resource.PLANNING}
     rooms_by_resources = defaultdict(list)
     for member, rooms in list_member_rooms().items():
-        readable = tuple(resource for resource in sorted(resources) if _can_read(member, resource))
-        if readable:
+        if rooms and (readable := _filter_readable(member, resources)):
             rooms_by_resources[readable].extend(rooms)
     return rooms_by_resources
 
@@ -145,8 +154,12 @@ def publish_profile_change(user_id: UUID) -> None:
 def publish_event(name: str, payload: dict[str, Any], rooms: list[str]) -> None:
     # Socket.IO reads an empty room list as a broadcast.
     if rooms:
-        current_app.extensions["event_publisher"].emit(name, payload, room=rooms)
+        get_event_publisher().emit(name, payload, room=rooms)
 
 
-def _can_read(member: Member, resource: Resource) -> bool:
-    return resource not in READER_MODULES or member.has_module(*READER_MODULES[resource])
+def _filter_readable(member: Member, resources: Collection[Resource]) -> tuple[Resource, ...]:
+    return tuple(
+        resource
+        for resource in sorted(resources)
+        if resource not in READER_MODULES or member.has_module(*READER_MODULES[resource])
+    )

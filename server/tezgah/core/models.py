@@ -2,7 +2,7 @@
 
 from datetime import datetime
 from enum import StrEnum
-from typing import Any
+from typing import Any, TypeVar
 from uuid import UUID
 
 from sqlalchemy import (
@@ -43,6 +43,9 @@ PERCENTAGE = Numeric(5, 2)
 TIMESTAMP = DateTime(timezone=True)
 TURKISH_TEXT = Text(collation="tr-TR-x-icu")
 
+# Table options that leave room in each page, so that a posting's update writes no index entry.
+FREQUENT_UPDATES = {"postgresql_with": {"fillfactor": 70}}
+
 
 class Record(Base):
     __abstract__ = True
@@ -62,6 +65,8 @@ class CompanyScoped:
 class CompanyRecord(CompanyScoped, Record):
     __abstract__ = True
 
+
+RecordT = TypeVar("RecordT", bound=CompanyRecord)
 
 _CURRENT_COMPANY_ID = bindparam("scope_company_id", callable_=find_company_id, type_=Uuid)
 _COMPANY_SCOPE = with_loader_criteria(

@@ -2,30 +2,27 @@
 
 from collections.abc import Collection, Iterator, Mapping, Sequence
 from contextlib import contextmanager
-from typing import Any, TypeVar
+from functools import cache
+from typing import Any
 from uuid import UUID
 
 from psycopg2.errors import ExclusionViolation, ForeignKeyViolation, UniqueViolation
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, Select, bindparam, inspect, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm.attributes import set_committed_value
 from sqlalchemy.sql.base import ExecutableOption
 
 from tezgah.core.bulk import update_in_bulk
 from tezgah.core.errors import ApiError, NotFoundError
-from tezgah.core.models import CompanyRecord
+from tezgah.core.models import CompanyRecord, RecordT
 from tezgah.extensions import db
-
-RecordT = TypeVar("RecordT", bound=CompanyRecord)
 
 
 def get_record(model: type[RecordT], record_id: UUID, *options: ExecutableOption) -> RecordT:
     """Read a record from the database, replacing any copy that the session holds."""
-    record = db.session.scalar(
-        select(model)
-        .where(model.id == record_id)
-        .options(*options)
-        .execution_options(populate_existing=True)
+    statement = _build_record_query(model)
+    record: RecordT | None = db.session.scalar(
+        statement.options(*options), {"record_id": record_id}
     )
     if record is None:
         raise _build_not_found_error(model, record_id)
@@ -41,10 +38,28 @@ def get_records(model: type[RecordT], record_ids: Collection[UUID]) -> dict[UUID
 
 def lock_record(model: type[RecordT], record_id: UUID, *options: ExecutableOption) -> RecordT:
     """Lock a record until commit, then read it as it is under the lock."""
-    db.session.execute(
-        select(model.id).where(model.id == record_id).with_for_update(key_share=True)
-    )
+    db.session.execute(_build_record_lock(model), {"record_id": record_id})
     return get_record(model, record_id, *options)
+
+
+def lock_rows(model: type[CompanyRecord], condition: ColumnElement[bool]) -> None:
+    """Lock the matching rows in id order, so that concurrent callers cannot deadlock."""
+    db.session.execute(_build_lock(model, condition))
+
+
+def _build_lock(model: type[CompanyRecord], condition: ColumnElement[bool]) -> Select[UUID]:
+    return select(model.id).where(condition).order_by(model.id).with_for_update(key_share=True)
+
+
+@cache
+def _build_record_lock(model: type[CompanyRecord]) -> Select[UUID]:
+    return _build_lock(model, model.id == bindparam("record_id"))
+
+
+@cache
+def _build_record_query(model: type[CompanyRecord]) -> Select[Any]:
+    statement = select(model).where(model.id == bindparam("record_id"))
+    return statement.execution_options(populate_existing=True)
 
 
 def check_all_found(
@@ -68,6 +83,12 @@ def update_record(record: RecordT, values: Mapping[str, Any]) -> RecordT:
     return record
 
 
+def set_for_bulk_flush(record: CompanyRecord, **values: Any) -> None:
+    """Set values that only flush_in_bulk writes, unseen by the session's slower flush."""
+    for name, value in values.items():
+        set_committed_value(record, name, value)
+
+
 def flush_in_bulk(records: Sequence[CompanyRecord], column_names: Sequence[str]) -> None:
     """Write column_names of records in one UPDATE, where a flush would send one per record.
 
@@ -78,9 +99,9 @@ def flush_in_bulk(records: Sequence[CompanyRecord], column_names: Sequence[str])
     names = ["id", *column_names]
     rows = [{name: getattr(record, name) for name in names} for record in records]
     update_in_bulk(type(records[0]), rows)
-    for record in records:
-        for name in column_names:
-            set_committed_value(record, name, getattr(record, name))
+    for record, row in zip(records, rows, strict=True):
+        if inspect(record).modified:
+            set_for_bulk_flush(record, **{name: row[name] for name in column_names})
 
 
 @contextmanager

@@ -4,7 +4,13 @@ from collections.abc import Callable
 
 from flask import current_app
 
-from tezgah.core.events import Resource, list_recipient_rooms, publish_changes, report_lost_event
+from tezgah.core.events import (
+    Resource,
+    get_event_publisher,
+    list_recipient_rooms,
+    publish_changes,
+    report_lost_event,
+)
 from tezgah.extensions import db
 
 
@@ -19,18 +25,17 @@ def run_after_commit(callback: Callable[[], object]) -> None:
 
 
 def commit_transaction() -> None:
-    """Commit, then publish. What is committed is acknowledged, so only the commit can raise."""
-    resources = db.session.info.pop("changed_resources", None)
-    callbacks = db.session.info.pop("commit_callbacks", [])
+    """Commit, then publish. What is committed is acknowledged, so publishing never raises."""
+    resources = db.session.info.get("changed_resources")
+    rooms = list_recipient_rooms(resources) if resources else {}
+    callbacks = db.session.info.get("commit_callbacks", [])
+    db.session.info.clear()
     db.session.commit()
     try:
-        if resources:
-            rooms = list_recipient_rooms(resources)
-            db.session.commit()  # Releases the connection before waiting for Redis.
+        with get_event_publisher().batch_events():
             publish_changes(rooms)
-        for callback in callbacks:
-            callback()
+            for callback in callbacks:
+                callback()
     except Exception:
         current_app.logger.exception("publishing a committed change failed")
-        db.session().invalidate()
         report_lost_event()

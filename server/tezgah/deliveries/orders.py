@@ -12,6 +12,7 @@ from sqlalchemy.orm import contains_eager
 from tezgah.accounts.models import Account
 from tezgah.core.decimals import add_vat
 from tezgah.core.errors import ConflictError
+from tezgah.core.records import set_for_bulk_flush
 from tezgah.core.search import SearchSources, match_joined_search
 from tezgah.deliveries.models import SupplyOrder
 
@@ -51,8 +52,9 @@ def check_unchanged(
 def update_posted_amount(order: SupplyOrder, delivered_total: Decimal) -> Decimal:
     """Set posted_amount from the cumulative delivered_total, and return its increase.
 
-    Posting the difference of rounded totals makes the parts add up to the whole.
+    Posting the difference of rounded totals makes the parts add up to the whole. The
+    caller writes posted_amount with flush_in_bulk.
     """
     previous_amount = order.posted_amount
-    order.posted_amount = add_vat(delivered_total, order.vat_rate)
+    set_for_bulk_flush(order, posted_amount=add_vat(delivered_total, order.vat_rate))
     return order.posted_amount - previous_amount

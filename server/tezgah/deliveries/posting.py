@@ -13,12 +13,13 @@ from sqlalchemy.orm.attributes import set_committed_value
 
 from tezgah.accounts.models import LedgerEntryType
 from tezgah.accounts.posting import post_ledger_entry
+from tezgah.core.bulk import create_in_bulk
 from tezgah.core.context import get_member
 from tezgah.core.decimals import ZERO
 from tezgah.core.errors import ConflictError, InvalidInputError
 from tezgah.core.fields import format_plain_decimal
 from tezgah.core.numbering import DocumentPrefix, allocate_document_number
-from tezgah.core.records import add_record, check_all_found, flush_in_bulk
+from tezgah.core.records import check_all_found, flush_in_bulk
 from tezgah.core.references import DocumentReference
 from tezgah.deliveries.models import (
     Delivery,
@@ -71,30 +72,33 @@ def create_delivery(
     attached_keys = attach_photos(photo_keys)
     # Read for the response now, since later the number's lock makes other deliveries wait.
     earlier_deliveries = list(order.deliveries)
-    delivery = Delivery(
-        parent_type=parent_type,
-        parent_id=order.id,
-        warehouse=warehouse,
-        is_unprocessed=is_unprocessed,
-        dispatch_note_no=dispatch_note_no,
-        photo_keys=attached_keys,
-        amount=amount,
-        member=get_member(),
-        lines=[
-            DeliveryLine(
-                line_id=item.line_id,
-                position=index,
-                product=item.product,
-                qty=item.qty,
-                amount=item.amount,
-            )
-            for index, item in enumerate(items)
-        ],
-        reversals=[],
-    )
-    delivery.no = allocate_document_number(DocumentPrefix.DELIVERY)
+    values = {
+        "no": allocate_document_number(DocumentPrefix.DELIVERY),
+        "parent_type": parent_type,
+        "parent_id": order.id,
+        "warehouse_id": warehouse.id,
+        "is_unprocessed": is_unprocessed,
+        "dispatch_note_no": dispatch_note_no,
+        "photo_keys": attached_keys,
+        "amount": amount,
+        "member_id": get_member().id,
+    }
+    [delivery] = create_in_bulk(Delivery, [values])
+    line_rows = [
+        {
+            "delivery_id": delivery.id,
+            "line_id": item.line_id,
+            "position": index,
+            "product_id": item.product.id,
+            "qty": item.qty,
+            "amount": item.amount,
+        }
+        for index, item in enumerate(items)
+    ]
+    set_committed_value(delivery, "lines", create_in_bulk(DeliveryLine, line_rows))
+    set_committed_value(delivery, "reversals", [])
     set_committed_value(order, "deliveries", [*earlier_deliveries, delivery])
-    return add_record(delivery)
+    return delivery
 
 
 def post_delivery(order: SupplyOrder, delivery: Delivery, items: Sequence[DeliveredItem]) -> None:

@@ -1,13 +1,16 @@
 """An order's production and shipment progress, and the status that follows from it."""
 
-from decimal import Decimal
+from collections.abc import Iterable, Sequence
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.orm import selectinload
+from sqlalchemy.orm.attributes import set_committed_value
 
 from tezgah.core.events import Resource
-from tezgah.core.records import check_all_found, get_record, lock_record
+from tezgah.core.records import check_all_found, flush_in_bulk, lock_record, lock_rows
 from tezgah.core.transaction import mark_changed
+from tezgah.extensions import db
 from tezgah.orders.models import CustomerOrder, OrderLine, OrderStatus
 
 
@@ -16,19 +19,31 @@ def lock_order(order_id: UUID) -> CustomerOrder:
     return lock_record(CustomerOrder, order_id, selectinload(CustomerOrder.lines))
 
 
-def lock_order_line(order_line_id: UUID) -> OrderLine:
-    """Lock the line's order until commit, and return the line as it is under the lock."""
-    order = lock_order(get_record(OrderLine, order_line_id).order_id)
-    lines = {line.id: line for line in order.lines}
-    check_all_found(OrderLine, [order_line_id], lines)
-    return lines[order_line_id]
+def lock_order_lines(order_line_ids: Iterable[UUID | None]) -> dict[UUID, OrderLine]:
+    """Lock the lines' orders until commit, and return the lines as they are under the lock."""
+    line_ids = {line_id for line_id in order_line_ids if line_id}
+    if not line_ids:
+        return {}
+    has_line = CustomerOrder.id.in_(select(OrderLine.order_id).where(OrderLine.id.in_(line_ids)))
+    lock_rows(CustomerOrder, has_line)
+    statement = select(CustomerOrder).where(has_line).options(selectinload(CustomerOrder.lines))
+    lines = {}
+    for order in db.session.scalars(statement.execution_options(populate_existing=True)):
+        for line in order.lines:
+            if line.id in line_ids:
+                set_committed_value(line, "order", order)
+                lines[line.id] = line
+    check_all_found(OrderLine, line_ids, lines)
+    return lines
 
 
-def set_line_production(line: OrderLine, *, planned_qty: Decimal, produced_qty: Decimal) -> None:
-    """Store the totals of the work orders of a line that lock_order_line returned."""
-    line.planned_qty = planned_qty
-    line.produced_qty = produced_qty
-    refresh_order_status(line.order)
+def save_line_production(lines: Sequence[OrderLine]) -> None:
+    """Write planned_qty and produced_qty of locked lines, and their orders' status."""
+    flush_in_bulk(lines, ["planned_qty", "produced_qty"])
+    orders = list({line.order for line in lines})
+    for order in orders:
+        refresh_order_status(order)
+    flush_in_bulk(orders, ["status"])
 
 
 def refresh_order_status(order: CustomerOrder) -> None:

@@ -8,9 +8,10 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import distinct_on
 
 from tezgah.core.decimals import ZERO
-from tezgah.core.records import flush_in_bulk
+from tezgah.core.records import flush_in_bulk, set_for_bulk_flush
 from tezgah.core.references import DocumentReference, RefType
 from tezgah.extensions import db
+from tezgah.orders.progress import lock_order_lines
 from tezgah.production.calculations import compute_material_cost
 from tezgah.production.effects import (
     APPROVAL,
@@ -19,14 +20,19 @@ from tezgah.production.effects import (
     compute_effects,
     compute_joint_effects,
 )
-from tezgah.production.entries import check_status, get_entries, lock_entries, record_review
+from tezgah.production.entries import (
+    check_status,
+    get_entries,
+    lock_entries,
+    record_review,
+    save_reviews,
+)
 from tezgah.production.models import EntryStatus, ProductionEntry, WorkOrder
-from tezgah.production.order_links import lock_order_lines, refresh_order_lines
-from tezgah.production.state import save_progress
-from tezgah.products.models import Product
+from tezgah.production.order_links import refresh_order_lines
+from tezgah.production.state import refresh_progress, save_progress
 from tezgah.products.services import lock_products
 from tezgah.stock.models import MovementType, StockMovement
-from tezgah.stock.posting import StockChange, build_reversal, post_stock_movements
+from tezgah.stock.posting import StockChange, StockPosting, build_reversal, post_stock_movements
 
 
 def preview_approvals(entry_ids: Collection[UUID]) -> list[StockEffect]:
@@ -38,15 +44,19 @@ def preview_approvals(entry_ids: Collection[UUID]) -> list[StockEffect]:
 def approve_entries(entry_ids: Collection[UUID]) -> Sequence[ProductionEntry]:
     """Approve every entry, or none of them."""
     entries = lock_entries(entry_ids, EntryStatus.PENDING)
-    work_orders = {entry.work_order for entry in entries}
+    work_orders = list({entry.work_order for entry in entries})
     lines = lock_order_lines(work_order.order_line_id for work_order in work_orders)
     # All products at once: this keeps the lock order, and no average cost changes concurrently.
     products = lock_products(
         {work_order.product_id for work_order in work_orders}
         | {item.product_id for work_order in work_orders for item in work_order.components}
     )
+    posting = StockPosting(products)
     for entry in entries:
-        _approve_entry(entry, products)
+        posting.add(_get_reference(entry), _approve_entry(entry))
+    save_reviews(entries)
+    _save_totals(work_orders)
+    posting.write()
     refresh_order_lines(lines.values())
     return entries
 
@@ -58,24 +68,23 @@ def reverse_entry(entry_id: UUID, reason: str) -> ProductionEntry:
     effects = compute_effects(entry.work_order, [entry], REVERSAL)
     entry.status, entry.reversal_reason = EntryStatus.REVERSED, reason
     _update_totals(entry, effects, REVERSAL)
+    _save_totals([entry.work_order])
     changes = [build_reversal(originals[effect.product.id], abs(effect.qty)) for effect in effects]
     post_stock_movements(_get_reference(entry), changes)
     refresh_order_lines(lines.values())
     return entry
 
 
-def _approve_entry(entry: ProductionEntry, products: dict[UUID, Product]) -> None:
-    work_order = entry.work_order
+def _approve_entry(entry: ProductionEntry) -> list[StockChange]:
+    """Update the entry and its work order in memory, and return the changes to post."""
+    work_order, card = entry.work_order, entry.card
     effects = compute_effects(work_order, [entry], APPROVAL)
     unit_cost = _compute_cost(work_order, Decimal(1), len(work_order.cards))
-    record_review(entry, EntryStatus.APPROVED)
-    entry.scrap_cost = (
-        _compute_cost(work_order, entry.scrap_qty, entry.card.seq) if entry.scrap_qty else ZERO
-    )
-    entry.card.pending_qty -= entry.good_qty
-    work_order.has_postings = True
+    scrap_cost = _compute_cost(work_order, entry.scrap_qty, card.seq) if entry.scrap_qty else ZERO
+    record_review(entry, EntryStatus.APPROVED, scrap_cost=scrap_cost)
+    set_for_bulk_flush(work_order, has_postings=True)
     _update_totals(entry, effects, APPROVAL)
-    changes = [
+    return [
         StockChange(
             product_id=effect.product.id,
             warehouse_id=effect.warehouse.id,
@@ -86,17 +95,25 @@ def _approve_entry(entry: ProductionEntry, products: dict[UUID, Product]) -> Non
         )
         for effect in effects
     ]
-    post_stock_movements(_get_reference(entry), changes, products)
 
 
 def _update_totals(entry: ProductionEntry, effects: Sequence[StockEffect], sign: int) -> None:
-    entry.card.good_qty += sign * entry.good_qty
-    entry.card.scrap_qty += sign * entry.scrap_qty
+    set_for_bulk_flush(
+        entry.card,
+        good_qty=entry.card.good_qty + sign * entry.good_qty,
+        scrap_qty=entry.card.scrap_qty + sign * entry.scrap_qty,
+    )
     moved_qtys = {effect.product.id: effect.qty for effect in effects}
     for component in entry.work_order.components:
-        component.consumed_qty -= moved_qtys.get(component.product_id, ZERO)
-    flush_in_bulk(entry.work_order.components, ["consumed_qty"])
-    save_progress(entry.work_order)
+        moved_qty = moved_qtys.get(component.product_id, ZERO)
+        set_for_bulk_flush(component, consumed_qty=component.consumed_qty - moved_qty)
+    refresh_progress(entry.work_order)
+
+
+def _save_totals(work_orders: Sequence[WorkOrder]) -> None:
+    components = [component for work_order in work_orders for component in work_order.components]
+    flush_in_bulk(components, ["consumed_qty"])
+    save_progress(*work_orders)
 
 
 def _compute_cost(work_order: WorkOrder, unit_count: Decimal, step_seq: int) -> Decimal | None:

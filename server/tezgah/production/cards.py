@@ -10,14 +10,14 @@ from tezgah.core.clock import get_current_time
 from tezgah.core.errors import ConflictError
 from tezgah.core.events import Resource
 from tezgah.core.pagination import Page, PageRequest, paginate
-from tezgah.core.records import get_record, lock_record
+from tezgah.core.records import get_record, lock_record, lock_rows
 from tezgah.core.search import SearchSources, match_joined_search
 from tezgah.core.transaction import mark_changed
 from tezgah.extensions import db
 from tezgah.machines.models import Machine
 from tezgah.machines.services import get_active_machine
 from tezgah.production.models import CardStatus, OperationCard, WorkOrder
-from tezgah.production.state import check_open, lock_work_orders, save_progress
+from tezgah.production.state import check_open, save_progress
 from tezgah.products.models import Product
 
 
@@ -64,7 +64,9 @@ def get_card(card_id: UUID) -> OperationCard:
 
 def lock_open_card(card_id: UUID) -> OperationCard:
     """Lock the card's work order, which must be open, and read the card under that lock."""
-    lock_work_orders(WorkOrder.id.in_(select(OperationCard.work_order_id).filter_by(id=card_id)))
+    lock_rows(
+        WorkOrder, WorkOrder.id.in_(select(OperationCard.work_order_id).filter_by(id=card_id))
+    )
     card = get_card(card_id)
     check_open(card.work_order)
     return card
@@ -105,7 +107,7 @@ def assign_machine(card_id: UUID, machine_id: UUID | None) -> OperationCard:
 def pause_machine_cards(machine_id: UUID) -> None:
     """Pause the active cards of a machine whose lock the caller holds."""
     conditions = (OperationCard.machine_id == machine_id, OperationCard.status == CardStatus.ACTIVE)
-    lock_work_orders(WorkOrder.id.in_(select(OperationCard.work_order_id).where(*conditions)))
+    lock_rows(WorkOrder, WorkOrder.id.in_(select(OperationCard.work_order_id).where(*conditions)))
     db.session.execute(update(OperationCard).where(*conditions).values(status=CardStatus.WAITING))
     mark_changed(Resource.PRODUCTION, Resource.MACHINES)
 

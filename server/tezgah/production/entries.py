@@ -2,24 +2,32 @@
 
 from collections.abc import Collection, Sequence
 from decimal import Decimal
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import func, select, update
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import joinedload, selectinload
 
 from tezgah.core.clock import get_current_time
 from tezgah.core.context import get_member
 from tezgah.core.decimals import ZERO
 from tezgah.core.errors import ConflictError, ForbiddenError, InvalidInputError
 from tezgah.core.pagination import Page, PageRequest, paginate
-from tezgah.core.records import add_record, check_all_found, get_record
+from tezgah.core.records import (
+    add_record,
+    check_all_found,
+    flush_in_bulk,
+    get_record,
+    lock_rows,
+    set_for_bulk_flush,
+)
 from tezgah.core.references import RefType
 from tezgah.extensions import db
 from tezgah.notifications.services import NotificationContent, notify_members
 from tezgah.personnel.models import Person
 from tezgah.production.cards import lock_open_card
 from tezgah.production.models import EntryStatus, ProductionEntry, ScrapReason, WorkOrder
-from tezgah.production.state import WORK_ORDER_CHILDREN, lock_work_orders, save_progress
+from tezgah.production.state import WORK_ORDER_CHILDREN, save_progress
 from tezgah.products.units import format_unit_quantity
 
 _WITH_WORK_ORDER = joinedload(ProductionEntry.work_order).options(*WORK_ORDER_CHILDREN)
@@ -46,7 +54,7 @@ def get_entries(entry_ids: Collection[UUID]) -> Sequence[ProductionEntry]:
     entries = db.session.scalars(
         select(ProductionEntry)
         .where(ProductionEntry.id.in_(entry_ids))
-        .options(_WITH_WORK_ORDER)
+        .options(selectinload(ProductionEntry.work_order).options(*WORK_ORDER_CHILDREN))
         .order_by(ProductionEntry.created_at)
     ).all()
     check_all_found(ProductionEntry, entry_ids, {entry.id for entry in entries})
@@ -63,7 +71,7 @@ def lock_entries(entry_ids: Collection[UUID], status: EntryStatus) -> Sequence[P
     Each entry must have status.
     """
     work_order_ids = select(ProductionEntry.work_order_id).where(ProductionEntry.id.in_(entry_ids))
-    lock_work_orders(WorkOrder.id.in_(work_order_ids))
+    lock_rows(WorkOrder, WorkOrder.id.in_(work_order_ids))
     entries = get_entries(entry_ids)
     check_status(entries, status)
     return _sort_producers_first(entries)
@@ -128,9 +136,8 @@ def withdraw_entry(entry_id: UUID) -> ProductionEntry:
 
 def reject_entry(entry_id: UUID, reason: str) -> ProductionEntry:
     [entry] = lock_entries([entry_id], EntryStatus.PENDING)
-    record_review(entry, EntryStatus.REJECTED)
-    entry.reject_reason = reason
-    entry.card.pending_qty -= entry.good_qty
+    record_review(entry, EntryStatus.REJECTED, reject_reason=reason)
+    save_reviews([entry])
     save_progress(entry.work_order)
     notify_members(
         lambda member: member.id == entry.member_id and member is not get_member(),
@@ -167,8 +174,16 @@ def reject_pending_entries(work_order: WorkOrder, reason: str) -> None:
         card.pending_qty = ZERO
 
 
-def record_review(entry: ProductionEntry, status: EntryStatus) -> None:
-    entry.status, entry.reviewer, entry.reviewed_at = status, get_member(), get_current_time()
+def record_review(entry: ProductionEntry, status: EntryStatus, **values: Any) -> None:
+    """Set a pending entry's outcome, for save_reviews to write, and take it off its card."""
+    reviewer = get_member()
+    set_for_bulk_flush(entry, status=status, reviewed_at=get_current_time(), **values)
+    set_for_bulk_flush(entry, reviewer=reviewer, reviewer_id=reviewer.id)
+    set_for_bulk_flush(entry.card, pending_qty=entry.card.pending_qty - entry.good_qty)
+
+
+def save_reviews(entries: Sequence[ProductionEntry]) -> None:
+    flush_in_bulk(entries, ["status", "reviewer_id", "reviewed_at", "reject_reason", "scrap_cost"])
 
 
 def _sort_producers_first(entries: Sequence[ProductionEntry]) -> list[ProductionEntry]:

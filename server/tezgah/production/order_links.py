@@ -1,6 +1,6 @@
 """The link between work orders and customer order lines."""
 
-from collections.abc import Iterable
+from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import case, func, select
@@ -11,7 +11,7 @@ from tezgah.core.errors import ConflictError, InvalidInputError
 from tezgah.core.pagination import Page, PageRequest, paginate
 from tezgah.extensions import db
 from tezgah.orders.models import PENDING_ORDER_STATUSES, CustomerOrder, OrderLine
-from tezgah.orders.progress import lock_order_line, set_line_production
+from tezgah.orders.progress import save_line_production
 from tezgah.production.models import WorkOrder, WorkOrderStatus
 
 
@@ -27,20 +27,6 @@ def list_linkable_lines(page: PageRequest, product_id: UUID) -> Page[OrderLine]:
         )
     )
     return paginate(statement, page, [CustomerOrder.due_date, OrderLine.id])
-
-
-def lock_order_lines(order_line_ids: Iterable[UUID | None]) -> dict[UUID, OrderLine]:
-    """Lock the lines' orders in id order, so that concurrent callers cannot deadlock."""
-    line_ids = [line_id for line_id in set(order_line_ids) if line_id]
-    if len(line_ids) > 1:
-        order_ids = select(OrderLine.order_id).where(OrderLine.id.in_(line_ids))
-        db.session.execute(
-            select(CustomerOrder.id)
-            .where(CustomerOrder.id.in_(order_ids))
-            .order_by(CustomerOrder.id)
-            .with_for_update(key_share=True)
-        )
-    return {line_id: lock_order_line(line_id) for line_id in line_ids}
 
 
 def link_order_line(work_order: WorkOrder, line: OrderLine | None) -> None:
@@ -60,18 +46,22 @@ def link_order_line(work_order: WorkOrder, line: OrderLine | None) -> None:
     work_order.order_no = line.order.no if line else None
 
 
-def refresh_order_lines(lines: Iterable[OrderLine]) -> None:
+def refresh_order_lines(lines: Collection[OrderLine]) -> None:
     """Store the totals of each locked line's work orders. A done one plans what it produced."""
+    if not lines:
+        return
     is_done = WorkOrder.status == WorkOrderStatus.DONE
-    for line in lines:
-        planned_qty, produced_qty = db.session.execute(
-            select(
-                func.sum(case((is_done, WorkOrder.produced_qty), else_=WorkOrder.qty)),
-                func.sum(WorkOrder.produced_qty),
-            ).where(
-                WorkOrder.order_line_id == line.id, WorkOrder.status != WorkOrderStatus.CANCELLED
-            )
-        ).one()
-        set_line_production(
-            line, planned_qty=planned_qty or ZERO, produced_qty=produced_qty or ZERO
+    rows = db.session.execute(
+        select(
+            WorkOrder.order_line_id,
+            func.sum(case((is_done, WorkOrder.produced_qty), else_=WorkOrder.qty)),
+            func.sum(WorkOrder.produced_qty),
         )
+        .where(WorkOrder.order_line_id.in_([line.id for line in lines]))
+        .where(WorkOrder.status != WorkOrderStatus.CANCELLED)
+        .group_by(WorkOrder.order_line_id)
+    )
+    totals = {line_id: (planned_qty, produced_qty) for line_id, planned_qty, produced_qty in rows}
+    for line in lines:
+        line.planned_qty, line.produced_qty = totals.get(line.id, (ZERO, ZERO))
+    save_line_production(list(lines))

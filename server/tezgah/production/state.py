@@ -2,18 +2,17 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import selectinload
 
 from tezgah.core.errors import ConflictError
 from tezgah.core.events import Resource
-from tezgah.core.records import flush_in_bulk, lock_record
+from tezgah.core.records import flush_in_bulk, lock_record, set_for_bulk_flush
 from tezgah.core.transaction import mark_changed
-from tezgah.extensions import db
 from tezgah.production.models import CardStatus, OperationCard, WorkOrder, WorkOrderStatus
 
 WORK_ORDER_CHILDREN = (selectinload(WorkOrder.cards), selectinload(WorkOrder.components))
 
+DERIVED_WORK_ORDER_COLUMNS = ("status", "produced_qty", "has_entries", "has_postings")
 MUTABLE_CARD_COLUMNS = (
     *("status", "started_at", "machine_id"),
     *("target_qty", "good_qty", "scrap_qty", "pending_qty"),
@@ -24,13 +23,6 @@ def lock_work_order(work_order_id: UUID) -> WorkOrder:
     return lock_record(WorkOrder, work_order_id, *WORK_ORDER_CHILDREN)
 
 
-def lock_work_orders(condition: ColumnElement[bool]) -> None:
-    """Lock the matching work orders in id order, so that concurrent callers cannot deadlock."""
-    db.session.execute(
-        select(WorkOrder.id).where(condition).order_by(WorkOrder.id).with_for_update(key_share=True)
-    )
-
-
 def check_open(work_order: WorkOrder) -> None:
     if not work_order.is_open:
         raise ConflictError(
@@ -38,15 +30,23 @@ def check_open(work_order: WorkOrder) -> None:
         )
 
 
-def save_progress(work_order: WorkOrder) -> None:
-    """Derive the locked work order's totals and statuses from its cards, and write the cards."""
-    work_order.produced_qty = work_order.cards[-1].good_qty
-    work_order.status = _derive_status(work_order)
-    for card in work_order.cards:
-        card.target_qty = work_order.qty
-        card.status = _derive_card_status(card, work_order)
-    flush_in_bulk(work_order.cards, MUTABLE_CARD_COLUMNS)
+def save_progress(*work_orders: WorkOrder) -> None:
+    """Refresh the progress of the locked work_orders, and write it with their cards."""
+    for work_order in work_orders:
+        refresh_progress(work_order)
+    cards = [card for work_order in work_orders for card in work_order.cards]
+    flush_in_bulk(cards, MUTABLE_CARD_COLUMNS)
+    flush_in_bulk(work_orders, DERIVED_WORK_ORDER_COLUMNS)
     mark_changed(Resource.PRODUCTION, Resource.MACHINES)
+
+
+def refresh_progress(work_order: WorkOrder) -> None:
+    """Derive the work order's totals and statuses from its cards, for save_progress to write."""
+    set_for_bulk_flush(work_order, produced_qty=work_order.cards[-1].good_qty)
+    set_for_bulk_flush(work_order, status=_derive_status(work_order))
+    for card in work_order.cards:
+        set_for_bulk_flush(card, target_qty=work_order.qty)
+        set_for_bulk_flush(card, status=_derive_card_status(card, work_order))
 
 
 def _derive_status(work_order: WorkOrder) -> WorkOrderStatus:

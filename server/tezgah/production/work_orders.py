@@ -17,6 +17,7 @@ from tezgah.core.records import add_record, get_record
 from tezgah.core.search import SearchSources, match_joined_search
 from tezgah.extensions import db
 from tezgah.machines.services import get_active_machine
+from tezgah.orders.progress import lock_order_lines
 from tezgah.production.entries import reject_pending_entries
 from tezgah.production.models import (
     CardStatus,
@@ -25,7 +26,7 @@ from tezgah.production.models import (
     WorkOrderComponent,
     WorkOrderStatus,
 )
-from tezgah.production.order_links import link_order_line, lock_order_lines, refresh_order_lines
+from tezgah.production.order_links import link_order_line, refresh_order_lines
 from tezgah.production.state import WORK_ORDER_CHILDREN, check_open, lock_work_order, save_progress
 from tezgah.products.models import Product, ProductType
 from tezgah.products.recipes import get_recipe

@@ -13,8 +13,10 @@ from tezgah.products.units import format_unit_quantity
 def refresh_critical_flag(product: Product) -> None:
     """Compare the company total with the critical level; a total above it re-arms the alert."""
     level = product.critical_level
-    product.is_critical = product.active and level is not None and product.total_qty <= level
-    if not product.is_critical:
+    is_critical = product.active and level is not None and product.total_qty <= level
+    if is_critical != product.is_critical:
+        product.is_critical = is_critical
+    if product.is_alert_sent and not is_critical:
         product.is_alert_sent = False
 
 

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from tezgah.core.decimals import ZERO
 from tezgah.core.models import (
     COST,
+    FREQUENT_UPDATES,
     MONEY,
     QUANTITY,
     RECIPE_QUANTITY,
@@ -51,6 +52,7 @@ class Product(CompanyRecord):
         Index("ix_products_critical", "company_id", postgresql_where=text("is_critical")),
         Index(None, "company_id", "category"),
         search_index(),
+        FREQUENT_UPDATES,
     )
 
     code: Mapped[str] = mapped_column(TURKISH_TEXT)

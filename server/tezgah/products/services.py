@@ -1,8 +1,9 @@
 from collections.abc import Collection, Sequence
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import exists, or_, select, union
+from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, exists, or_, select, union
 
 from tezgah.core.errors import ConflictError, InvalidInputError
 from tezgah.core.events import Resource
@@ -63,16 +64,21 @@ def get_active_products(
 
 def lock_products(product_ids: Collection[UUID]) -> dict[UUID, Product]:
     """Lock products until commit, in id order so that concurrent postings cannot deadlock."""
-    statement = (
+    locked_products = db.session.scalars(_build_product_lock(), {"product_ids": list(product_ids)})
+    products = {product.id: product for product in locked_products}
+    check_all_found(Product, product_ids, products)
+    return products
+
+
+@cache
+def _build_product_lock() -> Select[Product]:
+    return (
         select(Product)
-        .where(Product.id.in_(product_ids))
+        .where(Product.id == any_(bindparam("product_ids", type_=ARRAY(Uuid))))
         .order_by(Product.id)
         .with_for_update(key_share=True)
         .execution_options(populate_existing=True)
     )
-    products = {product.id: product for product in db.session.scalars(statement)}
-    check_all_found(Product, product_ids, products)
-    return products
 
 
 def create_product(**values: Any) -> Product:

@@ -10,7 +10,13 @@ from sqlalchemy import exists, update
 from tezgah.core.decimals import ZERO, compute_total, round_money
 from tezgah.core.errors import InvalidInputError
 from tezgah.core.fields import format_plain_decimal
-from tezgah.core.records import check_all_found, flush_in_bulk, get_record, lock_record
+from tezgah.core.records import (
+    check_all_found,
+    flush_in_bulk,
+    get_record,
+    lock_record,
+    set_for_bulk_flush,
+)
 from tezgah.deliveries.models import Delivery, DeliveryType
 from tezgah.deliveries.notifications import notify_delivery
 from tezgah.deliveries.orders import check_not_closed, update_posted_amount
@@ -24,7 +30,7 @@ from tezgah.deliveries.posting import (
 from tezgah.extensions import db
 from tezgah.products.models import Product
 from tezgah.purchasing.models import PurchaseLine, PurchaseOrder
-from tezgah.purchasing.progress import has_received_goods, refresh_progress
+from tezgah.purchasing.progress import has_received_goods, save_progress
 from tezgah.stock.models import MovementType, StockMovement
 
 
@@ -70,7 +76,7 @@ def reverse_purchase_delivery(
 
 def _receive_line(line: PurchaseLine, values: dict[str, Any], field: str) -> DeliveredItem:
     qty = values["qty"]
-    line.qty = max(line.qty, values.get("ordered_qty", line.qty))
+    set_for_bulk_flush(line, qty=max(line.qty, values.get("ordered_qty", line.qty)))
     if qty > line.remaining_qty:
         raise InvalidInputError(
             "exceeds_remaining_qty",
@@ -79,7 +85,7 @@ def _receive_line(line: PurchaseLine, values: dict[str, Any], field: str) -> Del
             remainingQty=format_plain_decimal(line.remaining_qty),
         )
     amount = _compute_added_amount(line.received_qty, qty, line.unit_price)
-    line.received_qty += qty
+    set_for_bulk_flush(line, received_qty=line.received_qty + qty)
     return DeliveredItem(line.id, line.product, qty, line.unit_price, amount)
 
 
@@ -104,9 +110,10 @@ def _refresh_delivered_amounts(order: PurchaseOrder) -> None:
 def _save_received_qtys(order: PurchaseOrder) -> Decimal:
     """Store the lines' quantities and what follows from them; return the amount to credit."""
     flush_in_bulk(order.lines, ["qty", "received_qty"])
-    refresh_progress(order)
     received_total = compute_total((line.received_qty, line.unit_price) for line in order.lines)
-    return update_posted_amount(order, received_total)
+    amount = update_posted_amount(order, received_total)
+    save_progress(order)
+    return amount
 
 
 def _clear_reversed_costs(product_ids: set[UUID]) -> None:

@@ -20,7 +20,7 @@ from tezgah.extensions import db
 from tezgah.products.services import get_active_products
 from tezgah.purchasing.lines import replace_lines
 from tezgah.purchasing.models import PurchaseLine, PurchaseOrder, PurchaseStatus
-from tezgah.purchasing.progress import has_received_goods, refresh_progress
+from tezgah.purchasing.progress import has_received_goods, refresh_progress, save_progress
 from tezgah.warehouses.services import get_active_warehouse
 
 
@@ -69,7 +69,7 @@ def update_purchase(
         replace_lines(order, lines)
     update_record(order, values)
     db.session.expire_all()
-    refresh_progress(order)
+    save_progress(order)
     return order
 
 
@@ -99,5 +99,5 @@ def reopen_purchase(purchase_id: UUID) -> PurchaseOrder:
 
 def _set_close_reason(order: PurchaseOrder, reason: str | None) -> PurchaseOrder:
     order.close_reason = reason
-    refresh_progress(order)
+    save_progress(order)
     return order

@@ -18,7 +18,7 @@ from tezgah.core.transaction import mark_changed
 from tezgah.extensions import db
 from tezgah.orders.lines import get_unit_price
 from tezgah.orders.models import CustomerOrder, OrderLine
-from tezgah.orders.progress import lock_order_line
+from tezgah.orders.progress import lock_order_lines
 from tezgah.products.models import Product
 from tezgah.products.services import get_active_products
 from tezgah.sales.models import ReceiptStatus, SalesReceipt, SalesReceiptLine
@@ -113,8 +113,8 @@ def _replace_lines(draft: SalesReceipt, line_values: list[dict[str, Any]]) -> No
 def _lock_shipped_order(line_values: list[dict[str, Any]]) -> CustomerOrder | None:
     """A receipt ships at most one order: that of its first line with an order_line_id."""
     for values in line_values:
-        if values["order_line_id"]:
-            return lock_order_line(values["order_line_id"]).order
+        if line_id := values["order_line_id"]:
+            return lock_order_lines([line_id])[line_id].order
     return None
 
 

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from tezgah.core.identity import Member
 from tezgah.core.models import (
     COST,
+    FREQUENT_UPDATES,
     QUANTITY,
     CompanyRecord,
     CompanyScoped,
@@ -43,6 +44,7 @@ class StockBalance(CompanyScoped, Base):
         company_foreign_key("product_id", "products"),
         company_foreign_key("warehouse_id", "warehouses"),
         Index(None, "warehouse_id"),
+        FREQUENT_UPDATES,
     )
 
     product_id: Mapped[UUID]

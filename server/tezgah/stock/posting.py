@@ -19,7 +19,7 @@ from tezgah.core.context import get_member
 from tezgah.core.errors import InvalidInputError
 from tezgah.core.events import Resource
 from tezgah.core.fields import format_plain_decimal
-from tezgah.core.records import flush_in_bulk, get_records
+from tezgah.core.records import flush_in_bulk, get_records, set_for_bulk_flush
 from tezgah.core.references import DocumentReference
 from tezgah.core.transaction import mark_changed
 from tezgah.extensions import db
@@ -55,34 +55,54 @@ class StockChange:
         return is_processed and self.unit_cost is None and not self.is_reversal
 
 
-def post_stock_movements(
-    reference: DocumentReference,
-    changes: Sequence[StockChange],
-    locked_products: Mapping[UUID, Product] | None = None,
-) -> None:
-    """Post changes, or raise insufficient_stock. Changes of zero are skipped.
+class StockPosting:
+    """Applies changes to locked products in memory, then writes all of them at once."""
 
-    locked_products is the result of lock_products, if the caller has locked them already.
-    """
-    changes = [change for change in changes if change.qty]
-    if not changes:
-        return
-    product_ids = {change.product_id for change in changes}
-    locked_products = locked_products or lock_products(product_ids)
-    products = {key: product for key, product in locked_products.items() if key in product_ids}
-    previous_totals = {product.id: product.total_qty for product in products.values()}
-    _update_balances(changes, products)
+    def __init__(self, locked_products: Mapping[UUID, Product]) -> None:
+        self._products = locked_products
+        self._previous_totals: dict[Product, Decimal] = {}
+        self._changes: list[StockChange] = []
+        self._movement_rows: list[dict[str, Any]] = []
 
-    rows = [_apply_change(reference, change, products[change.product_id]) for change in changes]
-    changed_products = [
-        product for product in products.values() if product.total_qty != previous_totals[product.id]
-    ]
-    for product in changed_products:
-        refresh_critical_flag(product)
-    send_critical_alerts(changed_products)
-    flush_in_bulk(list(products.values()), DERIVED_PRODUCT_COLUMNS)
-    insert_in_bulk(StockMovement, rows)
-    mark_changed(Resource.STOCK)
+    def add(self, reference: DocumentReference, changes: Sequence[StockChange]) -> None:
+        """Update the totals and average costs by changes, none of which is zero."""
+        shared_values = {
+            "ref_type": reference.type,
+            "ref_id": reference.id,
+            "ref_no": reference.no,
+            "member_id": get_member().id,
+        }
+        for change in changes:
+            product = self._products[change.product_id]
+            self._previous_totals.setdefault(product, product.total_qty)
+            unit_cost = _apply_change(change, product)
+            self._movement_rows.append({**vars(change), **shared_values, "unit_cost": unit_cost})
+        self._changes += changes
+
+    def write(self) -> None:
+        """Store the movements, balances and products, or raise insufficient_stock."""
+        if not self._changes:
+            return
+        _update_balances(self._changes, self._products)
+        changed_products = [
+            product
+            for product, previous_total in self._previous_totals.items()
+            if product.total_qty != previous_total
+        ]
+        for product in changed_products:
+            refresh_critical_flag(product)
+        send_critical_alerts(changed_products)
+        flush_in_bulk(list(self._previous_totals), DERIVED_PRODUCT_COLUMNS)
+        insert_in_bulk(StockMovement, self._movement_rows)
+        mark_changed(Resource.STOCK)
+
+
+def post_stock_movements(reference: DocumentReference, changes: Sequence[StockChange]) -> None:
+    """Post one document's changes, or raise insufficient_stock. Changes of zero are skipped."""
+    if changes := [change for change in changes if change.qty]:
+        posting = StockPosting(lock_products({change.product_id for change in changes}))
+        posting.add(reference, changes)
+        posting.write()
 
 
 def list_original_movements(source_ids: Collection[UUID]) -> Sequence[StockMovement]:
@@ -108,29 +128,22 @@ def build_reversal(movement: StockMovement, qty: Decimal | None = None) -> Stock
     )
 
 
-def _apply_change(
-    reference: DocumentReference, change: StockChange, product: Product
-) -> dict[str, Any]:
-    """Update the product's total and average cost, and return the movement's row."""
-    if change.has_unknown_cost and product.total_qty <= 0:
-        # Without stock the incoming cost becomes the average, even when it is unknown.
-        product.average_cost = None
-    unit_cost = product.average_cost if change.unit_cost is None else change.unit_cost
-    product.average_cost = compute_average_cost(
-        product.total_qty, product.average_cost, change.qty, change.unit_cost
+def _apply_change(change: StockChange, product: Product) -> Decimal | None:
+    """Update the product's total and average cost, and return the movement's unit cost."""
+    # Without stock the incoming cost becomes the average, even when it is unknown.
+    is_cost_reset = change.has_unknown_cost and product.total_qty <= 0
+    average_cost = None if is_cost_reset else product.average_cost
+    set_for_bulk_flush(
+        product,
+        average_cost=compute_average_cost(
+            product.total_qty, average_cost, change.qty, change.unit_cost
+        ),
+        total_qty=product.total_qty + change.qty,
     )
-    product.total_qty += change.qty
-    return {
-        **vars(change),
-        "unit_cost": unit_cost,
-        "ref_type": reference.type,
-        "ref_id": reference.id,
-        "ref_no": reference.no,
-        "member_id": get_member().id,
-    }
+    return average_cost if change.unit_cost is None else change.unit_cost
 
 
-def _update_balances(changes: Sequence[StockChange], products: dict[UUID, Product]) -> None:
+def _update_balances(changes: Sequence[StockChange], products: Mapping[UUID, Product]) -> None:
     net_qtys: dict[BalanceKey, Decimal] = defaultdict(Decimal)
     for change in changes:
         net_qtys[change.product_id, change.warehouse_id] += change.qty
@@ -164,7 +177,7 @@ def _build_balance_upsert() -> Executable:
 def _build_shortfall_error(
     negative_qtys: dict[BalanceKey, Decimal],
     net_qtys: dict[BalanceKey, Decimal],
-    products: dict[UUID, Product],
+    products: Mapping[UUID, Product],
 ) -> InvalidInputError:
     warehouses = get_records(Warehouse, {warehouse_id for _, warehouse_id in negative_qtys})
     shortfalls = [

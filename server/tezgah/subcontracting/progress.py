@@ -2,6 +2,7 @@ from decimal import Decimal
 
 from tezgah.core.decimals import ZERO, round_money
 from tezgah.core.events import Resource
+from tezgah.core.records import flush_in_bulk
 from tezgah.core.transaction import mark_changed
 from tezgah.deliveries.orders import update_posted_amount
 from tezgah.products.services import lock_products
@@ -36,7 +37,9 @@ def compute_fee(order: SubcontractOrder, qty: Decimal) -> Decimal:
 def add_returned_qty(order: SubcontractOrder, qty: Decimal) -> Decimal:
     """Add the signed qty to returned_qty, and return the amount to credit."""
     order.returned_qty += qty
-    return update_posted_amount(order, compute_fee(order, order.returned_qty))
+    amount = update_posted_amount(order, compute_fee(order, order.returned_qty))
+    flush_in_bulk([order], ["returned_qty", "posted_amount"])
+    return amount
 
 
 def _derive_status(order: SubcontractOrder) -> SubcontractStatus:
