@@ -42,7 +42,7 @@ def test_document_over_200_lines_is_refused(api):
 
 
 @pytest.mark.parametrize(("name", "code"), [("a" * 121, "too_long"), ("a\x00b", "invalid")])
-def test_bad_name_is_refused(api, name, code):
+def test_invalid_name_is_refused(api, name, code):
     assert api.post("/warehouses", {"name": name}, status=422)["details"]["fields"] == {
         "name": code
     }

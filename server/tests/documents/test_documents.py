@@ -181,7 +181,7 @@ def test_shift_plan_shows_local_times_and_weekly_hours(api):
 
 
 @pytest.mark.parametrize(("is_other_company", "expected_status"), [(False, 403), (True, 404)])
-def test_documents_are_closed_to_outsiders(api, other_api, is_other_company, expected_status):
+def test_documents_need_their_company_and_module(api, other_api, is_other_company, expected_status):
     outsider_api = other_api if is_other_company else create_member(api, "warehouses")
 
     statuses = {outsider_api.send("GET", path).status_code for path in create_document_paths(api)}

@@ -42,7 +42,7 @@ def test_product_export_applies_the_list_filters(api):
 
 
 @pytest.mark.parametrize("name", ["=1+1", "{=A1}", "@SUM(A1)", "<r>a & b</r>", "http://a.example"])
-def test_text_stays_text(api, name):
+def test_user_text_is_exported_as_a_string_cell(api, name):
     create_product(api, name=name)
 
     cell = download_workbook(api, "/exports/products").active["B2"]

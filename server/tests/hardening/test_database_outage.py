@@ -27,7 +27,7 @@ def test_statements_time_out_before_the_app_does(app):
     assert execute_sql(app, "SHOW statement_timeout") == [("10s",)]
 
 
-def test_worker_gives_up_on_a_server_that_never_answers(monkeypatch, request):
+def test_worker_times_out_on_an_unresponsive_server(monkeypatch, request):
     monkeypatch.setattr(database_wait, "DATABASE_CONNECT_TIMEOUT_SECONDS", 0.1)
     request.addfinalizer(lambda: psycopg2.extensions.set_wait_callback(None))
     database_wait.install_wait_callback(10)

@@ -29,7 +29,7 @@ def queue_code_mail(api, monkeypatch):
 
 
 @pytest.fixture
-def deliver(monkeypatch):
+def deliver_mail_mock(monkeypatch):
     monkeypatch.setattr(code_mail, "deliver_mail", Mock())
     return code_mail.deliver_mail
 
@@ -67,31 +67,31 @@ def test_trusted_certificate_is_accepted(app, tls_mailbox, monkeypatch):
     assert len(tls_mailbox.messages) == 1
 
 
-def test_code_is_retried_until_the_mail_server_accepts_it(api, deliver):
-    deliver.side_effect = [MailDeliveryError, MailDeliveryError, None]
+def test_code_is_retried_until_the_mail_server_accepts_it(api, deliver_mail_mock):
+    deliver_mail_mock.side_effect = [MailDeliveryError, MailDeliveryError, None]
 
     api.post("/auth/code", {"email": generate_email()})
 
-    assert deliver.call_count == 3
+    assert deliver_mail_mock.call_count == 3
 
 
-def test_replaced_code_is_not_mailed(queue_code_mail, deliver):
+def test_replaced_code_is_not_mailed(queue_code_mail, deliver_mail_mock):
     email = generate_email()
     first_arguments = queue_code_mail(email)
     queue_code_mail(email)
 
     send_code_mail(*first_arguments)
 
-    deliver.assert_not_called()
+    deliver_mail_mock.assert_not_called()
 
 
-def test_expired_code_is_not_mailed(queue_code_mail, deliver):
+def test_expired_code_is_not_mailed(queue_code_mail, deliver_mail_mock):
     arguments = queue_code_mail(generate_email())
 
     with time_machine.travel(datetime.now(UTC) + timedelta(minutes=10)):
         send_code_mail(*arguments)
 
-    deliver.assert_not_called()
+    deliver_mail_mock.assert_not_called()
 
 
 def test_code_that_cannot_be_queued_is_reported(api, monkeypatch):

@@ -57,14 +57,14 @@ def test_listener_makes_its_sockets_refetch_after_a_gap(monkeypatch):
     manager.emit.assert_called_once_with("changed", {"resources": list(Resource)})
 
 
-def test_requests_that_find_the_rate_limit_storage_down_together_succeed(api, monkeypatch):
+def test_concurrent_requests_succeed_without_the_rate_limit_storage(api, monkeypatch):
     barrier = Barrier(2)
 
-    def fail_together(*arguments, **options):
+    def raise_after_barrier(*arguments, **options):
         barrier.wait(WAIT_TIMEOUT_SECONDS)
         raise RedisError
 
-    monkeypatch.setattr(limiter.storage, "incr", fail_together)
+    monkeypatch.setattr(limiter.storage, "incr", raise_after_barrier)
     monkeypatch.setattr(limiter.storage, "check", lambda: False)
     monkeypatch.setattr(limiter, "_storage_dead", False)  # Restored after the test.
 

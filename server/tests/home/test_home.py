@@ -59,7 +59,7 @@ def test_member_receives_only_permitted_counts(api, module, can_approve, expecte
     assert set(member.get("/home")["counts"]) == expected
 
 
-def test_unread_count_leaves_out_read_notifications(api):
+def test_unread_count_excludes_read_notifications(api):
     first, second = (create_product(api, stock="25", criticalLevel="20") for _ in range(2))
     adjust_stock(api, first, "-6")
     api.post("/notifications/read-all")
@@ -104,7 +104,7 @@ def test_overdue_subcontract_is_listed_once_sent(api):
     assert list_due_ids(api) == [sent_order["id"]]
 
 
-def test_documents_of_a_missing_module_are_left_out(api):
+def test_documents_of_a_missing_module_are_omitted(api):
     create_due_order(api)
 
     assert list_due_ids(create_member(api, "purchasing")) == []

@@ -76,7 +76,7 @@ def test_numeric_tax_number_regains_its_leading_zero(api):
     assert api.get("/accounts")["items"][0]["taxNo"] == "0123456789"
 
 
-def test_name_of_two_accounts_is_an_error(api):
+def test_name_that_matches_two_accounts_is_an_error(api):
     create_account(api, name="Örnek Elektrik A.Ş.")
     create_account(api, name="Örnek Elektrik A.Ş.")
 
@@ -92,7 +92,7 @@ def test_name_of_two_accounts_is_an_error(api):
         ("Cari Adı;Bakiye\nA;-10 (B)", (2, "B", "negative_debit")),
     ],
 )
-def test_bad_row_is_named(api, content, expected_error):
+def test_invalid_row_is_reported(api, content, expected_error):
     assert list_issues(api, "accounts", content) == [expected_error]
 
 

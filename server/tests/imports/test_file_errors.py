@@ -29,7 +29,7 @@ HEADER = "Stok Kodu;Stok Adı;Birim;Miktar\n"
         (f"{'A' * 41};Sac;kg;5", "A", "too_long", "A" * 41),
     ],
 )
-def test_bad_cell_is_named_with_its_row_and_column(api, line, column, code, value):
+def test_invalid_cell_is_reported_with_its_row_and_column(api, line, column, code, value):
     (error,) = upload_file(api, "products", f"Başlık\n\n{HEADER}{line}", dry_run=True)["errors"]
 
     assert (error["row"], error["column"], error["code"], error["value"]) == (
@@ -70,7 +70,7 @@ def test_workbook_cell_that_holds_no_number_is_an_error(api, value, code):
 
 
 @pytest.mark.parametrize("remark", ["(USD)", "(€)", "(KDV DAHİL)"])
-def test_price_in_other_terms_is_not_recognised(api, remark):
+def test_price_column_with_another_currency_or_vat_is_not_mapped(api, remark):
     report = upload_file(api, "products", f"Stok Kodu;Satış Fiyatı {remark}\nA;5", dry_run=True)
 
     assert [column["field"] for column in report["columns"]] == ["code", None]

@@ -28,11 +28,11 @@ TOTAL_ROW = ["Toplam", "", "", "1288,5", "", ""]
 
 
 def build_csv(rows=(HEADER, *ROWS), delimiter=";", encoding="utf-8", newline="\r\n"):
-    def quote(text):
+    def quote_field(text):
         needs_quotes = delimiter in text or '"' in text
         return '"{}"'.format(text.replace('"', '""')) if needs_quotes else text
 
-    return "".join(delimiter.join(map(quote, row)) + newline for row in rows).encode(encoding)
+    return "".join(delimiter.join(map(quote_field, row)) + newline for row in rows).encode(encoding)
 
 
 def replace_header(line):

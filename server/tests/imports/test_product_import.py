@@ -53,7 +53,7 @@ def test_mapping_replaces_the_recognised_columns(api):
     assert get_only_product(api)["code"] == "HM-001"
 
 
-def test_one_bad_row_saves_no_row(api):
+def test_one_invalid_row_saves_no_row(api):
     error = upload_file(api, "products", f"{SHEET_METAL}\nB;Boru;Koli;1", status=422)
 
     assert error["code"] == "import_invalid"

@@ -72,7 +72,7 @@ def test_raw_product_that_gets_a_recipe_changes_type(api):
         ("YM;YM;1", (2, "B", "cycle")),
     ],
 )
-def test_bad_row_is_named(api, lines, expected_error):
+def test_invalid_row_is_reported(api, lines, expected_error):
     assert list_issues(api, "recipes", HEADER + lines) == [expected_error]
 
 

@@ -11,13 +11,13 @@ VAT_RATE = Decimal(18)
 QTY_PER_UNIT = Decimal("0.333333")
 
 
-def round_to(value, unit):
+def round_to_unit(value, unit):
     return value.quantize(Decimal(unit), ROUND_HALF_UP)
 
 
 def compute_gross_amount(qty, unit_price):
-    total = round_to(qty * unit_price, "0.01")
-    return total + round_to(total * VAT_RATE / 100, "0.01")
+    total = round_to_unit(qty * unit_price, "0.01")
+    return total + round_to_unit(total * VAT_RATE / 100, "0.01")
 
 
 @dataclass
@@ -69,7 +69,7 @@ class Model:
     def compute_consumed_qty(self):
         entries = self.work_order.postings
         started_qty = sum((entry.net + entry.scrap_qty for entry in entries), Decimal(0))
-        return round_to(started_qty * QTY_PER_UNIT, "0.001")
+        return round_to_unit(started_qty * QTY_PER_UNIT, "0.001")
 
     def compute_stock(self):
         moved_qty = sum_net(self.transfers)

@@ -116,7 +116,7 @@ def test_sign_in_code_is_used_once(app, mailbox):
     assert sorted(response.status_code for response in responses) == [200, 401]
 
 
-def test_parallel_guesses_each_count_as_an_attempt(app):
+def test_concurrent_wrong_codes_each_count_as_an_attempt(app):
     client, email = ApiClient(app), generate_email()
     client.post("/auth/code", {"email": email})
     guess = prepare_post(client, "/auth/verify", {"email": email, "code": "wrong"})

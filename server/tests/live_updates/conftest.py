@@ -30,7 +30,7 @@ def socket_url(app, server_environment):
 
 
 @pytest.fixture
-def connect(socket_url):
+def connect_socket(socket_url):
     """Return a function that opens the socket of an API client."""
     with ExitStack() as stack:
 

@@ -18,9 +18,9 @@ def clerk(api):
 
 
 @pytest.fixture
-def receive_events(app, connect, clerk):
+def receive_events(app, connect_socket, clerk):
     """Connect the clerk, and return a function that gives the events received since."""
-    client = connect(clerk)
+    client = connect_socket(clerk)
     user_room = get_user_room(clerk.get("/me")["members"][0]["userId"])
 
     def receive_until_marker():
@@ -59,7 +59,7 @@ def test_open_document_change_is_received_as_a_planning_change(app, api, receive
     assert receive_events() == [["changed", {"resources": ["planning"]}]]
 
 
-def test_resource_of_a_missing_module_is_left_out(app, api, receive_events):
+def test_resource_of_a_missing_module_is_omitted(app, api, receive_events):
     with app.app_context():
         set_company_id(UUID(api.company_id))
         mark_changed(Resource.STOCK, Resource.SALES)
@@ -104,13 +104,13 @@ def test_one_posting_pushes_at_most_three_notifications(api, receive_events):
     assert [name for name, _ in receive_events()].count("notification") == 3
 
 
-def test_invalid_token_is_refused(app, connect):
+def test_invalid_token_is_refused(app, connect_socket):
     with pytest.raises(SocketConnectionError):
-        connect(ApiClient(app, "not-a-token"))
+        connect_socket(ApiClient(app, "not-a-token"))
 
 
-def test_deactivated_member_is_refused(api, clerk, connect):
+def test_deactivated_member_is_refused(api, clerk, connect_socket):
     api.patch(f"/members/{clerk.member_id}", {"active": False})
 
     with pytest.raises(SocketConnectionError):
-        connect(clerk)
+        connect_socket(clerk)

@@ -122,7 +122,7 @@ def test_setting_maintenance_resolves_the_fault_and_starts_a_record(api, machine
     assert summarize_records(api) == [("fault", "resolved"), ("planned", "in_progress")]
 
 
-def test_setting_idle_resolves_only_what_keeps_the_machine_down(api, machine):
+def test_setting_idle_resolves_only_the_downtime_records(api, machine):
     report_fault(api, machine)
     start_record(api, plan_maintenance(api, machine))
     plan_maintenance(api, machine)

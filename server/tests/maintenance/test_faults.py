@@ -31,11 +31,11 @@ def test_fault_needs_no_description(api, machine):
     assert report_fault(api, machine, description=" ")["description"] is None
 
 
-def test_fault_takes_no_repeat_interval(api, machine):
+def test_fault_accepts_no_repeat_interval(api, machine):
     assert "repeatDays" in report_fault(api, machine, repeatDays=7, status=422)["details"]["fields"]
 
 
-def test_inactive_machine_takes_no_fault(api):
+def test_inactive_machine_accepts_no_fault(api):
     error = report_fault(api, create_machine(api, active=False), status=422)
 
     assert error["code"] == "machine_inactive"

@@ -95,7 +95,7 @@ def test_concurrent_runs_notify_once(api, machine):
     assert count_notifications(api) == 1
 
 
-def test_each_company_hears_only_of_its_own_maintenance(api, other_api, machine):
+def test_each_company_is_notified_only_of_its_own_maintenance(api, other_api, machine):
     plan_maintenance(api, machine)
     plan_maintenance(other_api, create_machine(other_api))
 

@@ -68,7 +68,7 @@ def test_no_table_holds_the_address(app, other_api, clerk):
     assert list_tables_containing(app, clerk.email) == []
 
 
-def test_previous_name_is_gone_from_other_members_stored_responses(app, api, clerk, name):
+def test_previous_name_is_redacted_from_other_members_stored_responses(app, api, clerk, name):
     api.post("/warehouses", {"name": name}, key="stored-response")
     clerk.patch("/me", {"name": 'Örnek "Yeni" \\1'})
 
@@ -88,7 +88,7 @@ def test_every_membership_is_anonymized(app, other_api, clerk, name):
     assert list_tables_containing(app, name) == []
 
 
-def test_stock_history_stays_whole_under_an_anonymous_name(api, clerk):
+def test_stock_history_is_kept_under_an_anonymized_name(api, clerk):
     product = create_product(api)
     adjust_stock(clerk, product, "40")
 
@@ -122,12 +122,12 @@ def test_deleted_member_cannot_be_reactivated(api, clerk):
     api.patch(f"/members/{clerk.member_id}", {"active": True}, status=409)
 
 
-def test_last_admin_cannot_leave_other_members_behind(api, clerk):
+def test_last_admin_cannot_be_deleted_while_members_remain(api, clerk):
     assert api.delete("/me", status=409)["code"] == "last_admin"
     assert api.get("/me")["members"][0]["name"] == "Örnek Yönetici"
 
 
-def test_one_of_two_admins_who_leave_concurrently_is_refused(app, api, clerk):
+def test_one_of_two_concurrent_admin_deletions_is_refused(app, api, clerk):
     second_admin = join_company(api, create_user(app), "Örnek Ortak", isAdmin=True)
 
     responses = run_concurrently(

@@ -89,7 +89,7 @@ def test_address_can_be_invited_again_after_a_revocation(api, invite):
     api.post("/invites", {"email": invite["email"]}, status=201)
 
 
-def test_member_cannot_be_invited(api):
+def test_existing_member_cannot_be_invited(api):
     assert api.post("/invites", {"email": api.email}, status=409)["code"] == "already_member"
 
 

@@ -75,7 +75,7 @@ def test_last_admin_keeps_the_role(api, change):
     assert api.patch(f"/members/{api.member_id}", change, status=409)["code"] == "last_admin"
 
 
-def test_one_of_two_admins_who_step_down_concurrently_is_refused(api):
+def test_one_of_two_concurrent_admin_demotions_is_refused(api):
     second_admin = create_member(api)
     api.patch(f"/members/{second_admin.member_id}", {"isAdmin": True})
 

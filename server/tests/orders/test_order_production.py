@@ -32,7 +32,7 @@ def test_work_order_puts_order_in_production(api, order, work_order):
     assert get_order(api, order)["status"] == "in_production"
 
 
-def test_shipment_outranks_production_in_the_status(api, order, work_order):
+def test_shipment_takes_precedence_over_production_in_the_status(api, order, work_order):
     ship_order(api, order, "1")
 
     assert get_order(api, order)["status"] == "partially_shipped"

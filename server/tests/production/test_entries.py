@@ -81,13 +81,13 @@ def test_entry_is_dated_by_its_submission_in_istanbul(app, api, work_order):
     assert execute_sql(app, statement, id=entry["id"]) == [(today + timedelta(days=1),)]
 
 
-def test_done_card_takes_entries_while_its_work_order_is_open(api, three_step_order):
+def test_done_card_accepts_entries_while_its_work_order_is_open(api, three_step_order):
     produce_output(api, three_step_order, "10")
 
     assert submit_entry(api, three_step_order, "2")["status"] == "pending"
 
 
-def test_closed_work_order_takes_no_entry(api, work_order):
+def test_closed_work_order_accepts_no_entry(api, work_order):
     close_work_order(api, work_order)
 
     assert submit_entry(api, work_order, "1", status=409)["code"] == "work_order_closed"

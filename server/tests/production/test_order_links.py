@@ -77,7 +77,7 @@ def test_line_of_another_product_is_refused(api, order):
     assert error["code"] == "order_line_mismatch"
 
 
-def test_cancelled_order_takes_no_work_order(api, cabinet, order):
+def test_cancelled_order_accepts_no_work_order(api, cabinet, order):
     api.post(f"/orders/{order['id']}/cancel", {"reason": "Vazgeçildi"})
 
     error = create_work_order(api, cabinet, orderLineId=order["lines"][0]["id"], status=409)

@@ -51,7 +51,7 @@ def test_reversals_cannot_exceed_the_delivery(api, delivery):
     assert reverse_delivery(api, delivery, "46", status=422)["code"] == "exceeds_delivered_qty"
 
 
-def test_reversal_without_lines_takes_what_is_left(api, sheet, delivery):
+def test_reversal_without_lines_reverses_the_remainder(api, sheet, delivery):
     reverse_delivery(api, delivery, "15")
 
     assert reverse_delivery(api, delivery)["isReversed"]

@@ -201,7 +201,7 @@ def test_order_with_received_goods_cannot_be_cancelled(api, purchase):
     assert error["code"] == "purchase_has_receipts"
 
 
-def test_cancelled_order_takes_no_delivery(api, purchase):
+def test_cancelled_order_accepts_no_delivery(api, purchase):
     api.post(f"/purchases/{purchase['id']}/cancel", REASON)
 
     assert receive_purchase(api, purchase, "1", status=409)["code"] == "supply_order_closed"

@@ -80,7 +80,7 @@ def test_raise_based_on_an_outdated_received_qty_is_refused(api, purchase):
     assert get_purchase(api, purchase)["lines"][0]["qty"] == "100"
 
 
-def test_mistyped_and_overweight_trucks_balance_to_the_kurus(api):
+def test_mistyped_and_overweight_deliveries_balance_to_the_kurus(api):
     sheet = create_product(api, stock="300")
     purchase = create_purchase(api, sheet, "1000", "28.45")
     reverse_delivery(api, receive_purchase(api, purchase, "640")["deliveries"][0])

@@ -81,7 +81,7 @@ def test_planned_maintenance_is_downtime_from_its_start_and_no_fault(api, clock,
     assert (total["downtimeMinutes"], total["faultCount"]) == (60, 0)
 
 
-def test_records_behind_a_machine_are_its_faults(api, machine):
+def test_records_of_a_machine_are_its_faults(api, machine):
     fault = report_fault(api, machine)
 
     records = api.get("/reports/records", subject="machines", groupBy="machine", key=machine["id"])

@@ -71,7 +71,7 @@ def test_units_are_never_added(api, work_order):
     assert {total["unit"]: total["qty"] for total in totals} == {"pcs": "9", "m": "4.5"}
 
 
-def test_records_behind_a_product_are_its_work_orders(api, work_order):
+def test_records_of_a_product_are_its_work_orders(api, work_order):
     query = {"subject": "production", "groupBy": "product", "key": work_order["productId"]}
 
     [record] = api.get("/reports/records", **query)["items"]
@@ -99,7 +99,7 @@ def test_export_has_the_same_figures(api, work_order):
     assert (row["Ürün"], row["Miktar"], row["Fire"]) == ("Pano", 9, 3)
 
 
-def test_another_companys_output_is_left_out(other_api, work_order):
+def test_another_companys_output_is_omitted(other_api, work_order):
     assert other_api.get("/reports/production", groupBy="day")["items"] == []
 
 

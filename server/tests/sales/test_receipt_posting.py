@@ -42,7 +42,7 @@ def test_posting_needs_only_sales_module(api, cabinet):
     assert create_sale(create_member(api, "sales"), build_line(cabinet, "1"))["status"] == "posted"
 
 
-def test_only_one_of_two_concurrent_sales_gets_the_stock(api, cabinet):
+def test_only_one_of_two_concurrent_sales_of_the_same_stock_is_posted(api, cabinet):
     adjust_stock(api, cabinet, "-5")
     drafts = [create_draft(api, build_line(cabinet, "5")) for _ in range(2)]
 

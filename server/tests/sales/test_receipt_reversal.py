@@ -43,7 +43,7 @@ def test_reversing_receipt_keeps_the_original_price(api, cabinet, receipt):
     assert (line["qty"], line["unitPrice"], line["amount"]) == ("-1", "750.00", "-750.00")
 
 
-def test_rounded_parts_add_up_to_the_whole(api, cabinet, customer):
+def test_rounded_partial_reversals_sum_to_the_total(api, cabinet, customer):
     line = build_line(cabinet, "1.5", unitPrice="10.01")
     receipt = create_sale(api, line, account=customer, vatRate="18")
 
@@ -53,7 +53,7 @@ def test_rounded_parts_add_up_to_the_whole(api, cabinet, customer):
     assert get_account_balance(api, customer) == "0.00"
 
 
-def test_reversal_without_lines_takes_what_is_left(api, receipt):
+def test_reversal_without_lines_reverses_the_remainder(api, receipt):
     reverse_receipt(api, receipt, "1")
 
     assert reverse_receipt(api, receipt)["reversals"][-1]["lines"][0]["qty"] == "-3"

@@ -74,7 +74,7 @@ def test_dispatch_number_finds_its_subcontract(api):
 
 
 @pytest.mark.parametrize("pattern", ["ie-{year}-0001", "İE {year} 1", "IE{year}0001"])
-def test_document_number_may_be_typed_loosely(api, pattern):
+def test_document_number_ignores_case_separators_and_leading_zeros(api, pattern):
     work_order = create_any_work_order(api)
     value = pattern.format(year=work_order["no"].split("-")[1])
 
@@ -142,7 +142,7 @@ def test_buyer_may_select_a_product_but_not_open_it(api):
     assert scan_reference(buyer_api, product["qrValue"], lookup=True) == ("product", product["id"])
 
 
-def test_lookup_does_not_lift_the_module_of_a_document(api):
+def test_lookup_still_requires_the_module_of_a_document(api):
     value = create_purchase(api)["qrValue"]
 
     error = create_member(api, "stock").get("/scan", value=value, lookup=True, status=403)

@@ -15,7 +15,7 @@ EXPECTED_FIGURES = {
         "purchase": "partial",
     },
     Workshop.attempt_to_receive_more_than_ordered: {"HM-001": "760", "supplier": "-13087.00"},
-    Workshop.raise_the_line_and_receive_the_second_truck: {
+    Workshop.raise_the_line_and_receive_the_second_delivery: {
         "HM-001": "1343.5",
         "supplier": "-29687.58",
         "purchase": "received",
@@ -48,7 +48,7 @@ EXPECTED_FIGURES = {
 
 
 @pytest.fixture(scope="module")
-def figures_after(app):
+def figures_by_event(app):
     """Run the events once, and return the figures that followed each."""
     workshop = Workshop(create_company(app))
     figures = {}
@@ -59,7 +59,7 @@ def figures_after(app):
 
 
 @pytest.mark.parametrize("event", EXPECTED_FIGURES)
-def test_figures_after_event(figures_after, event):
+def test_figures_match_the_expected_values_after_each_event(figures_by_event, event):
     expected = EXPECTED_FIGURES[event]
 
-    assert {name: figures_after[event][name] for name in expected} == expected
+    assert {name: figures_by_event[event][name] for name in expected} == expected

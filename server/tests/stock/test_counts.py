@@ -118,7 +118,7 @@ def test_statement_count_does_not_grow_with_counted_lines(app, api):
     assert count_posting_statements(3) == count_posting_statements(12)
 
 
-def test_movements_tell_a_count_difference_from_an_adjustment(api, sheet):
+def test_movements_distinguish_a_count_difference_from_an_adjustment(api, sheet):
     post_count(api, (sheet, "927.5", "921"))
 
     movements = api.get("/stock/movements")["items"]

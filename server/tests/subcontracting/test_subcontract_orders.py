@@ -63,7 +63,7 @@ def test_order_is_sent_once(api, sent_order):
     assert send_subcontract(api, sent_order, status=409)["code"] == "subcontract_already_sent"
 
 
-def test_draft_takes_no_return(api, draft):
+def test_draft_accepts_no_return(api, draft):
     assert receive_subcontract(api, draft, "1", status=409)["code"] == "subcontract_not_sent"
 
 
@@ -153,7 +153,7 @@ def test_return_notifies_subcontracting_members(api, sent_order):
     assert list_notification_texts(member) == [expected]
 
 
-def test_coating_closed_with_four_lost_balances(api, body):
+def test_closing_with_a_loss_settles_stock_and_account(api, body):
     raw_body = create_product(api, unit="pcs", stock="200")
     order = create_subcontract(api, raw_body, body, sentQty="200", expectedQty="200")
     send_subcontract(api, order)
@@ -190,7 +190,7 @@ def test_closing_a_draft_records_no_loss(api, draft):
     assert (closed["status"], closed["lossQty"]) == ("closed", "0")
 
 
-def test_closed_order_takes_no_return(api, sent_order):
+def test_closed_order_accepts_no_return(api, sent_order):
     close_subcontract(api, sent_order)
 
     assert receive_subcontract(api, sent_order, "1", status=409)["code"] == "supply_order_closed"

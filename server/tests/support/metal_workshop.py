@@ -88,7 +88,7 @@ class MetalWorkshop:
     def attempt_to_receive_more_than_ordered(self):
         receive_purchase(self.api, self.purchase, "583.5", status=422)
 
-    def raise_the_line_and_receive_the_second_truck(self):
+    def raise_the_line_and_receive_the_second_delivery(self):
         line = {"lineId": self.purchase["lines"][0]["id"], "qty": "583.5", "orderedQty": "1043.5"}
         receive_purchase(self.api, self.purchase, lines=[line])
 
