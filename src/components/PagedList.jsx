@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +12,8 @@ import { EmptyState } from './EmptyState';
 import { FloatingButton } from './FloatingButton';
 import { QueryContent } from './QueryContent';
 
+// FlashList's default on a phone, in dp.
+const DRAW_DISTANCE = 250;
 const NO_ANCHORING = { disabled: true };
 const IMMEDIATE_VIEWABILITY = { minimumViewTime: 0 };
 
@@ -119,7 +122,7 @@ function ItemList({
   }
 
   return (
-    <FlashList
+    <VisibleFirstList
       data={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) => (
@@ -139,6 +142,12 @@ function ItemList({
       {...refresh}
     />
   );
+}
+
+/** A FlashList that mounts the rows outside the viewport only after its first frame. */
+function VisibleFirstList(props) {
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
+  return <FlashList drawDistance={drawDistance} {...props} />;
 }
 
 function NextPageStatus({ query }) {
