@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { enqueueWrite, pruneCache } from '../api/offlineCache';
 import { useServices } from '../services/ServicesContext';
 import {
+  selectMember,
   selectMembers,
   SIGNED_OUT,
   useSessionStore,
@@ -38,10 +39,12 @@ async function restoreSession(services) {
     await services.cacheStorage.getItem(SESSION_KEY),
   );
   useSessionStore.setState({ ...storedSession, token });
-  // With a stored profile the app opens at once, offline too.
-  const refresh = refreshProfile();
+  // With a stored profile the app opens at once, offline too. A member's profile
+  // is refreshed by useLiveUpdates, once the socket has connected.
   if (!storedSession?.profile) {
-    await refresh;
+    await refreshProfile();
+  } else if (!selectMember(storedSession)) {
+    refreshProfile();
   }
 }
 
