@@ -1,4 +1,4 @@
-// The screenshot audit passes on a sound screen, so these pages prove that it can fail.
+// The screenshot audit passes on a screen without defects, so these pages prove that it can fail.
 import { expect, test } from '@playwright/test';
 import { auditScreen } from './screenshots/audit';
 

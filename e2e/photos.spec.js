@@ -37,7 +37,7 @@ test('a photo whose upload failed is retried, saved and shown again', async ({
   await expect(getViewedImage(page)).toHaveJSProperty('naturalWidth', 600);
 });
 
-test('spreading two fingers enlarges a photo', async ({ page, api }) => {
+test('a pinch gesture zooms a photo', async ({ page, api }) => {
   await openFaultReport(page, api);
   await choosePhoto(page);
   await tap(page, 'Fotoğraf 1');

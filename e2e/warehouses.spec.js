@@ -14,7 +14,7 @@ test('the list shows a warehouse after it is saved', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Boyahane' })).toBeVisible();
 });
 
-test('leaving a changed form asks first', async ({ page }) => {
+test('leaving a dirty form asks for confirmation', async ({ page }) => {
   await tap(page, 'Geri');
   await expect(getText(page, 'Değişiklikler kaydedilmedi')).toBeVisible();
   await tap(page, 'Kaydetmeden çık');

@@ -28,7 +28,7 @@ export const files = {
   appendFile: (formData, fieldName, { blob, name }) =>
     formData.append(fieldName, blob, name),
 
-  /** A download takes the place of the share sheet. */
+  /** A download replaces the share sheet. */
   async shareFile({ name, type, blob, base64 }) {
     const link = document.createElement('a');
     link.download = name;

@@ -1,7 +1,7 @@
 const displayedNotifications = [];
 let openHandler = null;
 
-/** The browser's notifications take the place of the phone's. */
+/** The browser's notifications replace the phone's. */
 export const notifications = {
   requestPermission: async () =>
     (await Notification.requestPermission()) === 'granted',

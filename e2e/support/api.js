@@ -9,7 +9,7 @@ export function generateEmail() {
 export async function signIn(email = generateEmail()) {
   const token = await signInByMail(process.env.PREVIEW_URL, email);
 
-  async function send(method, path, body) {
+  async function sendRequest(method, path, body) {
     const response = await fetch(`${process.env.PREVIEW_URL}/api${path}`, {
       method,
       headers: {
@@ -28,11 +28,11 @@ export async function signIn(email = generateEmail()) {
   return {
     email,
     token,
-    get: path => send('GET', path),
-    post: (path, body = {}) => send('POST', path, body),
-    put: (path, body) => send('PUT', path, body),
-    patch: (path, body) => send('PATCH', path, body),
-    delete: path => send('DELETE', path),
+    get: path => sendRequest('GET', path),
+    post: (path, body = {}) => sendRequest('POST', path, body),
+    put: (path, body) => sendRequest('PUT', path, body),
+    patch: (path, body) => sendRequest('PATCH', path, body),
+    delete: path => sendRequest('DELETE', path),
   };
 }
 

@@ -19,7 +19,7 @@ export const FAKE_CAMERA = {
   },
 };
 
-/** Puts a PNG image, or with null an empty bench, in front of the scanner that opens next. */
+/** Sets the frame of the scanner that opens next: png, or a blank frame if it is null. */
 export async function showImageToCamera(page, png) {
   const source = png && `data:image/png;base64,${png.toString('base64')}`;
   const frame = await page.evaluate(drawFrame, source);

@@ -32,7 +32,7 @@ export function DateRangeFilter({ value, onChange, allLabel, isCompact }) {
     ...presets.map(name => ({ value: name, label: t(`dateRanges.${name}`) })),
   ];
 
-  function choose(name) {
+  function selectPreset(name) {
     setLastChoice(name);
     if (name === CUSTOM_RANGE) {
       setOpenSheet(CUSTOM_RANGE);
@@ -51,7 +51,7 @@ export function DateRangeFilter({ value, onChange, allLabel, isCompact }) {
             key={option.value}
             label={option.label}
             isSelected={option.value === choice}
-            onPress={() => choose(option.value)}
+            onPress={() => selectPreset(option.value)}
           />
         ))}
       <Chip
@@ -60,7 +60,7 @@ export function DateRangeFilter({ value, onChange, allLabel, isCompact }) {
         label={showsRange ? formatDateRange(value) : idleLabel}
         isSelected={showsRange}
         onPress={() =>
-          isCompact ? setOpenSheet('menu') : choose(CUSTOM_RANGE)
+          isCompact ? setOpenSheet('menu') : selectPreset(CUSTOM_RANGE)
         }
       />
       {openSheet === 'menu' && (
@@ -71,7 +71,7 @@ export function DateRangeFilter({ value, onChange, allLabel, isCompact }) {
             { value: CUSTOM_RANGE, label: t('dateRanges.custom') },
           ]}
           value={choice}
-          onSelect={choose}
+          onSelect={selectPreset}
           onClose={() => setOpenSheet(null)}
         />
       )}
@@ -86,7 +86,7 @@ export function DateRangeFilter({ value, onChange, allLabel, isCompact }) {
   );
 }
 
-/** Two presets can be the same range, as in January, so the last one chosen wins. */
+/** Two presets can be the same range, as in January, so the last one chosen takes precedence. */
 function findChoice({ from, to }, presets, lastChoice) {
   if (!from) {
     return ALL_DATES;

@@ -10,7 +10,7 @@ import { Skeleton } from './Skeleton';
 export function FreshQueryContent({ query, children }) {
   const { data, dataUpdatedAt, error, refetch } = query;
   const isOnline = useConnectionStore(selectIsOnline);
-  // It never rises, since that would unmount an open form.
+  // minUpdatedAt never increases, since that would unmount an open form.
   const [minUpdatedAt, setMinUpdatedAt] = useState(isOnline ? Infinity : 0);
 
   const fetchFromServer = useEffectEvent(async () => {

@@ -20,7 +20,7 @@ export function useImport(kind) {
   const [preview, setPreview] = useState(null);
   const [uploadRatio, setUploadRatio] = useState(0);
 
-  function upload({ file, options }, config) {
+  function uploadFile({ file, options }, config) {
     if (file.size > MAX_FILE_BYTES) {
       const message = `file.size ${file.size} exceeds ${MAX_FILE_BYTES}`;
       throw new ApiError({ code: 'import_too_large', message, status: 413 });
@@ -38,7 +38,8 @@ export function useImport(kind) {
   }
 
   const check = useMutation({
-    mutationFn: async request => upload(request, { params: { dryRun: true } }),
+    mutationFn: async request =>
+      uploadFile(request, { params: { dryRun: true } }),
     onSuccess: (report, request) => setPreview({ ...request, report }),
     onError: (error, request) => {
       if (request.file === preview?.file) {
@@ -48,7 +49,7 @@ export function useImport(kind) {
       }
     },
   });
-  const save = useSave(upload, {
+  const save = useSave(uploadFile, {
     // Another member changed the data since the preview, which now shows how.
     onError: error => error.code === 'import_invalid' && check.mutate(preview),
   });

@@ -67,7 +67,7 @@ export function useSavePurchase(id, options) {
   }, options);
 }
 
-/** A form line's raise is the { qty, orderedQty } that the user agreed to; it lapses when qty changes. */
+/** A form line's raise is the { qty, orderedQty } that the user agreed to; it is discarded when qty changes. */
 export function useReceivePurchase(id, options) {
   return usePurchaseChange((values, config) => {
     const lines = values.lines.map(({ lineId, qty, raise }) => ({

@@ -76,7 +76,7 @@ export function useSave(sendRequest, options = {}) {
     },
   });
 
-  function send(values) {
+  function sendValues(values) {
     if (isSending.current) {
       return;
     }
@@ -89,10 +89,10 @@ export function useSave(sendRequest, options = {}) {
   }
 
   function sendForm(values) {
-    send(isPartial ? getChangedValues(form, values) : values);
+    sendValues(isPartial ? getChangedValues(form, values) : values);
   }
 
-  const submit = form ? () => validateForm(form, sendForm) : send;
+  const submit = form ? () => validateForm(form, sendForm) : sendValues;
   const retry = useRef(submit);
   useEffect(() => {
     retry.current = submit;

@@ -30,18 +30,18 @@ export function useScan(options) {
     isLocked.current = !isActive;
   }, [isActive]);
 
-  function refuse(newFailure) {
+  function refuseCode(newFailure) {
     isLocked.current = false;
     setFailure(newFailure);
   }
 
-  function accept(result) {
+  function acceptResult(result) {
     const refusal =
       refTypes && !refTypes.includes(result.refType)
         ? describeWrongType(result.refType, refTypes)
         : validateScan?.(result);
     if (refusal) {
-      refuse({ title: refusal });
+      refuseCode({ title: refusal });
       return;
     }
     isLocked.current = !isContinuous;
@@ -57,8 +57,9 @@ export function useScan(options) {
     isLocked.current = true;
     setFailure(null);
     mutate(value, {
-      onSuccess: accept,
-      onError: error => refuse(describeFailure(error, () => submitCode(value))),
+      onSuccess: acceptResult,
+      onError: error =>
+        refuseCode(describeFailure(error, () => submitCode(value))),
     });
   }
 

@@ -15,14 +15,14 @@ export function useShareFile() {
       shareContent(file);
     },
     onError: (error, request) => {
-      function retry() {
+      function retryDownload() {
         hideToast();
         download.mutate(request);
       }
       showErrorToast({
         title: t('documents.downloadFailed'),
         description: describeError(error).title,
-        onRetry: error.isRetryable ? retry : null,
+        onRetry: error.isRetryable ? retryDownload : null,
       });
     },
   });

@@ -3,7 +3,7 @@ import { panBy, UNZOOMED, zoomAt } from './zoom';
 const FRAME = { width: 400, height: 600 };
 const CENTER = { x: 200, y: 300 };
 
-test('zooming keeps the content under the fingers in place', () => {
+test('zooming keeps the focal point fixed', () => {
   expect(zoomAt(UNZOOMED, 2, { x: 300, y: 300 }, FRAME)).toEqual({
     scale: 2,
     x: -100,
@@ -11,7 +11,7 @@ test('zooming keeps the content under the fingers in place', () => {
   });
 });
 
-test('zooming stops at five times', () => {
+test('the scale is limited to 5', () => {
   expect(zoomAt(UNZOOMED, 40, CENTER, FRAME).scale).toBe(5);
 });
 

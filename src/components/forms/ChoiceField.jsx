@@ -16,7 +16,7 @@ export function ChoiceField({
 }) {
   const { field, fieldState } = useChoiceField({ control, name, isRequired });
 
-  function select(value) {
+  function selectValue(value) {
     field.onChange(value === field.value && !isRequired ? null : value);
   }
 
@@ -40,7 +40,7 @@ export function ChoiceField({
             label={option.label}
             isSelected={option.value === field.value}
             disabled={disabled}
-            onPress={() => select(option.value)}
+            onPress={() => selectValue(option.value)}
           />
         ))}
       </Row>

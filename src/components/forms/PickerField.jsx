@@ -43,7 +43,7 @@ export function PickerField({
   const text = field.value ? getText(field.value) : null;
   const canClear = Boolean(text) && !isRequired && !disabled;
 
-  function select(value) {
+  function selectValue(value) {
     setIsOpen(false);
     field.onChange(value);
     onChange?.(value);
@@ -81,7 +81,7 @@ export function PickerField({
           <IconButton
             icon={X}
             label={t('common.clearField', { label })}
-            onPress={() => select(null)}
+            onPress={() => selectValue(null)}
           />
         )}
       </View>
@@ -89,7 +89,7 @@ export function PickerField({
         renderPicker({
           title: label,
           value: field.value,
-          onSelect: select,
+          onSelect: selectValue,
           onClose: () => setIsOpen(false),
         })}
     </Field>

@@ -37,7 +37,7 @@ export function PhotoField({ control, name, maxCount = MAX_PHOTO_COUNT }) {
     return error && `${describeError(error).title}. ${t(`photos.${hintKey}`)}`;
   }
 
-  function validate(photos = NO_PHOTOS) {
+  function validatePhotos(photos = NO_PHOTOS) {
     return (
       photos.every(photo => photo.key) ||
       (describeFailure(photos) ?? t('photos.waitForUploads'))
@@ -47,7 +47,7 @@ export function PhotoField({ control, name, maxCount = MAX_PHOTO_COUNT }) {
   const { field, fieldState } = useController({
     control,
     name,
-    rules: { validate },
+    rules: { validate: validatePhotos },
   });
   const photos = field.value ?? NO_PHOTOS;
   const uploads = usePhotoUploads({ value: photos, onChange: field.onChange });

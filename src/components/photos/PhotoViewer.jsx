@@ -22,7 +22,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }) {
   const index = Math.min(chosenIndex, lastIndex);
   const photo = photos[index];
 
-  function moveBy(step) {
+  function shiftPhotoIndex(step) {
     setChosenIndex(Math.max(0, Math.min(index + step, lastIndex)));
   }
 
@@ -41,7 +41,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }) {
           {t('photos.position', { number: index + 1, total: photos.length })}
         </AppText>
       </Row>
-      <ZoomView key={index} onSwipe={moveBy}>
+      <ZoomView key={index} onSwipe={shiftPhotoIndex}>
         <PhotoImage photo={photo} />
       </ZoomView>
       <Row gap="none" style={styles.bar}>
@@ -50,7 +50,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }) {
             icon={ChevronLeft}
             label={t('photos.previous')}
             disabled={index === 0}
-            onPress={() => moveBy(-1)}
+            onPress={() => shiftPhotoIndex(-1)}
           />
         )}
         <AppText
@@ -66,7 +66,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }) {
             icon={ChevronRight}
             label={t('photos.next')}
             disabled={index === lastIndex}
-            onPress={() => moveBy(1)}
+            onPress={() => shiftPhotoIndex(1)}
           />
         )}
       </Row>

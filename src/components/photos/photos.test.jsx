@@ -74,7 +74,7 @@ describe('PhotoField', () => {
     expect(onSubmit).toHaveBeenCalledWith(['key-1']);
   });
 
-  test('a refused file says why, and blocks the form', async () => {
+  test('a refused file blocks the form with its error', async () => {
     server.onPost('/media').reply(422, { code: 'invalid_image' });
     const { onSubmit } = renderForm();
     await press('Galeriden seç');
@@ -105,7 +105,7 @@ describe('PhotoField', () => {
     expect(screen.queryByRole('button', { name: 'Galeriden seç' })).toBeNull();
   });
 
-  test('a denied camera says where to allow it', async () => {
+  test('a denied camera permission shows the settings hint', async () => {
     const { services } = renderForm();
     services.photos.takePhoto.mockRejectedValue({ code: 'camera_denied' });
     await press('Kamera ile çek');
@@ -138,7 +138,7 @@ describe('PhotoGallery', () => {
     expect(screen.getByText('Dönüş')).toBeOnTheScreen();
   });
 
-  test('the viewer says when a photo cannot be loaded', async () => {
+  test('the viewer shows an error for a photo that fails to load', async () => {
     renderGallery();
     await press('Fotoğraf 1');
 

@@ -23,7 +23,7 @@ function replyWithProduct(changes) {
     .reply(200, { refType: 'product', refId: product.id, product });
 }
 
-async function scanWith(buttonName) {
+async function scanFromButton(buttonName) {
   await userEvent.press(
     await screen.findByRole('button', { name: buttonName }),
   );
@@ -48,7 +48,7 @@ function renderLines(pickerParams) {
 test('a scanned product becomes a line', async () => {
   replyWithProduct();
   renderLines();
-  await scanWith('QR okutarak ekle');
+  await scanFromButton('QR okutarak ekle');
 
   expect(await screen.findByText('DKP Sac')).toBeOnTheScreen();
   expect(screen.queryByTestId('camera')).toBeNull();
@@ -57,7 +57,7 @@ test('a scanned product becomes a line', async () => {
 test('an inactive product is refused', async () => {
   replyWithProduct({ active: false });
   renderLines();
-  await scanWith('QR okutarak ekle');
+  await scanFromButton('QR okutarak ekle');
 
   expect(await screen.findByText('Bu ürün pasif, seçilemez')).toBeOnTheScreen();
 });
@@ -65,7 +65,7 @@ test('an inactive product is refused', async () => {
 test("a product outside the picker's types is refused", async () => {
   replyWithProduct();
   renderLines({ type: ['finished'] });
-  await scanWith('QR okutarak ekle');
+  await scanFromButton('QR okutarak ekle');
 
   expect(await screen.findByText(/seçilemez: Hammadde/)).toBeOnTheScreen();
 });
@@ -73,7 +73,7 @@ test("a product outside the picker's types is refused", async () => {
 test('a code of another kind of record names both kinds', async () => {
   server.onGet('/scan').reply(200, { refType: 'machine', refId: 'machine-1' });
   renderLines();
-  await scanWith('QR okutarak ekle');
+  await scanFromButton('QR okutarak ekle');
 
   expect(
     await screen.findByText('Okutulan: makine. Burada beklenen: ürün.'),
@@ -85,7 +85,7 @@ test('the product picker selects by scanning', async () => {
   replyWithProduct();
   server.onGet('/lookups/products').reply(200, buildPage([]));
   renderScreen(() => <ProductPicker onSelect={onSelect} onClose={() => {}} />);
-  await scanWith('QR okut');
+  await scanFromButton('QR okut');
   await screen.findByText('Seçilebilecek ürün yok');
 
   expect(onSelect.mock.calls).toEqual([[PRODUCT]]);
@@ -97,7 +97,7 @@ test('a search field opens the scanned record', async () => {
   }
   replyWithProduct();
   renderScreen(List, { otherRoutes: ['ProductDetail'] });
-  await scanWith('QR okut');
+  await scanFromButton('QR okut');
 
   expect(await screen.findByText('route: ProductDetail')).toBeOnTheScreen();
 });

@@ -24,7 +24,7 @@ export function ConfirmSheet({
   children,
 }) {
   const { t } = useTranslation();
-  const close = () => !save?.isPending && onClose();
+  const closeUnlessPending = () => !save?.isPending && onClose();
 
   // An earlier toast would cover the effects that the user is asked to confirm.
   useEffect(() => {
@@ -34,14 +34,14 @@ export function ConfirmSheet({
   return (
     <Sheet
       title={title}
-      onClose={close}
+      onClose={closeUnlessPending}
       footer={
         <>
           <Button
             fill
             variant="secondary"
             label={t('common.dismiss')}
-            onPress={close}
+            onPress={closeUnlessPending}
           />
           <Button
             fill

@@ -44,7 +44,7 @@ test('the ledger ends with the brought-forward balance', async () => {
   expect(screen.getByText('9.687,58 (A)')).toBeOnTheScreen();
 });
 
-test('an account that we owe offers money out first', async () => {
+test('an account with a credit balance offers money out first', async () => {
   renderDetail();
 
   expect(

@@ -71,7 +71,7 @@ test('an error names its row, column and value, and blocks the import', async ()
   expect(screen.getByRole('button', { name: 'İçe aktar' })).toBeDisabled();
 });
 
-test('giving a field to another column takes it from the first', async () => {
+test('mapping a field to another column unmaps the first', async () => {
   server.onPost('/imports/products').reply(200, REPORT);
   await pickFile();
 

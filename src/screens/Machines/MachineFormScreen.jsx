@@ -145,7 +145,7 @@ function StatusControl({ control, initialStatus, records }) {
   );
 }
 
-/** Returns what saving status does to the records that keep the machine down. */
+/** Returns what saving status does to the machine's downtime records. */
 function listStatusEffects(status, records) {
   const hasKind = kind => records.some(record => record.kind === kind);
   return [

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
-import { PagedList } from '../../components/PagedList';
-import { SearchField } from '../../components/SearchField';
+import { SearchableList } from '../../components/SearchableList';
 import { StatusChip } from '../../components/StatusChip';
 import { useAccess } from '../../hooks/useAccess';
 import { useMembers } from '../../hooks/useMembers';
@@ -15,11 +14,10 @@ export function MemberList({ action }) {
   const search = useSearch();
   const query = useMembers({ search: search.term });
   return (
-    <PagedList
+    <SearchableList
       query={query}
-      filters={
-        <SearchField search={search} placeholder={t('members.search')} />
-      }
+      search={search}
+      searchPlaceholder={t('members.search')}
       // The admin is always listed, so only a search can empty the list.
       isFiltered
       action={action}

@@ -72,7 +72,7 @@ describe('the members screen', () => {
     await expectText('Operatör');
   });
 
-  test('revokes an invite after asking', async () => {
+  test('revokes an invite after a confirmation', async () => {
     server.onPost('/invites/invite-1/revoke').reply(200, INVITE);
     await press(/Davetler/, 'tab');
     await press('Daveti geri al');
@@ -115,7 +115,7 @@ describe('the member form', () => {
     });
   });
 
-  test('deactivates the member after asking', async () => {
+  test('deactivates the member after a confirmation', async () => {
     renderForm();
     server.onPatch('/members/member-2').reply(200, OPERATOR);
     await press('Pasife al');
@@ -187,7 +187,7 @@ test('a new company becomes the current one', async () => {
   );
 });
 
-test('joining with a revoked invite says so', async () => {
+test('joining with a revoked invite shows an error', async () => {
   server.onPost().reply(409, { code: 'invite_not_pending' });
   renderScreen(JoinScreen, { params: { invite: INVITE } });
   await press('Katıl');

@@ -62,7 +62,7 @@ function WorkOrderRow({ workOrder, onPress }) {
   );
 }
 
-/** Renders children(items) of a paged query. The section is hidden while it has nothing to say. */
+/** Renders children(items) of a paged query. The section is hidden while it is empty. */
 function DocumentSection({ title, query, children }) {
   const { t } = useTranslation();
   if (query.isError && !query.data) {

@@ -4,9 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DocumentCard } from '../../components/DocumentCard';
 import { FilterChips } from '../../components/FilterChips';
-import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
+import { SearchableList } from '../../components/SearchableList';
 import { TabBar } from '../../components/TabBar';
 import { useOrders } from '../../hooks/useOrders';
 import { useSearch } from '../../hooks/useSearch';
@@ -45,22 +44,21 @@ export function OrderListScreen({ navigation, route }) {
       title={t('modules.orders')}
       tabBar={<TabBar tabs={tabs} value={tab} onChange={setTab} />}
     >
-      <PagedList
+      <SearchableList
         query={query}
         variant="cards"
-        filters={
-          <>
-            <SearchField search={search} placeholder={t('orders.search')} />
-            {isPendingTab && (
-              <FilterChips
-                options={filterOptions}
-                value={filter}
-                onChange={setFilter}
-              />
-            )}
-          </>
+        search={search}
+        searchPlaceholder={t('orders.search')}
+        chips={
+          isPendingTab && (
+            <FilterChips
+              options={filterOptions}
+              value={filter}
+              onChange={setFilter}
+            />
+          )
         }
-        isFiltered={Boolean(search.term) || (isPendingTab && filter !== 'all')}
+        isFiltered={isPendingTab && filter !== 'all'}
         emptyState={{
           icon: ClipboardList,
           badgeIcon: Plus,

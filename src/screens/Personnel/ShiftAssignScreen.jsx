@@ -36,7 +36,7 @@ export function ShiftAssignScreen({ navigation, route }) {
   const { t } = useTranslation();
   const templateQuery = useShiftTemplates();
 
-  function finish({ createdIds }) {
+  function handleAssigned({ createdIds }) {
     showSuccessToast(
       t('personnel.assign.done', { shiftCount: createdIds.length }),
     );
@@ -53,7 +53,7 @@ export function ShiftAssignScreen({ navigation, route }) {
           <AssignForm
             {...route.params}
             templates={templates.filter(template => template.active)}
-            onSuccess={finish}
+            onSuccess={handleAssigned}
           />
         )}
       </QueryContent>

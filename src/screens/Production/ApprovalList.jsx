@@ -22,7 +22,7 @@ export function ApprovalList() {
   const [approvingId, setApprovingId] = useState(null);
   const [rejectedEntry, setRejectedEntry] = useState(null);
 
-  function approve(entry) {
+  function approveEntry(entry) {
     if (!approval.isPending) {
       setApprovingId(entry.id);
       approval.submit(entry.id);
@@ -38,7 +38,7 @@ export function ApprovalList() {
           <ApprovalCard
             entry={entry}
             isApproving={approval.isPending && entry.id === approvingId}
-            onApprove={() => approve(entry)}
+            onApprove={() => approveEntry(entry)}
             onReject={() => setRejectedEntry(entry)}
           />
         )}

@@ -31,11 +31,11 @@ export function ApprovalSelection({ onFinish }) {
   const [tappedIds, setTappedIds] = useState([]);
   const [confirmingIds, setConfirmingIds] = useState(null);
   const pendingIds = query.data?.map(entry => entry.id) ?? [];
-  // An entry that another member settles meanwhile drops out of the selection.
+  // An entry that another member settles meanwhile is removed from the selection.
   const selectedIds = pendingIds.filter(id => tappedIds.includes(id));
   const count = selectedIds.length;
 
-  function toggle(id) {
+  function toggleEntry(id) {
     if (selectedIds.includes(id)) {
       setTappedIds(selectedIds.filter(selectedId => selectedId !== id));
     } else if (count < MAX_APPROVAL_COUNT) {
@@ -62,7 +62,7 @@ export function ApprovalSelection({ onFinish }) {
           <SelectableEntry
             entry={entry}
             isSelected={selectedIds.includes(entry.id)}
-            onPress={() => toggle(entry.id)}
+            onPress={() => toggleEntry(entry.id)}
           />
         )}
       />

@@ -102,7 +102,7 @@ export function ReverseSheet({ entry, onClose }) {
   const [confirmedEffects, setConfirmedEffects] = useState([]);
   const save = useEntryAction(entry.id, 'reverse');
 
-  function submit(values) {
+  function submitReversal(values) {
     setConfirmedEffects(entry.nextEffects);
     save.submit(values);
   }
@@ -127,7 +127,7 @@ export function ReverseSheet({ entry, onClose }) {
       title={t('production.entry.reverseTitle')}
       confirmLabel={t('common.reverse')}
       isDestructive
-      save={{ ...save, submit }}
+      save={{ ...save, submit: submitReversal }}
       onClose={onClose}
     >
       <StockEffects

@@ -73,7 +73,7 @@ function CardContent({ card }) {
   });
   const { machine } = card;
 
-  function submit() {
+  function submitEntry() {
     const isEmpty = form
       .getValues(['goodQty', 'scrapQty'])
       .every(qty => qty === null || qty === '0');
@@ -91,7 +91,7 @@ function CardContent({ card }) {
           form={form}
           save={save}
           submitLabel={t('production.entry.submit')}
-          onSubmit={submit}
+          onSubmit={submitEntry}
           extraButton={<StartPauseButton card={card} />}
         >
           <CardSummary card={card} />

@@ -123,7 +123,7 @@ describe('operation card', () => {
     expect(server.history.post).toEqual([]);
   });
 
-  test('the remaining quantity leaves out pending entries', async () => {
+  test('the remaining quantity excludes pending entries', async () => {
     renderCard({ goodQty: '3', pendingQty: '4' });
     await press('Kalanın tümü');
 
@@ -208,14 +208,14 @@ describe('work order', () => {
   const renderDetail = values =>
     renderRecord(WorkOrderDetailScreen, '/work-orders', buildWorkOrder(values));
 
-  test('the detail shows what is short', async () => {
+  test('the detail shows the material shortage', async () => {
     renderDetail();
 
     await expectText('8 eksik');
     await expectText('Eldeki malzemeyle 6 adet üretilebilir');
   });
 
-  test('an approved entry takes cancellation off the menu', async () => {
+  test('an approved entry removes cancellation from the menu', async () => {
     renderDetail({ hasApprovedEntries: true });
     await press('Diğer işlemler');
 

@@ -11,7 +11,7 @@ import { ProductIdentityFields } from '../../components/forms/ProductIdentityFie
 import { SuggestionChips } from '../../components/forms/SuggestionChips';
 import { SwitchField } from '../../components/forms/SwitchField';
 import { TextField } from '../../components/forms/TextField';
-import { FreshQueryContent } from '../../components/FreshQueryContent';
+import { WithEditedRecord } from '../../components/forms/WithEditedRecord';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
@@ -28,16 +28,10 @@ export function ProductFormScreen({ route }) {
   const id = route.params?.id;
   return (
     <Screen title={t(id ? 'products.edit' : 'pickers.newProduct')}>
-      {id ? <SavedProductForm id={id} /> : <ProductForm />}
+      <WithEditedRecord id={id} useRecord={useProduct}>
+        {product => <ProductForm product={product} />}
+      </WithEditedRecord>
     </Screen>
-  );
-}
-
-function SavedProductForm({ id }) {
-  return (
-    <FreshQueryContent query={useProduct(id)}>
-      {product => <ProductForm product={product} />}
-    </FreshQueryContent>
   );
 }
 

@@ -14,9 +14,8 @@ import { FilterChips } from '../../components/FilterChips';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { MenuChip } from '../../components/MenuChip';
-import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
+import { SearchableList } from '../../components/SearchableList';
 import { HeaderMenu } from '../../components/sheets/MenuSheet';
 import { StatusChip } from '../../components/StatusChip';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
@@ -45,29 +44,25 @@ export function ProductListScreen({ navigation }) {
       title={t('modules.products')}
       actions={<ListActions filters={filters} hasLabels={hasLabels} />}
     >
-      <PagedList
+      <SearchableList
         query={query}
-        filters={
-          <>
-            <SearchField
-              search={search}
-              placeholder={t('pickers.productSearch')}
-              canScan
+        search={search}
+        searchPlaceholder={t('pickers.productSearch')}
+        canScan
+        chips={
+          <FilterChips
+            options={statusOptions}
+            value={active}
+            onChange={setActive}
+          >
+            <MenuChip
+              title={t('products.category')}
+              allLabel={t('products.allCategories')}
+              options={categories.map(value => ({ value, label: value }))}
+              value={category}
+              onChange={setCategory}
             />
-            <FilterChips
-              options={statusOptions}
-              value={active}
-              onChange={setActive}
-            >
-              <MenuChip
-                title={t('products.category')}
-                allLabel={t('products.allCategories')}
-                options={categories.map(value => ({ value, label: value }))}
-                value={category}
-                onChange={setCategory}
-              />
-            </FilterChips>
-          </>
+          </FilterChips>
         }
         isFiltered={isFiltered}
         emptyState={{

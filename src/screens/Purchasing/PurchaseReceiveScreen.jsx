@@ -110,7 +110,7 @@ function ReceiptForm({ order: liveOrder, isFull, scan }) {
     form.clearErrors('lines');
   }
 
-  function submit() {
+  function submitReceipt() {
     if (hasEnteredQty(form.getValues('lines'))) {
       save.submit();
     } else {
@@ -133,7 +133,7 @@ function ReceiptForm({ order: liveOrder, isFull, scan }) {
       form={form}
       save={save}
       submitLabel={t('deliveries.receive')}
-      onSubmit={submit}
+      onSubmit={submitReceipt}
       summary={<ReceiptEffect control={form.control} order={order} />}
     >
       <Section

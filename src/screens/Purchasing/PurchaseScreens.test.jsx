@@ -111,7 +111,7 @@ describe('receipt', () => {
     ]);
   });
 
-  test('a raise lapses when the quantity is corrected', async () => {
+  test('an accepted raise is discarded when the quantity is corrected', async () => {
     renderPurchase(PurchaseReceiveScreen);
     await enterText(QTY_FIELD, '635');
     await press('Siparişi artır: 675 kg');

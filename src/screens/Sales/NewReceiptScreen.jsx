@@ -92,7 +92,7 @@ function NewReceiptForm({ order, warehouses, defaultWarehouseId }) {
     onError: error => error.details?.fields && setValuesToPost(null),
   });
 
-  function submit(postNow) {
+  function submitReceipt(postNow) {
     form.setValue('postNow', postNow);
     save.submit();
   }
@@ -110,7 +110,7 @@ function NewReceiptForm({ order, warehouses, defaultWarehouseId }) {
             variant="secondary"
             label={t('sales.saveDraft')}
             disabled={save.isPending}
-            onPress={() => submit(false)}
+            onPress={() => submitReceipt(false)}
           />
         }
       >
@@ -127,7 +127,7 @@ function NewReceiptForm({ order, warehouses, defaultWarehouseId }) {
           }
           effects={buildFormEffects(valuesToPost)}
           save={save}
-          onConfirm={() => submit(true)}
+          onConfirm={() => submitReceipt(true)}
           onClose={() => {
             setValuesToPost(null);
             save.reset();

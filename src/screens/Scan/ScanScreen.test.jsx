@@ -129,7 +129,7 @@ test('without the server, a QR value still opens its record', async () => {
   expect(await screen.findByText('route: ProductDetail')).toBeOnTheScreen();
 });
 
-test('a failed request can be retried', async () => {
+test('a failed lookup can be retried', async () => {
   server.onGet('/scan').networkErrorOnce();
   server.onGet('/scan').reply(200, PRODUCT_RESULT);
   renderScan();
@@ -140,7 +140,7 @@ test('a failed request can be retried', async () => {
   expect(await screen.findByText('route: ProductDetail')).toBeOnTheScreen();
 });
 
-test('several codes in view ask the user to come closer', () => {
+test('several codes in one frame show the ambiguity hint', () => {
   renderScan();
   act(() => getCamera().props.onAmbiguousRead());
 
@@ -168,7 +168,7 @@ test.each([
   expect(server.history.get[0].params.value).toBe('HM-001');
 });
 
-test('a camera that fails gives way to manual entry', () => {
+test('a camera failure falls back to manual entry', () => {
   renderScan();
   act(() => getCamera().props.onError(new Error('camera is in use')));
 
