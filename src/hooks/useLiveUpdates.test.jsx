@@ -2,8 +2,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { EventEmitter } from 'events';
 import { AppState, Text } from 'react-native';
 import { io } from 'socket.io-client';
+import { createFakeServices } from '../../jest/fakeServices';
 import { renderScreen, server } from '../../jest/renderScreen';
 import { client } from '../api/client';
+import { createQueryClient } from '../api/queryClient';
 import { pushService } from '../services/pushService';
 import { selectMember, useSessionStore } from '../store/sessionStore';
 import { useApiQuery } from './useApiQuery';
@@ -78,6 +80,25 @@ test('50 events refetch each dependent query once, and no other', async () => {
     1, 1, 0,
   ]);
 });
+
+test.each(['connect', 'connect_error'])(
+  'the first read is sent only after %s',
+  async event => {
+    const { cacheStorage } = createFakeServices();
+    const queryFn = jest.fn(async () => 'response');
+    const read = createQueryClient(cacheStorage, 'scope').fetchQuery({
+      queryKey: ['stock'],
+      queryFn,
+      gcTime: Infinity,
+    });
+    await act(() => new Promise(setImmediate));
+    expect(queryFn).not.toHaveBeenCalled();
+
+    socket.emit(event);
+
+    expect(await read).toBe('response');
+  },
+);
 
 test('the first connection repeats no read', async () => {
   socket.emit('connect');
