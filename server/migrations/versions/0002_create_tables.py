@@ -1096,24 +1096,24 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_stock_movements_company_id_type_created_at_id"),
+        op.f("ix_stock_movements_company_id_type_created_at_id_warehouse_id"),
         "stock_movements",
-        ["company_id", "type", "created_at", "id"],
+        ["company_id", "type", "created_at", "id", "warehouse_id"],
         unique=False,
     )
     op.create_index(
-        op.f("ix_stock_movements_product_id_created_at_id"),
+        op.f("ix_stock_movements_product_id_created_at_id_type_warehouse_id"),
         "stock_movements",
-        ["product_id", "created_at", "id"],
+        ["product_id", "created_at", "id", "type", "warehouse_id"],
         unique=False,
     )
     op.create_index(
         op.f("ix_stock_movements_source_id"), "stock_movements", ["source_id"], unique=False
     )
     op.create_index(
-        op.f("ix_stock_movements_warehouse_id_created_at_id"),
+        op.f("ix_stock_movements_warehouse_id_created_at_id_type"),
         "stock_movements",
-        ["warehouse_id", "created_at", "id"],
+        ["warehouse_id", "created_at", "id", "type"],
         unique=False,
     )
     op.create_table(

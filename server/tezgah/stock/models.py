@@ -63,9 +63,10 @@ class StockMovement(CompanyRecord):
         company_foreign_key("member_id", "members"),
         company_foreign_key("reverses_id", "stock_movements"),
         Index(None, "company_id", "created_at", "id"),
-        Index(None, "product_id", "created_at", "id"),
-        Index(None, "warehouse_id", "created_at", "id"),
-        Index(None, "company_id", "type", "created_at", "id"),
+        # The columns after id let a scan apply a second filter without reading the table.
+        Index(None, "product_id", "created_at", "id", "type", "warehouse_id"),
+        Index(None, "warehouse_id", "created_at", "id", "type"),
+        Index(None, "company_id", "type", "created_at", "id", "warehouse_id"),
         Index(None, "source_id"),
         CheckConstraint("qty <> 0", name="non_zero_qty"),
     )
