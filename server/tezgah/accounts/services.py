@@ -15,6 +15,8 @@ from tezgah.core.search import match_search
 from tezgah.core.transaction import mark_changed
 from tezgah.extensions import db
 
+ACCOUNT_SORT_KEYS = (Account.name, Account.id)
+
 
 class BalanceSide(StrEnum):
     RECEIVABLE = "receivable"
@@ -34,7 +36,7 @@ def select_accounts(
 
 
 def list_accounts(page: PageRequest, **filters: Any) -> Page[Account]:
-    return paginate(select_accounts(**filters), page, [Account.name, Account.id])
+    return paginate(select_accounts(**filters), page, ACCOUNT_SORT_KEYS)
 
 
 def list_selectable_accounts(

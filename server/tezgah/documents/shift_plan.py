@@ -10,9 +10,8 @@ from tezgah.documents.blocks import TableColumn, Text, TextStyle
 from tezgah.documents.formats import format_date
 from tezgah.documents.rendering import render_document
 from tezgah.exports.files import GeneratedFile
-from tezgah.exports.workbook import iterate_pages
 from tezgah.shifts.models import ShiftAssignment
-from tezgah.shifts.queries import PlanRow, list_plan_rows
+from tezgah.shifts.queries import PlanRow, list_all_plan_rows
 
 _WEEKDAY_NAMES = ("Pazartesi", "Salı", "Çarşamba", "Perşembe", "Cuma", "Cumartesi", "Pazar")
 
@@ -24,7 +23,7 @@ def render_shift_plan(week_start: date) -> GeneratedFile:
         *(TableColumn(f"{_WEEKDAY_NAMES[day.weekday()]} {day:%d.%m}") for day in days),
         TableColumn("Saat", 14, is_numeric=True),
     ]
-    rows = [_build_row(row, days) for row in iterate_pages(list_plan_rows, week_start=week_start)]
+    rows = [_build_row(row, days) for row in list_all_plan_rows(week_start)]
     table = blocks.Table(columns, rows, has_grid=True)
     period = f"{format_date(days[0])} – {format_date(days[-1])}"
     return render_document("Vardiya Planı", period, [table], is_landscape=True)

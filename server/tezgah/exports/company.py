@@ -1,19 +1,33 @@
 """All of a company's data: one sheet for each table, so that a new table cannot be forgotten."""
 
-from collections.abc import Iterator
 from operator import itemgetter
 from typing import Any
 
-from sqlalchemy import ARRAY, Boolean, Column, Date, DateTime, Enum, Integer, Numeric, Table, select
+from sqlalchemy import (
+    ARRAY,
+    Boolean,
+    Column,
+    ColumnElement,
+    Date,
+    DateTime,
+    Enum,
+    Integer,
+    Numeric,
+    Table,
+    Text,
+    select,
+)
 
 from tezgah.core.clock import get_business_date
 from tezgah.core.context import get_company_id, get_member
 from tezgah.core.decimals import MONEY_PLACES
+from tezgah.exports.cells import CellType
 from tezgah.exports.company_headers import COLUMN_HEADERS, SHEET_NAMES
 from tezgah.exports.files import GeneratedFile
 from tezgah.exports.labels import VALUE_LABELS
+from tezgah.exports.rows import check_row_count, stream_rows
 from tezgah.exports.snapshot import begin_snapshot
-from tezgah.exports.workbook import BATCH_SIZE, CellType, SheetColumn, SheetData, write_workbook
+from tezgah.exports.workbook import SheetColumn, SheetData, write_workbook
 from tezgah.extensions import db
 
 # The server's own bookkeeping, and the members' personal inboxes, are left out.
@@ -36,15 +50,20 @@ def export_company() -> GeneratedFile:
     begin_snapshot()
     names = dict.fromkeys([*SHEET_NAMES, *db.metadata.tables])
     tables = [db.metadata.tables[name] for name in names if name not in _OMITTED_TABLES]
-    sheets = (
-        _build_sheet(table) for table in tables if "company_id" in table.c or _is_company(table)
+    tables = [table for table in tables if "company_id" in table.c or _is_company(table)]
+    check_row_count(
+        (select(table).where(_match_company(table)) for table in tables), "company_export_too_large"
     )
     title = f"Tüm Veriler {get_business_date():%d.%m.%Y} {get_member().company.name}"
-    return write_workbook(title, sheets)
+    return write_workbook(title, map(_build_sheet, tables))
 
 
 def _is_company(table: Table) -> bool:
     return table.name == "companies"
+
+
+def _match_company(table: Table) -> ColumnElement[bool]:
+    return table.c["id" if _is_company(table) else "company_id"] == get_company_id()
 
 
 def _build_sheet(table: Table) -> SheetData:
@@ -61,7 +80,8 @@ def _build_sheet(table: Table) -> SheetData:
         if column.name != "id" and not column.name.endswith("_id"):
             values.append((header, column))
             continue
-        ids.append((f"{header} Kimliği", column))
+        # As text, since parsing each id as a UUID would take longer than writing it.
+        ids.append((f"{header} Kimliği", column.cast(Text)))
         if (label := _find_label_column(column)) is not None:
             source = source.outerjoin(label.table, label.table.c.id == column)
             values.append((header, label))
@@ -70,13 +90,13 @@ def _build_sheet(table: Table) -> SheetData:
     statement = (
         select(*(column.label(f"value_{index}") for index, (_, column) in enumerate(selected)))
         .select_from(source)
-        .where(table.c["id" if _is_company(table) else "company_id"] == get_company_id())
+        .where(_match_company(table))
         .order_by(*(table.c[name] for name in ("created_at", "position") if name in table.c))
     )
     return SheetData(
         SHEET_NAMES.get(table.name, table.name),
         [_build_column(index, *item) for index, item in enumerate(selected)],
-        _stream_rows(statement),
+        stream_rows(statement),
     )
 
 
@@ -88,7 +108,7 @@ def _find_label_column(column: Column[Any]) -> Any:
     return None
 
 
-def _build_column(index: int, header: str, column: Column[Any]) -> SheetColumn:
+def _build_column(index: int, header: str, column: ColumnElement[Any]) -> SheetColumn:
     get_value = itemgetter(index)
     match column.type:
         case Enum() | Boolean():
@@ -104,7 +124,3 @@ def _build_column(index: int, header: str, column: Column[Any]) -> SheetColumn:
         case Numeric() | Integer():
             return SheetColumn(header, get_value, CellType.QUANTITY)
     return SheetColumn(header, get_value, width=24)
-
-
-def _stream_rows(statement: Any) -> Iterator[Any]:
-    yield from db.session.execute(statement.execution_options(yield_per=BATCH_SIZE))

@@ -9,11 +9,12 @@ from uuid import UUID
 from tezgah.accounts.ledger import LEDGER_ORDER, get_brought_forward, select_ledger_entries
 from tezgah.accounts.models import Account, LedgerEntry
 from tezgah.core.records import get_record
+from tezgah.exports.cells import CellType
 from tezgah.exports.files import GeneratedFile
 from tezgah.exports.labels import VALUE_LABELS
+from tezgah.exports.rows import check_row_count, stream_rows
 from tezgah.exports.snapshot import begin_snapshot
-from tezgah.exports.workbook import BATCH_SIZE, CellType, SheetColumn, SheetData, write_workbook
-from tezgah.extensions import db
+from tezgah.exports.workbook import SheetColumn, SheetData, write_workbook
 
 LEDGER_COLUMNS = (
     SheetColumn("Tarih", "date", CellType.DATE, width=12),
@@ -40,6 +41,7 @@ class StatementLine:
 def export_ledger(account_id: UUID, **date_range: datetime.date) -> GeneratedFile:
     begin_snapshot()
     account = get_record(Account, account_id)
+    check_row_count([select_ledger_entries(account_id, **date_range)])
     sheet = SheetData("Ekstre", LEDGER_COLUMNS, iterate_statement(account_id, **date_range))
     return write_workbook(f"Ekstre {account.name}", [sheet])
 
@@ -52,7 +54,7 @@ def iterate_statement(
     if from_date:
         yield StatementLine(from_date, "Devir", balance)
     statement = select_ledger_entries(account_id, from_date, to_date).order_by(*LEDGER_ORDER)
-    for entry in db.session.scalars(statement.execution_options(yield_per=BATCH_SIZE)):
+    for entry in stream_rows(statement):
         balance += entry.amount
         yield _build_line(entry, balance)
 

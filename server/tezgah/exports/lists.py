@@ -5,18 +5,20 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import SQLColumnExpression, Uuid, select
 
-from tezgah.accounts.services import list_accounts
+from tezgah.accounts.services import ACCOUNT_SORT_KEYS, select_accounts
 from tezgah.core.clock import get_business_date
 from tezgah.core.decimals import ZERO
+from tezgah.exports.cells import CellType
 from tezgah.exports.files import GeneratedFile
 from tezgah.exports.labels import VALUE_LABELS
-from tezgah.exports.workbook import CellType, SheetColumn, SheetData, iterate_pages, write_workbook
+from tezgah.exports.rows import AnySelect, check_row_count, stream_rows
+from tezgah.exports.workbook import SheetColumn, SheetData, write_workbook
 from tezgah.extensions import db
-from tezgah.products.services import list_products
-from tezgah.purchasing.queries import list_purchases
-from tezgah.stock.queries import list_movements, list_stock
+from tezgah.products.services import PRODUCT_SORT_KEYS, select_products
+from tezgah.purchasing.queries import PURCHASE_SORT_KEYS, select_purchases
+from tezgah.stock.queries import MOVEMENT_SORT_KEYS, STOCK_SORT_KEYS, select_movements, select_stock
 from tezgah.warehouses.models import Warehouse
 
 # The product import recognises these headers, so the file imports back as it is.
@@ -79,14 +81,8 @@ PURCHASE_COLUMNS = (
 )
 
 
-def export_list(name: str, columns: Sequence[SheetColumn], rows: Iterable[Any]) -> GeneratedFile:
-    """Write a workbook of one sheet, in a file called name and today's date."""
-    title = f"{name} {get_business_date():%d.%m.%Y}"
-    return write_workbook(title, [SheetData(name, columns, rows)])
-
-
 def export_products(**filters: Any) -> GeneratedFile:
-    return export_list("Ürünler", PRODUCT_COLUMNS, iterate_pages(list_products, **filters))
+    return _export_list("Ürünler", PRODUCT_COLUMNS, select_products(**filters), PRODUCT_SORT_KEYS)
 
 
 def export_stock(**filters: Any) -> GeneratedFile:
@@ -99,20 +95,38 @@ def export_stock(**filters: Any) -> GeneratedFile:
         for warehouse in db.session.scalars(statement)
     ]
     columns = [*STOCK_COLUMNS, *warehouse_columns]
-    return export_list("Stok Durumu", columns, iterate_pages(list_stock, **filters))
+    return _export_list("Stok Durumu", columns, select_stock(**filters), STOCK_SORT_KEYS)
 
 
 def export_movements(**filters: Any) -> GeneratedFile:
-    movements = iterate_pages(list_movements, **filters)
-    return export_list("Stok Hareketleri", MOVEMENT_COLUMNS, movements)
+    order = [key.desc() for key in MOVEMENT_SORT_KEYS]
+    statement = select_movements(**filters)
+    # Without the list's ids, which would take as long to parse as the rest takes to write.
+    columns = [column for column in statement.selected_columns if not isinstance(column.type, Uuid)]
+    statement = statement.with_only_columns(*columns)
+    return _export_list("Stok Hareketleri", MOVEMENT_COLUMNS, statement, order)
 
 
 def export_accounts(**filters: Any) -> GeneratedFile:
-    return export_list("Cari Hesaplar", ACCOUNT_COLUMNS, iterate_pages(list_accounts, **filters))
+    statement = select_accounts(**filters)
+    return _export_list("Cari Hesaplar", ACCOUNT_COLUMNS, statement, ACCOUNT_SORT_KEYS)
 
 
 def export_purchases(**filters: Any) -> GeneratedFile:
-    return export_list("Satın Alma", PURCHASE_COLUMNS, iterate_pages(list_purchases, **filters))
+    order = [key.desc() for key in PURCHASE_SORT_KEYS]
+    return _export_list("Satın Alma", PURCHASE_COLUMNS, select_purchases(**filters), order)
+
+
+def _export_list(
+    name: str,
+    columns: Sequence[SheetColumn],
+    statement: AnySelect,
+    order: Iterable[SQLColumnExpression[Any]],
+) -> GeneratedFile:
+    """Write a workbook of one sheet, in a file called name and today's date."""
+    check_row_count([statement])
+    sheet = SheetData(name, columns, stream_rows(statement.order_by(*order)))
+    return write_workbook(f"{name} {get_business_date():%d.%m.%Y}", [sheet])
 
 
 def _build_warehouse_column(warehouse_id: UUID, name: str) -> SheetColumn:

@@ -26,7 +26,7 @@ respond_with_workbook = blueprint.response(200, FILE_SCHEMA, content_type=XLSX_T
 @blueprint.arguments(ProductQuerySchema(), location="query")
 @respond_with_workbook
 def export_products(query: dict[str, Any]) -> Response:
-    return send_generated_file(lists.export_products(**query))
+    return send_generated_file(lists.export_products(**_get_filters(query)))
 
 
 @blueprint.get("/exports/stock")
@@ -34,7 +34,7 @@ def export_products(query: dict[str, Any]) -> Response:
 @blueprint.arguments(StockQuerySchema(), location="query")
 @respond_with_workbook
 def export_stock(query: dict[str, Any]) -> Response:
-    return send_generated_file(lists.export_stock(**query))
+    return send_generated_file(lists.export_stock(**_get_filters(query)))
 
 
 @blueprint.get("/exports/movements")
@@ -42,7 +42,7 @@ def export_stock(query: dict[str, Any]) -> Response:
 @blueprint.arguments(MovementQuerySchema(), location="query")
 @respond_with_workbook
 def export_movements(query: dict[str, Any]) -> Response:
-    return send_generated_file(lists.export_movements(**query))
+    return send_generated_file(lists.export_movements(**_get_filters(query)))
 
 
 @blueprint.get("/exports/accounts")
@@ -50,7 +50,7 @@ def export_movements(query: dict[str, Any]) -> Response:
 @blueprint.arguments(AccountQuerySchema(), location="query")
 @respond_with_workbook
 def export_accounts(query: dict[str, Any]) -> Response:
-    return send_generated_file(lists.export_accounts(**query))
+    return send_generated_file(lists.export_accounts(**_get_filters(query)))
 
 
 @blueprint.get("/exports/accounts/<uuid:account_id>/ledger")
@@ -74,3 +74,7 @@ def export_purchases(query: dict[str, Any]) -> Response:
 @respond_with_workbook
 def export_company() -> Response:
     return send_generated_file(company.export_company())
+
+
+def _get_filters(list_query: dict[str, Any]) -> dict[str, Any]:
+    return {name: value for name, value in list_query.items() if name != "page"}

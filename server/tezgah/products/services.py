@@ -22,14 +22,19 @@ from tezgah.extensions import db
 from tezgah.products.critical_level import refresh_critical_flag, send_critical_alerts
 from tezgah.products.models import Product, ProductType, RecipeLine, RecipeStep
 
+PRODUCT_SORT_KEYS = (Product.name, Product.id)
 
-def list_products(
-    page: PageRequest,
+
+def list_products(page: PageRequest, **filters: Any) -> Page[Product]:
+    return paginate(select_products(**filters), page, PRODUCT_SORT_KEYS)
+
+
+def select_products(
     search: str | None = None,
     active: bool | None = None,
     category: str | None = None,
     types: Sequence[ProductType] = (),
-) -> Page[Product]:
+) -> Select[Product]:
     statement = select(Product).where(match_search(search, Product.search_text))
     if active is not None:
         statement = statement.where(Product.active == active)
@@ -37,7 +42,7 @@ def list_products(
         statement = statement.where(Product.category == category)
     if types:
         statement = statement.where(Product.type.in_(types))
-    return paginate(statement, page, [Product.name, Product.id])
+    return statement
 
 
 def list_categories() -> Sequence[str | None]:

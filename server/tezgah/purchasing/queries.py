@@ -11,6 +11,8 @@ from tezgah.deliveries.orders import select_orders
 from tezgah.extensions import db
 from tezgah.purchasing.models import PurchaseLine, PurchaseOrder, PurchaseStatus
 
+PURCHASE_SORT_KEYS = (PurchaseOrder.created_at, PurchaseOrder.id)
+
 
 def select_purchases(
     search: str | None = None,
@@ -23,8 +25,7 @@ def select_purchases(
 
 
 def list_purchases(page: PageRequest, **filters: Any) -> Page[PurchaseOrder]:
-    sort_keys = [PurchaseOrder.created_at, PurchaseOrder.id]
-    return paginate(select_purchases(**filters), page, sort_keys, descending=True)
+    return paginate(select_purchases(**filters), page, PURCHASE_SORT_KEYS, descending=True)
 
 
 def find_last_price(product_id: UUID, account_id: UUID | None = None) -> Decimal | None:

@@ -2,11 +2,13 @@
 
 from dataclasses import replace
 from datetime import date
+from types import SimpleNamespace
 from typing import Any
 
+from tezgah.exports.cells import CellType
 from tezgah.exports.files import GeneratedFile
 from tezgah.exports.labels import VALUE_LABELS
-from tezgah.exports.workbook import CellType, SheetColumn, SheetData, write_workbook
+from tezgah.exports.workbook import SheetColumn, SheetData, write_workbook
 from tezgah.products.models import UNIT_LABELS
 from tezgah.reports.aggregation import NO_KEY, Figures, ReportQuery, list_groups
 from tezgah.reports.services import Subject, add_ratios, get_report
@@ -61,12 +63,14 @@ def _build_sheet(subject: Subject, query: ReportQuery) -> SheetData:
     header = GROUP_HEADERS[query.group_by]
     group_column = SheetColumn(
         header,
-        lambda row: _get_group_label(query.group_by, row),
+        lambda row: _get_group_label(query.group_by, vars(row)),
         CellType.DATE if query.group_by == "day" else CellType.TEXT,
         width=32,
     )
     figure_columns = [column for column in FIGURE_COLUMNS if rows and column.source in rows[0]]
-    return SheetData(header, [group_column, *figure_columns], rows)
+    return SheetData(
+        header, [group_column, *figure_columns], (SimpleNamespace(**row) for row in rows)
+    )
 
 
 def _get_group_label(group_by: str, row: Figures) -> Any:

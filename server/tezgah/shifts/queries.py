@@ -4,13 +4,15 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, or_, select
+from sqlalchemy import ColumnElement, Select, or_, select
 
 from tezgah.core.clock import get_business_date, get_day_start
 from tezgah.core.pagination import Page, PageRequest, paginate
 from tezgah.extensions import db
 from tezgah.personnel.models import Person
 from tezgah.shifts.models import ShiftAssignment
+
+_PERSON_SORT_KEYS = (Person.name, Person.id)
 
 
 @dataclass(frozen=True)
@@ -41,23 +43,33 @@ def list_assignments(
 
 
 def list_plan_rows(page: PageRequest, week_start: date) -> Page[PlanRow]:
-    """One row per person who is active or has a shift in the week."""
-    assigned_ids = select(ShiftAssignment.person_id).where(match_week(week_start))
-    statement = select(Person).where(or_(Person.active, Person.id.in_(assigned_ids)))
-    persons = paginate(statement, page, [Person.name, Person.id])
+    persons = paginate(_select_planned_persons(week_start), page, _PERSON_SORT_KEYS)
+    return Page(_build_plan_rows(persons.items, week_start), persons.next_cursor)
 
+
+def list_all_plan_rows(week_start: date) -> list[PlanRow]:
+    statement = _select_planned_persons(week_start).order_by(*_PERSON_SORT_KEYS)
+    return _build_plan_rows(db.session.scalars(statement).all(), week_start)
+
+
+def _select_planned_persons(week_start: date) -> Select[Person]:
+    """Select each person who is active or has a shift in the week."""
+    assigned_ids = select(ShiftAssignment.person_id).where(match_week(week_start))
+    return select(Person).where(or_(Person.active, Person.id.in_(assigned_ids)))
+
+
+def _build_plan_rows(persons: Sequence[Person], week_start: date) -> list[PlanRow]:
     assignments = defaultdict(list)
     for assignment in db.session.scalars(
         select(ShiftAssignment)
         .where(
             match_week(week_start),
-            ShiftAssignment.person_id.in_([person.id for person in persons.items]),
+            ShiftAssignment.person_id.in_([person.id for person in persons]),
         )
         .order_by(ShiftAssignment.starts_at)
     ):
         assignments[assignment.person_id].append(assignment)
-    rows = [PlanRow(person, assignments[person.id]) for person in persons.items]
-    return Page(rows, persons.next_cursor)
+    return [PlanRow(person, assignments[person.id]) for person in persons]
 
 
 def list_current_day_shifts(machine_id: UUID) -> Sequence[ShiftAssignment]:
