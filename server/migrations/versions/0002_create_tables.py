@@ -279,9 +279,9 @@ def upgrade() -> None:
         postgresql_with={"fillfactor": 70},
     )
     op.create_index(
-        op.f("ix_products_company_id_category"),
+        op.f("ix_products_company_id_category_name_id"),
         "products",
-        ["company_id", "category"],
+        ["company_id", "category", "name", "id"],
         unique=False,
     )
     op.create_index(
@@ -1267,7 +1267,6 @@ def upgrade() -> None:
         "delivery_lines",
         ["company_id", sa.text("date(timezone('Europe/Istanbul', created_at))")],
         unique=False,
-        postgresql_where=sa.text("amount IS NOT NULL"),
         postgresql_include=[
             "created_at",
             "delivery_id",
@@ -1968,6 +1967,48 @@ def upgrade() -> None:
         ["work_order_id", "created_at", "id"],
         unique=False,
     )
+    op.create_index(
+        "ix_purchase_orders_open",
+        "purchase_orders",
+        ["company_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('open', 'partial')"),
+    )
+    op.create_index(
+        "ix_subcontract_orders_open",
+        "subcontract_orders",
+        ["company_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('draft', 'sent', 'partial_return')"),
+    )
+    op.create_index(
+        "ix_work_orders_open",
+        "work_orders",
+        ["company_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('planned', 'in_progress')"),
+    )
+    op.create_index(
+        "ix_operation_cards_open",
+        "operation_cards",
+        ["company_id", "status", "created_at", "seq", "id"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('waiting', 'active')"),
+    )
+    op.create_index(
+        "ix_products_inactive",
+        "products",
+        ["company_id", "name", "id"],
+        unique=False,
+        postgresql_where=sa.text("NOT active"),
+    )
+    for kind in ("customer", "supplier", "subcontractor"):
+        op.create_index(
+            f"ix_accounts_{kind}_first",
+            "accounts",
+            ["company_id", sa.text(f"(kind <> '{kind}')"), "name", "id"],
+            unique=False,
+        )
     op.create_table(
         "ledger_month_totals",
         sa.Column("company_id", sa.Uuid(), nullable=False),

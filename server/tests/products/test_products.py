@@ -77,3 +77,11 @@ def test_lookup_hides_the_price_from_a_stock_member(api):
     create_product(api, salesPrice="10")
 
     assert "salesPrice" not in create_member(api, "stock").get("/lookups/products")["items"][0]
+
+
+def test_categories_are_listed_once_in_turkish_order(api, other_api):
+    create_product(other_api, category="Boya")
+    for category in ("Sac", "Çelik", None, "Sac", "Conta"):
+        create_product(api, category=category)
+
+    assert api.get("/product-categories")["categories"] == ["Conta", "Çelik", "Sac"]

@@ -1,4 +1,5 @@
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
+from decimal import Decimal
 
 import pytest
 import time_machine
@@ -15,10 +16,11 @@ from tests.support.purchasing import (
 )
 from tests.support.sales import create_draft, create_sale, reverse_receipt
 from tests.support.subcontracting import create_subcontract, send_subcontract
+from tezgah.reports import services
 
 
-def get_total(api, subject, group_by):
-    [total] = api.get(f"/reports/{subject}", groupBy=group_by)["totals"]
+def get_total(api, subject, group_by, **query):
+    [total] = api.get(f"/reports/{subject}", groupBy=group_by, **query)["totals"]
     return total
 
 
@@ -60,6 +62,23 @@ def test_deliveries_left_after_a_reversal_add_up_to_the_suppliers_balance(api):
 
     assert get_supplier_balance(api, purchase) == "-5.01"
     assert get_total(api, "purchasing", "supplier")["amount"] == "5.01"
+
+
+def test_days_add_up_to_the_suppliers_balance(app):
+    with time_machine.travel(datetime(2027, 2, 17, 9, tzinfo=UTC)) as clock:
+        api = create_company(app)
+        purchase = create_purchase(api, qty="1.5", unit_price="10.01")
+        for _ in range(3):
+            clock.shift(timedelta(days=1))
+            deliveries = receive_purchase(api, purchase, "0.5")["deliveries"]
+        reverse_delivery(api, deliveries[0], "0.25")
+
+        amounts = [
+            Decimal(get_total(api, "purchasing", "supplier", **{"from": day, "to": day})["amount"])
+            for day in ("2027-02-18", "2027-02-19", "2027-02-20")
+        ]
+
+        assert sum(amounts) == -Decimal(get_supplier_balance(api, purchase)) == Decimal("12.51")
 
 
 def test_posting_at_half_past_one_is_dated_in_istanbul(app):
@@ -120,3 +139,46 @@ def test_records_of_a_group_continue_on_the_next_page(api):
     cursor = api.get("/reports/records", **query)["nextCursor"]
 
     assert api.get("/reports/records", **query, cursor=cursor)["items"][0]["no"] == "HM-001"
+
+
+def test_total_covers_the_groups_beyond_the_ranking(api, monkeypatch):
+    monkeypatch.setattr(services, "MAX_RANKED_COUNT", 1)
+    create_costed_product(api, name="Boya")
+    adjust_stock(api, create_costed_product(api, name="Sac"), "50")
+
+    report = api.get("/reports/stock", groupBy="product")
+
+    assert [(item["name"], item["qty"], item["unit"]) for item in report["items"]] == [
+        ("Sac", "150", "kg")
+    ]
+    assert (report["totals"][0]["amount"], report["groupCount"]) == ("5000.00", 2)
+
+
+def test_record_with_several_days_is_listed_once_on_its_last(app):
+    with time_machine.travel(datetime(2027, 2, 17, 9, tzinfo=UTC)) as clock:
+        api = create_company(app)
+        purchase = create_purchase(api, qty="3", unit_price="10")
+        receive_purchase(api, purchase, "1")
+        clock.shift(timedelta(days=1))
+        receive_purchase(api, purchase, "2")
+
+        query = {"subject": "purchasing", "groupBy": "supplier", "key": purchase["accountId"]}
+        [record] = api.get("/reports/records", **query)["items"]
+
+    assert (record["date"], record["amount"]) == ("2027-02-18", "30.00")
+
+
+def test_group_without_a_key_has_its_records(api):
+    product = create_costed_product(api)
+    send_subcontract(api, create_subcontract(api, product, create_product(api), sentQty="10"))
+
+    records = api.get("/reports/records", subject="stock", groupBy="warehouse", key="none")
+
+    assert [record["amount"] for record in records["items"]] == ["200.00"]
+
+
+@pytest.mark.parametrize("group_by", ["day", "customer"])
+def test_key_of_another_type_is_refused(api, group_by):
+    error = api.get("/reports/records", subject="sales", groupBy=group_by, key="Sac", status=422)
+
+    assert error["details"]["fields"] == {"key": "invalid"}

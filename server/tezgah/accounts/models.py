@@ -36,6 +36,13 @@ class Account(CompanyRecord):
     __table_args__ = (
         company_key(),
         Index(None, "company_id", "name", "id"),
+        # The orders of the pickers, which list one kind first.
+        *(
+            Index(
+                f"ix_accounts_{kind}_first", "company_id", text(f"(kind <> '{kind}')"), "name", "id"
+            )
+            for kind in AccountKind
+        ),
         search_index(),
         FREQUENT_UPDATES,
     )

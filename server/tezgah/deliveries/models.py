@@ -43,11 +43,11 @@ class DeliveryLine(CompanyRecord):
         company_foreign_key("product_id", "products"),
         UniqueConstraint("delivery_id", "line_id"),
         Index(None, "product_id"),
+        # Not partial, since the planner ignores a partial index's statistics of the date.
         Index(
             "ix_delivery_lines_report",
             "company_id",
             text("date(timezone('Europe/Istanbul', created_at))"),
-            postgresql_where=text("amount IS NOT NULL"),
             postgresql_include=[
                 *("created_at", "delivery_id", "product_id"),
                 *("qty", "reversed_qty", "amount"),

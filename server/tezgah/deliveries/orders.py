@@ -23,7 +23,7 @@ def select_orders(
     model: type[OrderT], search: str | None, account_id: UUID | None, due_by: date | None
 ) -> Select[OrderT]:
     """Select orders of model; search matches the number and the account's name."""
-    search_sources: SearchSources = {model.id: model, model.account_id: Account}
+    search_sources: SearchSources = {model: model.id, Account: model.account_id}
     statement = (
         select(model)
         .join(model.account)

@@ -25,8 +25,8 @@ def list_records(
 ) -> Page[MaintenanceRecord]:
     """List newest first; only closed records by closing time, only upcoming ones by due date."""
     search_sources: SearchSources = {
-        MaintenanceRecord.id: MaintenanceRecord,
-        MaintenanceRecord.machine_id: Machine,
+        MaintenanceRecord: MaintenanceRecord.id,
+        Machine: MaintenanceRecord.machine_id,
     }
     statement = (
         select(MaintenanceRecord)

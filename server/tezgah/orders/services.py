@@ -31,8 +31,8 @@ def list_orders(
 ) -> Page[CustomerOrder]:
     """List pending orders by due date, and any other selection newest first."""
     search_sources: SearchSources = {
-        CustomerOrder.id: CustomerOrder,
-        CustomerOrder.account_id: Account,
+        CustomerOrder: CustomerOrder.id,
+        Account: CustomerOrder.account_id,
     }
     statement = (
         select(CustomerOrder)

@@ -29,10 +29,10 @@ def list_cards(
 ) -> Page[OperationCard]:
     """List active cards first, each status oldest first; only done cards, newest first."""
     search_sources: SearchSources = {
-        OperationCard.id: OperationCard,
-        OperationCard.machine_id: Machine,
-        WorkOrder.id: WorkOrder,
-        WorkOrder.product_id: Product,
+        OperationCard: OperationCard.id,
+        Machine: OperationCard.machine_id,
+        WorkOrder: WorkOrder.id,
+        Product: WorkOrder.product_id,
     }
     statement = (
         select(OperationCard)

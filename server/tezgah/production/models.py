@@ -79,6 +79,13 @@ class WorkOrder(CompanyRecord):
         Index(None, "product_id", "status"),
         Index(None, "order_id"),
         Index(None, "order_line_id"),
+        Index(
+            "ix_work_orders_open",
+            "company_id",
+            "created_at",
+            "id",
+            postgresql_where=text("status IN ('planned', 'in_progress')"),
+        ),
         search_index(),
         CheckConstraint("qty > 0", name="positive_qty"),
     )
@@ -179,6 +186,15 @@ class OperationCard(CompanyRecord):
         UniqueConstraint("work_order_id", "seq"),
         Index(None, "company_id", "status", "created_at", "seq", "id"),
         Index(None, "machine_id", "status"),
+        Index(
+            "ix_operation_cards_open",
+            "company_id",
+            "status",
+            "created_at",
+            "seq",
+            "id",
+            postgresql_where=text("status IN ('waiting', 'active')"),
+        ),
         search_index(),
     )
 

@@ -45,7 +45,7 @@ def list_work_orders(
     product_id: UUID | None = None,
 ) -> Page[WorkOrder]:
     """List work orders, newest first. The orders module may list only those of one order."""
-    search_sources: SearchSources = {WorkOrder.id: WorkOrder, WorkOrder.product_id: Product}
+    search_sources: SearchSources = {WorkOrder: WorkOrder.id, Product: WorkOrder.product_id}
     statement = (
         select(WorkOrder)
         .join(WorkOrder.product)

@@ -50,7 +50,10 @@ class Product(CompanyRecord):
         Index(None, "company_id", "name", "id"),
         Index("ix_products_critical_first", "company_id", text("(NOT is_critical)"), "name", "id"),
         Index("ix_products_critical", "company_id", postgresql_where=text("is_critical")),
-        Index(None, "company_id", "category"),
+        Index(None, "company_id", "category", "name", "id"),
+        Index(
+            "ix_products_inactive", "company_id", "name", "id", postgresql_where=text("NOT active")
+        ),
         search_index(),
         FREQUENT_UPDATES,
     )

@@ -3,7 +3,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, exists, or_, select, union
+from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, exists, func, or_, select, union
 
 from tezgah.core.errors import ConflictError, InvalidInputError
 from tezgah.core.events import Resource
@@ -16,7 +16,7 @@ from tezgah.core.records import (
     translate_violation,
     update_record,
 )
-from tezgah.core.search import match_search
+from tezgah.core.search import match_joined_search
 from tezgah.core.transaction import mark_changed
 from tezgah.extensions import db
 from tezgah.products.critical_level import refresh_critical_flag, send_critical_alerts
@@ -35,7 +35,7 @@ def select_products(
     category: str | None = None,
     types: Sequence[ProductType] = (),
 ) -> Select[Product]:
-    statement = select(Product).where(match_search(search, Product.search_text))
+    statement = select(Product).where(match_joined_search(search, {Product: Product.id}))
     if active is not None:
         statement = statement.where(Product.active == active)
     if category:
@@ -45,9 +45,15 @@ def select_products(
     return statement
 
 
-def list_categories() -> Sequence[str | None]:
-    statement = select(Product.category).where(Product.category.is_not(None)).distinct()
-    return db.session.scalars(statement.order_by(Product.category)).all()
+def list_categories() -> Sequence[str]:
+    """Step through the index from each category to the next, instead of reading every product."""
+    first_category = select(func.min(Product.category).label("name"))
+    categories = first_category.cte(recursive=True)
+    next_category = first_category.where(Product.category > categories.c.name).scalar_subquery()
+    is_found = categories.c.name.is_not(None)
+    categories = categories.union_all(select(next_category).where(is_found))
+    statement = select(categories.c.name).where(categories.c.name.is_not(None))
+    return db.session.scalars(statement.order_by(categories.c.name)).all()
 
 
 def get_active_products(

@@ -2,7 +2,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tezgah.core.decimals import ZERO, round_money
@@ -70,6 +70,13 @@ class PurchaseOrder(SupplyOrder):
         Index(None, "company_id", "created_at", "id"),
         Index(None, "company_id", "status", "created_at", "id"),
         Index(None, "account_id", "created_at", "id"),
+        Index(
+            "ix_purchase_orders_open",
+            "company_id",
+            "created_at",
+            "id",
+            postgresql_where=text("status IN ('open', 'partial')"),
+        ),
         search_index(),
     )
 

@@ -1,12 +1,23 @@
 """Sums a report's facts by group, and lists the records behind a group."""
 
-from collections import defaultdict
 from collections.abc import Callable, Mapping, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date
 from typing import Any
 
-from sqlalchemy import Select, Subquery, Text, cast, func, null, select
+from sqlalchemy import (
+    Exists,
+    FromClause,
+    Select,
+    Subquery,
+    Text,
+    cast,
+    exists,
+    func,
+    null,
+    select,
+    union_all,
+)
 
 from tezgah.core.errors import InvalidInputError
 from tezgah.core.pagination import Page, PageRequest, paginate
@@ -34,7 +45,7 @@ class Report:
     """select_facts gives rows of day, unit, ref_id, the groupings' columns and the measures.
 
     Every measure is additive, and the first one ranks the groups. select_records gives the id,
-    no and title of each record that a ref_id names.
+    no and title of each record that a ref_id names, and a sort_key where no has no index.
     """
 
     select_facts: Callable[[date, date], Select[*tuple[Any, ...]]]
@@ -60,61 +71,147 @@ class ReportQuery:
     unit: Unit | None = None
 
 
+@dataclass(frozen=True)
+class Summary:
+    """totals holds one total, or one per unit. It and group_count cover the omitted groups too."""
+
+    groups: list[Figures]
+    totals: list[Figures]
+    group_count: int
+
+
+def select_groups(report: Report, query: ReportQuery) -> Select[*tuple[Any, ...]]:
+    """Select days in their order, and any other groups from the largest to the smallest."""
+    groups = _select_sums(report, query, report.get_grouping(query.group_by))
+    return _select_named_groups(report, query, groups.subquery())
+
+
 def list_groups(report: Report, query: ReportQuery) -> list[Figures]:
-    """Return days in their order, and any other groups from the largest to the smallest."""
+    return _fetch_figures(select_groups(report, query))
+
+
+def summarize_groups(report: Report, query: ReportQuery, limit: int | None) -> Summary:
+    """Return the first limit groups of select_groups, and the totals."""
     grouping = report.get_grouping(query.group_by)
-    facts = _select_facts(report, query)
-    keys = [facts.c[grouping.column].label("key"), *([facts.c.unit] if grouping.has_unit else [])]
-    groups = select(*keys, *_sum_measures(report, facts, grouping)).group_by(*keys).subquery()
-
-    name = grouping.model.name if grouping.model else null()
-    key = func.coalesce(cast(groups.c.key, Text), NO_KEY)
-    figures = [column for column in groups.c if column is not groups.c.key]
-    statement = select(key.label("key"), *figures, name.label("name")).select_from(groups)
-    if grouping.model:
-        statement = statement.outerjoin(grouping.model, grouping.model.id == groups.c.key)
-    if query.group_by != "day":
-        statement = statement.order_by(groups.c[report.measures[0]].desc().nulls_last())
-    return [row._asdict() for row in db.session.execute(statement.order_by(groups.c.key))]
-
-
-def sum_groups(report: Report, groups: Sequence[Figures]) -> list[Figures]:
-    """Return one total, or one per unit. A measure that is null in every group stays null."""
-    groups_by_unit = defaultdict(list)
-    for group in groups:
-        groups_by_unit[group["unit"] if report.has_unit_totals else None].append(group)
-    measures = [name for name in report.measures if report.has_unit_totals or name != "qty"]
-    return [
-        {"unit": unit, **{name: _sum_known(unit_groups, name) for name in measures}}
-        for unit, unit_groups in groups_by_unit.items()
-    ]
+    if report.has_unit_totals or not grouping.has_unit:
+        return _rank_groups(report, query, grouping, limit)
+    # Neither the ranking nor the total needs quantities, so only the first groups get theirs.
+    summary = _rank_groups(report, query, replace(grouping, has_unit=False), limit)
+    statement = _select_sums(report, query, grouping)
+    keys = [group["key"] for group in summary.groups]
+    groups = statement.where(statement.selected_columns.key.in_(keys)).subquery()
+    return replace(summary, groups=_fetch_figures(_select_named_groups(report, query, groups)))
 
 
 def list_records(report: Report, query: ReportQuery, key: str, page: PageRequest) -> Page[Figures]:
-    """List the records that make up the group with key, newest first, each with its share."""
-    grouping = report.get_grouping(query.group_by)
-    facts = _select_facts(report, query)
-    keys = [facts.c.ref_id, *([facts.c.unit] if grouping.has_unit else [])]
-    shares = (
-        select(*keys, func.max(facts.c.day).label("date"), *_sum_measures(report, facts, grouping))
-        .where(_match_key(facts, grouping, key))
-        .group_by(*keys)
-        .subquery()
-    )
+    """List the records that make up the group with key, newest first, each with its share.
+
+    A page is found from the facts' last days, so that only its own records are summed.
+    """
+    facts = _select_group_facts(report, query, key)
     records = report.select_records().subquery()
-    statement = select(shares, records.c.no, records.c.title).join(
-        records, records.c.id == shares.c.ref_id
+    sort_keys = [facts.c.day, records.c.get("sort_key", records.c.no)]
+    statement = (
+        select(facts.c.ref_id, facts.c.day.label("date"), records.c.no, records.c.title)
+        .join(records, records.c.id == facts.c.ref_id)
+        .group_by(*sort_keys, facts.c.ref_id, records.c.no, records.c.title)
     )
-    rows = paginate(statement, page, [shares.c.date, records.c.no], descending=True)
-    items = [{**row._asdict(), "ref_type": report.ref_type} for row in rows.items]
+    if query.group_by != "day":
+        statement = statement.having(~_match_later_fact(report, query, key, facts))
+    rows = paginate(statement, page, sort_keys, descending=True)
+
+    grouping = report.get_grouping(query.group_by)
+    keys = [facts.c.ref_id, *([facts.c.unit] if grouping.has_unit else [])]
+    shares = db.session.execute(
+        select(*keys, *_sum_measures(report, facts, grouping))
+        .where(facts.c.ref_id.in_([row.ref_id for row in rows.items]))
+        .group_by(*keys)
+    )
+    figures = {share.ref_id: share._asdict() for share in shares}
+    items = [
+        {**row._asdict(), **figures[row.ref_id], "ref_type": report.ref_type}
+        for row in rows.items
+        # A reversal can remove a record from the group between the two statements.
+        if row.ref_id in figures
+    ]
     return Page(items, rows.next_cursor)
 
 
-def _select_facts(report: Report, query: ReportQuery) -> Subquery:
+def _rank_groups(
+    report: Report, query: ReportQuery, grouping: Grouping, limit: int | None
+) -> Summary:
+    """One statement sums the facts once, and returns the first groups and a row for each total."""
+    groups = _select_sums(report, query, grouping).cte()
+    first_groups = (
+        select(groups, null().label("group_count"))
+        .order_by(*_build_group_order(report, query, groups))
+        .limit(limit)
+    )
+    units = {"unit": groups.c.unit} if report.has_unit_totals else {}
+    sums = {name: func.sum(groups.c[name]) for name in report.measures if name in groups.c}
+    total_columns = units | sums
+    totals = (
+        select(*(total_columns.get(column.name, null()) for column in groups.c), func.count())
+        .group_by(*units.values())
+        .having(func.count() > 0)
+    )
+    rows = _fetch_figures(
+        _select_named_groups(report, query, union_all(first_groups, totals).subquery())
+    )
+    total_rows = [row for row in rows if row["group_count"]]
+    return Summary(
+        groups=[row for row in rows if not row["group_count"]],
+        totals=[{name: row.get(name) for name in ("unit", *sums)} for row in total_rows],
+        group_count=sum(row["group_count"] for row in total_rows),
+    )
+
+
+def _select_sums(
+    report: Report, query: ReportQuery, grouping: Grouping
+) -> Select[*tuple[Any, ...]]:
+    facts = _select_facts(report, query).subquery()
+    keys = [facts.c[grouping.column].label("key"), *([facts.c.unit] if grouping.has_unit else [])]
+    return select(*keys, *_sum_measures(report, facts, grouping)).group_by(*keys)
+
+
+def _select_named_groups(
+    report: Report, query: ReportQuery, groups: Subquery
+) -> Select[*tuple[Any, ...]]:
+    model = report.get_grouping(query.group_by).model
+    name = model.name if model else null()
+    key = func.coalesce(cast(groups.c.key, Text), NO_KEY)
+    figures = [column for column in groups.c if column is not groups.c.key]
+    statement = select(key.label("key"), *figures, name.label("name")).select_from(groups)
+    if model:
+        statement = statement.outerjoin(model, model.id == groups.c.key)
+    return statement.order_by(*_build_group_order(report, query, groups))
+
+
+def _fetch_figures(statement: Select[*tuple[Any, ...]]) -> list[Figures]:
+    return [row._asdict() for row in db.session.execute(statement)]
+
+
+def _build_group_order(report: Report, query: ReportQuery, groups: FromClause) -> list[Any]:
+    rank = groups.c[report.measures[0]].desc().nulls_last()
+    return [groups.c.key, rank] if query.group_by == "day" else [rank, groups.c.key]
+
+
+def _select_group_facts(report: Report, query: ReportQuery, key: str) -> Subquery:
+    statement = _select_facts(report, query)
+    column = statement.selected_columns[report.get_grouping(query.group_by).column]
+    return statement.where(column == _parse_key(key, column.type.python_type)).subquery()
+
+
+def _match_later_fact(report: Report, query: ReportQuery, key: str, facts: Subquery) -> Exists:
+    later_facts = _select_group_facts(report, query, key).c
+    return exists().where(later_facts.ref_id == facts.c.ref_id, later_facts.day > facts.c.day)
+
+
+def _select_facts(report: Report, query: ReportQuery) -> Select[*tuple[Any, ...]]:
     statement = report.select_facts(query.from_date, query.to_date)
     if query.unit and report.has_unit_totals:
-        statement = statement.where(statement.selected_columns.unit == query.unit)
-    return statement.subquery()
+        return statement.where(statement.selected_columns.unit == query.unit)
+    return statement
 
 
 def _sum_measures(report: Report, facts: Subquery, grouping: Grouping) -> list[Any]:
@@ -122,11 +219,12 @@ def _sum_measures(report: Report, facts: Subquery, grouping: Grouping) -> list[A
     return [func.sum(facts.c[name]).label(name) for name in names]
 
 
-def _match_key(facts: Subquery, grouping: Grouping, key: str) -> Any:
-    column = facts.c[grouping.column]
-    return column.is_(None) if key == NO_KEY else cast(column, Text) == key
-
-
-def _sum_known(groups: Sequence[Figures], measure: str) -> Any:
-    values = [group[measure] for group in groups if group[measure] is not None]
-    return sum(values) if values else None
+def _parse_key(key: str, key_type: type[Any]) -> Any:
+    """Return key as a value of its column's type, so that an index can find its facts."""
+    if key == NO_KEY:
+        return None
+    try:
+        return date.fromisoformat(key) if key_type is date else key_type(key)
+    except ValueError as error:
+        message = f"key is {key!r}, expected a {key_type.__name__} or {NO_KEY!r}"
+        raise InvalidInputError("invalid", message, field="key") from error

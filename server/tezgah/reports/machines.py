@@ -3,7 +3,7 @@
 from datetime import date, timedelta
 from typing import Any
 
-from sqlalchemy import DateTime, Integer, Select, Subquery, case, cast, func, select, true
+from sqlalchemy import Date, DateTime, Integer, Select, Subquery, case, cast, func, select, true
 
 from tezgah.core.clock import get_current_time, get_day_start, to_business_time
 from tezgah.core.references import RefType
@@ -37,7 +37,8 @@ def _select_outages(from_date: date, to_date: date) -> Subquery:
         .where(
             MaintenanceRecord.status != MaintenanceStatus.CANCELLED,
             start < get_day_start(to_date + ONE_DAY),
-            end >= get_day_start(from_date),
+            MaintenanceRecord.resolved_at.is_(None)
+            | (MaintenanceRecord.resolved_at >= get_day_start(from_date)),
         )
         .subquery()
     )
@@ -57,7 +58,7 @@ def _select_outage_days(from_date: date, to_date: date) -> Select[*tuple[Any, ..
     is_new_fault = outage.is_fault & (outage.start >= day_start)
     is_repair = is_new_fault & outage.is_resolved
     return select(
-        func.date(day_start).label("day"),
+        func.date(day_start, type_=Date).label("day"),
         outage.id.label("ref_id"),
         outage.machine_id,
         func.greatest(_to_minutes(downtime), 0).label("downtime_minutes"),

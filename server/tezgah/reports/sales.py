@@ -13,7 +13,10 @@ from tezgah.sales.models import SalesReceipt, SalesReceiptLine
 
 
 def _select_sold_lines(from_date: date, to_date: date) -> Select[*tuple[Any, ...]]:
-    """A line of unknown cost is left out of the margin, and counted."""
+    """A line of unknown cost is left out of the margin, and counted.
+
+    The joins are outer so that PostgreSQL drops those that a grouping does not read.
+    """
     has_cost = SalesReceiptLine.cost_amount.is_not(None)
     return (
         select(
@@ -28,8 +31,9 @@ def _select_sold_lines(from_date: date, to_date: date) -> Select[*tuple[Any, ...
             case((has_cost, SalesReceiptLine.amount)).label("costed_amount"),
             cast(~has_cost, Integer).label("unknown_cost_count"),
         )
-        .join(SalesReceipt, SalesReceipt.id == SalesReceiptLine.receipt_id)
-        .join(Product, Product.id == SalesReceiptLine.product_id)
+        .select_from(SalesReceiptLine)
+        .outerjoin(SalesReceipt, SalesReceipt.id == SalesReceiptLine.receipt_id)
+        .outerjoin(Product, Product.id == SalesReceiptLine.product_id)
         .where(SalesReceiptLine.date.between(from_date, to_date))
     )
 

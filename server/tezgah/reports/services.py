@@ -35,13 +35,12 @@ def get_report(subject: Subject, group_by: str) -> Report:
 
 def compute_report(subject: Subject, query: ReportQuery) -> dict[str, Any]:
     """Return every day, or the MAX_RANKED_COUNT largest groups; the totals cover all groups."""
-    report = get_report(subject, query.group_by)
-    groups = aggregation.list_groups(report, query)
-    shown_groups = groups if query.group_by == "day" else groups[:MAX_RANKED_COUNT]
+    limit = None if query.group_by == "day" else MAX_RANKED_COUNT
+    summary = aggregation.summarize_groups(get_report(subject, query.group_by), query, limit)
     return {
-        "items": [add_ratios(group) for group in shown_groups],
-        "totals": [add_ratios(total) for total in aggregation.sum_groups(report, groups)],
-        "group_count": len(groups),
+        "items": [add_ratios(group) for group in summary.groups],
+        "totals": [add_ratios(total) for total in summary.totals],
+        "group_count": summary.group_count,
     }
 
 

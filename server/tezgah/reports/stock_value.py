@@ -3,8 +3,9 @@
 from datetime import date
 from typing import Any
 
-from sqlalchemy import Integer, Select, cast, func, literal, null, select, union_all
+from sqlalchemy import Integer, Select, Uuid, cast, func, literal, null, select, union_all
 
+from tezgah.core.bulk import get_table
 from tezgah.core.clock import get_business_date
 from tezgah.core.decimals import MONEY_PLACES
 from tezgah.core.references import RefType
@@ -15,10 +16,15 @@ from tezgah.warehouses.models import Warehouse
 
 
 def _select_balances(from_date: date, to_date: date) -> Select[*tuple[Any, ...]]:
-    """The date range does not apply."""
+    """The date range does not apply.
+
+    The union reads plain tables, and the join to Product scopes it to the company: PostgreSQL
+    cannot look up one product in a union whose members have their own conditions.
+    """
+    stock, products = get_table(StockBalance).c, get_table(Product).alias().c
     balances = union_all(
-        select(StockBalance.product_id, StockBalance.warehouse_id, StockBalance.qty),
-        select(Product.id, null(), Product.at_subcontractor_qty),
+        select(stock.product_id, stock.warehouse_id, stock.qty),
+        select(products.id, cast(null(), Uuid), products.at_subcontractor_qty),
     ).subquery()
     return (
         select(
@@ -38,7 +44,12 @@ def _select_balances(from_date: date, to_date: date) -> Select[*tuple[Any, ...]]
 
 
 def _select_products() -> Select[*tuple[Any, ...]]:
-    return select(Product.id, Product.code.label("no"), Product.name.label("title"))
+    return select(
+        Product.id,
+        Product.code.label("no"),
+        Product.name.label("title"),
+        Product.code_key.label("sort_key"),
+    )
 
 
 STOCK_VALUE_REPORT = Report(

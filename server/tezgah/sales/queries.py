@@ -24,8 +24,8 @@ def list_receipts(
     to_date: date | None = None,
 ) -> Page[SalesReceipt]:
     search_sources: SearchSources = {
-        SalesReceipt.id: SalesReceipt,
-        SalesReceipt.account_id: Account,
+        SalesReceipt: SalesReceipt.id,
+        Account: SalesReceipt.account_id,
     }
     statement = (
         select(SalesReceipt)

@@ -2,7 +2,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tezgah.core.decimals import ZERO, round_quantity
@@ -49,6 +49,13 @@ class SubcontractOrder(SupplyOrder):
         Index(None, "account_id", "created_at", "id"),
         Index(None, "sent_product_id", "created_at", "id"),
         Index(None, "return_product_id", "created_at", "id"),
+        Index(
+            "ix_subcontract_orders_open",
+            "company_id",
+            "created_at",
+            "id",
+            postgresql_where=text("status IN ('draft', 'sent', 'partial_return')"),
+        ),
         search_index(),
         CheckConstraint(
             "sent_qty > 0 AND expected_qty > 0 AND returned_qty >= 0", name="valid_qty"
