@@ -105,7 +105,7 @@ test('production entry from submission to reversal', async ({ page, api }) => {
   await tap(page, 'Onaya gönder');
   await capture(page, 'production-entry-submitted');
   await captureRoute(page, 'production-entry', 'ProductionEntry', { id });
-  await captureSheet(page, 'entry-withdraw', 'Geri çek');
+  await captureSheet(page, 'entry-withdraw', 'Diğer işlemler', 'Geri çek');
   await tap(page, 'Onayla');
   await capture(page, 'production-entry-approved');
   await tap(page, 'Tamam');

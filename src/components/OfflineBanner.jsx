@@ -5,7 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { selectIsOnline, useConnectionStore } from '../store/connectionStore';
 import { colors, sizes, spacing, tones } from '../theme';
-import { formatTimestamp } from '../utils/dates';
+import {
+  formatTime,
+  formatTimestamp,
+  getToday,
+  toBusinessDate,
+} from '../utils/dates';
 import { joinParts } from '../utils/format';
 import { AppText } from './AppText';
 import { Row } from './Layout';
@@ -24,11 +29,17 @@ function Banner() {
         {joinParts(
           t('states.offline'),
           updatedAt &&
-            t('states.lastUpdate', { time: formatTimestamp(updatedAt) }),
+            t('states.lastUpdate', { time: formatUpdateTime(updatedAt) }),
         )}
       </AppText>
     </Row>
   );
+}
+
+function formatUpdateTime(timestamp) {
+  return toBusinessDate(timestamp) === getToday()
+    ? formatTime(timestamp)
+    : formatTimestamp(timestamp);
 }
 
 /** Returns when the oldest data on screen was fetched, or undefined without data. */

@@ -63,6 +63,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
   },
-  titles: { flex: 1, paddingVertical: spacing.xs, paddingRight: spacing.sm },
+  titles: { flex: 1, paddingVertical: spacing.sm, paddingRight: spacing.sm },
   indented: { paddingLeft: spacing.md },
 });

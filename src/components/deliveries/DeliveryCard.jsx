@@ -46,6 +46,7 @@ export function DeliveryCard({
           <DetailRow
             label={t('pricing.amount')}
             value={formatMoney(delivery.amount)}
+            color={isReversed ? 'textSecondary' : 'text'}
           />
         )}
         {Boolean(dispatchNoteNo) && (
@@ -97,8 +98,8 @@ function DeliveredLine({ delivery, line }) {
   const isPartlyReversed =
     !delivery.isReversed && toBig(line.reversedQty).gt(0);
   return (
-    <Row align="flex-start">
-      <Column fill gap="none">
+    <Row wrap align="baseline" style={styles.line}>
+      <Column gap="none" style={styles.product}>
         <AppText>{name}</AppText>
         {isPartlyReversed && (
           <AppText variant="caption" color="warning">
@@ -139,6 +140,8 @@ function Reversal({ reversal }) {
 }
 
 const styles = StyleSheet.create({
+  line: { justifyContent: 'flex-end', rowGap: 0 },
+  product: { flexGrow: 1, flexBasis: '45%' },
   actions: { marginBottom: -spacing.lg },
   buttons: { justifyContent: 'space-between' },
   reversed: { textDecorationLine: 'line-through' },

@@ -1,6 +1,4 @@
-import { StyleSheet } from 'react-native';
-import { Chip } from '../Chip';
-import { Row } from '../Layout';
+import { Chip, ChipGroup } from '../Chip';
 import { Field } from './Field';
 import { useChoiceField } from './useChoiceField';
 
@@ -27,13 +25,7 @@ export function ChoiceField({
       hint={hint}
       error={fieldState.error}
     >
-      <Row
-        role="radiogroup"
-        aria-label={label}
-        wrap
-        gap="sm"
-        style={styles.chips}
-      >
+      <ChipGroup role="radiogroup" aria-label={label}>
         {options.map(option => (
           <Chip
             key={option.value}
@@ -43,9 +35,7 @@ export function ChoiceField({
             onPress={() => selectValue(option.value)}
           />
         ))}
-      </Row>
+      </ChipGroup>
     </Field>
   );
 }
-
-const styles = StyleSheet.create({ chips: { rowGap: 0, marginVertical: -4 } });

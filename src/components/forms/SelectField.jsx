@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import DropDownPicker from 'react-native-dropdown-picker';
-import { colors, radii, sizes, typography } from '../../theme';
+import { colors, radii, sizes, spacing, typography } from '../../theme';
 import { controlStyles } from './controlStyles';
 import { Field } from './Field';
 import { useChoiceField } from './useChoiceField';
@@ -22,6 +22,7 @@ export function SelectField({
   name,
   label,
   hint,
+  icon: Icon,
   options,
   placeholder,
   isRequired = true,
@@ -36,6 +37,9 @@ export function SelectField({
     isRequired,
     validate,
   });
+  const renderIcon =
+    Icon && (() => <Icon size={20} color={colors.textSecondary} />);
+  const items = options.map(option => ({ ...option, icon: renderIcon }));
   const text = options.find(option => option.value === field.value)?.label;
   return (
     <Field
@@ -45,7 +49,7 @@ export function SelectField({
       error={fieldState.error}
     >
       <DropDownPicker
-        items={options}
+        items={items}
         value={field.value ?? null}
         setValue={getValue => field.onChange(getValue(field.value))}
         open={isOpen}
@@ -70,6 +74,7 @@ export function SelectField({
           disabled && controlStyles.disabledBox,
         ]}
         textStyle={styles.text}
+        iconContainerStyle={styles.icon}
         placeholderStyle={styles.placeholder}
         dropDownContainerStyle={styles.list}
         listItemContainerStyle={styles.item}
@@ -80,7 +85,8 @@ export function SelectField({
 }
 
 const styles = StyleSheet.create({
-  box: { paddingHorizontal: 14 },
+  box: { paddingHorizontal: spacing.md },
+  icon: { marginRight: spacing.sm },
   text: { ...typography.body, color: colors.text },
   placeholder: { color: colors.textSecondary },
   // In the layout flow: Android does not deliver touches outside a parent's bounds.
@@ -91,5 +97,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     borderTopWidth: 0,
   },
-  item: { height: 'auto', minHeight: sizes.touchTarget, paddingHorizontal: 14 },
+  item: {
+    height: 'auto',
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+  },
 });

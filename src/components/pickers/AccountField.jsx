@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccountLookup, useCreateAccount } from '../../hooks/useLookups';
 import { PickerField } from '../forms/PickerField';
 import { TextField } from '../forms/TextField';
-import { ListRow } from '../ListRow';
+import { OptionRow } from '../OptionRow';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 import { SearchSheet } from './SearchSheet';
 
@@ -24,7 +24,7 @@ export function AccountField({ kind, ...props }) {
   );
 }
 
-function AccountPicker({ kind, title, onSelect, onClose }) {
+function AccountPicker({ kind, title, value, onSelect, onClose }) {
   const { t } = useTranslation();
   const [newName, setNewName] = useState(null);
 
@@ -55,7 +55,8 @@ function AccountPicker({ kind, title, onSelect, onClose }) {
       }}
       onClose={onClose}
       renderItem={account => (
-        <ListRow
+        <OptionRow
+          isSelected={account.id === value?.id}
           title={account.name}
           subtitle={t(`accountKinds.${account.kind}`)}
           onPress={() => onSelect(account)}

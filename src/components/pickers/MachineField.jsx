@@ -4,7 +4,7 @@ import { useCreateAction } from '../../hooks/useCreateAction';
 import { useMachineLookup } from '../../hooks/useLookups';
 import { joinParts } from '../../utils/format';
 import { PickerField } from '../forms/PickerField';
-import { ListRow } from '../ListRow';
+import { OptionRow } from '../OptionRow';
 import { SearchSheet } from './SearchSheet';
 
 /** A form field that holds a machine. */
@@ -22,7 +22,7 @@ export function MachineField(props) {
   );
 }
 
-function MachinePicker({ title, onSelect, onClose }) {
+function MachinePicker({ title, value, onSelect, onClose }) {
   const { t } = useTranslation();
   const action = useCreateAction({
     module: 'machines',
@@ -42,7 +42,8 @@ function MachinePicker({ title, onSelect, onClose }) {
       }}
       onClose={onClose}
       renderItem={machine => (
-        <ListRow
+        <OptionRow
+          isSelected={machine.id === value?.id}
           title={machine.name}
           subtitle={machine.code}
           onPress={() => onSelect(machine)}

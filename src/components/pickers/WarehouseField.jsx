@@ -1,3 +1,4 @@
+import Warehouse from 'lucide-react-native/icons/warehouse';
 import { useTranslation } from 'react-i18next';
 import { useWarehouseLookup } from '../../hooks/useLookups';
 import { SelectField } from '../forms/SelectField';
@@ -26,6 +27,7 @@ export function WarehouseField({ warehouses, ...props }) {
     <SelectField
       name="warehouseId"
       label={t('pickers.warehouse')}
+      icon={Warehouse}
       options={warehouses.map(({ id, name }) => ({ value: id, label: name }))}
       {...props}
     />

@@ -88,15 +88,12 @@ function InviteCheck() {
     <Notice
       title={t(check.result ? 'auth.noInvites' : 'auth.invitedQuestion')}
       description={t('auth.invitedHint', { email })}
-    >
-      <Button
-        variant="text"
-        label={t('auth.checkInvites')}
-        isLoading={check.isPending}
-        onPress={check.submit}
-        style={styles.check}
-      />
-    </Notice>
+      action={{
+        label: t('auth.checkInvites'),
+        isLoading: check.isPending,
+        onPress: check.submit,
+      }}
+    />
   );
 }
 
@@ -118,6 +115,5 @@ function AccountActions() {
 }
 
 const styles = StyleSheet.create({
-  check: { alignSelf: 'flex-start', marginVertical: -8 },
   actions: { justifyContent: 'space-between', marginTop: -8 },
 });

@@ -8,8 +8,12 @@ import { MODULES } from '../../config/modules';
 import { useAccess } from '../../hooks/useAccess';
 import { colors, radii, spacing } from '../../theme';
 
-const COLUMN_COUNT = 3;
 const TILE_MARGIN = 5;
+
+/** Three columns, except where fewer leave no gap in the last row. */
+function getCellWidth(moduleCount) {
+  return { 1: '100%', 2: '50%', 4: '50%' }[moduleCount] ?? '33.33%';
+}
 
 export function ModuleGrid() {
   const { t } = useTranslation();
@@ -17,11 +21,7 @@ export function ModuleGrid() {
   const { hasModule } = useAccess();
   const modules = MODULES.filter(module => hasModule(module.name));
   const isSingle = modules.length === 1;
-  // One or two tiles fill the row.
-  const cellStyle = [
-    styles.cell,
-    modules.length < COLUMN_COUNT && styles.wideCell,
-  ];
+  const cellStyle = [styles.cell, { width: getCellWidth(modules.length) }];
   return (
     <View style={styles.grid}>
       {modules.map(({ name, route, icon: Icon, color }) => (
@@ -51,8 +51,7 @@ export function ModuleGrid() {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -TILE_MARGIN },
-  cell: { width: '33.33%', padding: TILE_MARGIN },
-  wideCell: { flexGrow: 1 },
+  cell: { padding: TILE_MARGIN },
   tile: {
     flexGrow: 1,
     alignItems: 'center',

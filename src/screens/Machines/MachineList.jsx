@@ -1,12 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import Cog from 'lucide-react-native/icons/cog';
-import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { SearchableList } from '../../components/SearchableList';
 import { StatusChip } from '../../components/StatusChip';
-import { useAccess } from '../../hooks/useAccess';
+import { useCreateAction } from '../../hooks/useCreateAction';
 import { useMachines } from '../../hooks/useMachines';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { useSearch } from '../../hooks/useSearch';
@@ -16,20 +14,17 @@ import { getMachineStatus, MACHINE_STATUSES } from './statuses';
 /** The EmptyState props of a company without machines. */
 export function useNoMachinesState() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const canCreate = useAccess().hasModule('machines');
+  const action = useCreateAction({
+    module: 'machines',
+    route: 'MachineForm',
+    label: t('machines.create'),
+  });
   return {
     icon: Cog,
     title: t('machines.emptyTitle'),
     hint: t('machines.emptyHint'),
-    ...(canCreate && {
-      badgeIcon: Plus,
-      action: {
-        label: t('machines.create'),
-        icon: Plus,
-        onPress: () => navigation.navigate('MachineForm'),
-      },
-    }),
+    badgeIcon: action?.icon,
+    action,
   };
 }
 

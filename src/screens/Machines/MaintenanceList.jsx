@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
 import History from 'lucide-react-native/icons/history';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,6 +26,7 @@ export function MaintenanceList({ kind, formRoute }) {
   const emptyStates = {
     unresolved: {
       icon: KIND_ICONS[kind],
+      badgeIcon: Check,
       title: t(`machines.${kind}.emptyTitle`),
       hint: t(`machines.${kind}.emptyHint`),
     },

@@ -1,10 +1,9 @@
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Checkbox } from '../../components/Checkbox';
 import { Footer } from '../../components/Footer';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { DiscardGuard } from '../../components/forms/DiscardGuard';
@@ -20,7 +19,6 @@ import {
   usePersons,
   useShiftTemplates,
 } from '../../hooks/usePersonnel';
-import { colors, sizes } from '../../theme';
 import { hideToast, showSuccessToast } from '../../utils/toast';
 import { DayPicker } from './DayPicker';
 import { OverlapSheet } from './OverlapSheet';
@@ -173,19 +171,13 @@ function PersonChecklist({ selection, children }) {
       }
       renderItem={person => {
         const isSelected = selection.isSelected(person.id);
-        const Icon = isSelected ? SquareCheck : Square;
         return (
           <ListRow
             role="checkbox"
             aria-checked={isSelected}
             title={person.name}
             subtitle={person.role}
-            leading={
-              <Icon
-                size={sizes.icon}
-                color={isSelected ? colors.info : colors.textSecondary}
-              />
-            }
+            leading={<Checkbox isChecked={isSelected} />}
             onPress={() => selection.toggle(person.id)}
           />
         );

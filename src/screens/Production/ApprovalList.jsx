@@ -14,6 +14,7 @@ import { EntryFigures } from './EntryFigures';
 import { ApprovalResultSheet, RejectSheet } from './EntrySheets';
 import { ReviewButtons } from './ReviewButtons';
 import { ApprovalEffects } from './StockEffects';
+import { useOpenCardsAction } from './useOpenCardsAction';
 
 export function ApprovalList() {
   const query = useEntries({ status: 'pending' });
@@ -58,12 +59,14 @@ export function ApprovalList() {
 
 export function PendingEntryList(props) {
   const { t } = useTranslation();
+  const openCardsAction = useOpenCardsAction();
   return (
     <PagedList
       emptyState={{
         icon: CheckCheck,
         title: t('production.approvals.emptyTitle'),
         hint: t('production.approvals.emptyHint'),
+        action: openCardsAction,
       }}
       {...props}
     />

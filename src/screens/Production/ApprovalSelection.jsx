@@ -1,9 +1,8 @@
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Checkbox } from '../../components/Checkbox';
 import { Footer } from '../../components/Footer';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
@@ -14,7 +13,6 @@ import {
   useApproveEntries,
   useEntries,
 } from '../../hooks/useProduction';
-import { colors } from '../../theme';
 import { describeError } from '../../utils/errors';
 import { joinParts } from '../../utils/format';
 import { showErrorToast } from '../../utils/toast';
@@ -92,17 +90,11 @@ export function ApprovalSelection({ onFinish }) {
 }
 
 function SelectableEntry({ entry, isSelected, onPress }) {
-  const Icon = isSelected ? SquareCheck : Square;
   return (
     <ListRow
       role="checkbox"
       aria-checked={isSelected}
-      leading={
-        <Icon
-          size={26}
-          color={isSelected ? colors.info : colors.textSecondary}
-        />
-      }
+      leading={<Checkbox isChecked={isSelected} />}
       title={describeEntryAmounts(entry)}
       subtitle={`${joinParts(entry.cardName, entry.product.name)}\n${joinParts(entry.workOrderNo, entry.operatorName)}`}
       onPress={onPress}

@@ -1,3 +1,4 @@
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -9,6 +10,7 @@ import { Notice } from '../../components/Notice';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
+import { HeaderMenu } from '../../components/sheets/MenuSheet';
 import { useAccess } from '../../hooks/useAccess';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { useApproveEntry, useEntry } from '../../hooks/useProduction';
@@ -32,6 +34,7 @@ export function ProductionEntryScreen({ route }) {
     <Screen
       title={t('production.entry.title')}
       subtitle={query.data?.workOrderNo}
+      actions={query.data && <WithdrawMenu entry={query.data} />}
     >
       <QueryContent query={query}>
         {entry => (
@@ -45,6 +48,33 @@ export function ProductionEntryScreen({ route }) {
         )}
       </QueryContent>
     </Screen>
+  );
+}
+
+function isWithdrawable(entry, member) {
+  return entry.status === 'pending' && entry.memberId === member.id;
+}
+
+/** An approver's footer is taken by the review buttons, so they withdraw from the menu. */
+function WithdrawMenu({ entry }) {
+  const { t } = useTranslation();
+  const { canApprove, member } = useAccess();
+  const [isWithdrawing, setIsWithdrawing] = useState(false);
+  const action = {
+    label: t('production.entry.withdraw'),
+    icon: Undo2,
+    isDestructive: true,
+    onPress: () => setIsWithdrawing(true),
+  };
+  return (
+    <>
+      {canApprove && isWithdrawable(entry, member) && (
+        <HeaderMenu actions={[action]} />
+      )}
+      {isWithdrawing && (
+        <WithdrawSheet entry={entry} onClose={() => setIsWithdrawing(false)} />
+      )}
+    </>
   );
 }
 
@@ -148,18 +178,10 @@ function EntryActions({ entry }) {
   const [openSheet, setOpenSheet] = useState(null);
   const sheetProps = { entry, onClose: () => setOpenSheet(null) };
   const isPending = entry.status === 'pending';
-  const canWithdraw = isPending && entry.memberId === member.id;
 
   return (
     <>
-      {canWithdraw && canApprove && (
-        <Button
-          variant="dangerText"
-          label={t('production.entry.withdraw')}
-          onPress={() => setOpenSheet('withdraw')}
-        />
-      )}
-      {canWithdraw && !canApprove && (
+      {isWithdrawable(entry, member) && !canApprove && (
         <Footer>
           <Button
             fill

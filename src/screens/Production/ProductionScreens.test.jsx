@@ -39,6 +39,14 @@ describe('approvals', () => {
     await expectText('Ürün stoka son operasyonda girer.');
   });
 
+  test('an empty list leads to the operation cards', async () => {
+    server.onGet('/production-entries').reply(200, buildPage([]));
+    renderScreen(ProductionEntriesScreen, { otherRoutes: ['Production'] });
+    await press('Operasyon kartlarını aç');
+
+    await expectText('route: Production');
+  });
+
   test('a shortfall shows before the tap', async () => {
     const [effect] = buildEntry().nextEffects;
     renderApprovals(
@@ -176,6 +184,18 @@ describe('entry', () => {
       .onPost('/production-entries/entry-1/withdraw')
       .reply(200, buildEntry({ status: 'withdrawn' }));
     renderEntry({ memberId: 'member-1' }, { member: OPERATOR });
+    await press('Geri çek');
+    await press('Geri çek');
+
+    await expectText('Kayıt geri çekildi');
+  });
+
+  test('an approver withdraws their own entry from the menu', async () => {
+    server
+      .onPost('/production-entries/entry-1/withdraw')
+      .reply(200, buildEntry({ status: 'withdrawn' }));
+    renderEntry({ memberId: 'member-1' });
+    await press('Diğer işlemler');
     await press('Geri çek');
     await press('Geri çek');
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Card, RowGroup } from '../../components/Card';
+import { Card, Divider, RowGroup } from '../../components/Card';
 import { DeliveryHistory } from '../../components/deliveries/DeliveryHistory';
 import {
   SupplyOrderDetails,
@@ -81,6 +81,7 @@ function PurchaseSummary({ order }) {
         subtitle={formatTimestamp(order.createdAt)}
         status={getPurchaseStatus(order)}
       />
+      <Divider />
       {Boolean(order.closeReason) && (
         <Notice
           tone="neutral"

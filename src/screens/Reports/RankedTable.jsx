@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
 import { RowGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
@@ -9,8 +8,9 @@ import { QueryContent } from '../../components/QueryContent';
 import { useReport } from '../../hooks/useReports';
 import { computeRatio } from '../../utils/decimals';
 import { FiguresCaption } from './FiguresCaption';
+import { MeasureText } from './MeasureText';
 import { ShareChart } from './ShareChart';
-import { formatFigure, getGroupLabel, getMeasure } from './subjects';
+import { getGroupLabel, getMeasure } from './subjects';
 
 /** The groups of params.groupBy, largest first; each opens its records. */
 export function RankedTable({ params }) {
@@ -41,11 +41,12 @@ function Ranking({ report, params }) {
             <ListRow
               key={group.key}
               title={title}
-
               trailing={
-                <AppText variant="heading">
-                  {formatFigure(group, measure)}
-                </AppText>
+                <MeasureText
+                  variant="heading"
+                  figures={group}
+                  measure={measure}
+                />
               }
               onPress={() =>
                 navigation.navigate('ReportRecords', {

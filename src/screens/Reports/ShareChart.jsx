@@ -9,7 +9,7 @@ import { sumDecimals, toBig } from '../../utils/decimals';
 import { formatNumber } from '../../utils/format';
 import { getGroupLabel, getMeasure } from './subjects';
 
-const CHART_SIZE = 132;
+const CHART_SIZE = 112;
 const CHART_THEME = { background: colors.card, plotBackground: colors.card };
 const SLICE_COLORS = [colors.brand, colors.accent, colors.info, colors.pending];
 
@@ -47,7 +47,7 @@ export function ShareChart({ report, params }) {
 
   return (
     <Card>
-      <Row>
+      <Row wrap style={styles.content}>
         <DonutChart
           data={slices}
           valueKey="value"
@@ -60,14 +60,14 @@ export function ShareChart({ report, params }) {
           sliceSeparator
           accessibilityLabel={t(`reports.rankings.${params.groupBy}`)}
         />
-        <Column fill gap="sm">
+        <Column gap="sm" style={styles.legend}>
           {slices.map(({ label, value, color }) => (
             <Row key={color} gap="sm">
               <View style={[styles.swatch, { backgroundColor: color }]} />
               <AppText variant="caption" numberOfLines={2} style={styles.label}>
                 {label}
               </AppText>
-              <AppText variant="label">
+              <AppText variant="label" style={styles.share}>
                 {`%${formatNumber(toBig(value).times(100).div(total).round())}`}
               </AppText>
             </Row>
@@ -79,6 +79,10 @@ export function ShareChart({ report, params }) {
 }
 
 const styles = StyleSheet.create({
+  // A legend that is too wide to stand beside the chart moves under it.
+  content: { justifyContent: 'center' },
+  legend: { flexGrow: 1, flexShrink: 1 },
   swatch: { width: 10, height: 10, borderRadius: radii.pill },
-  label: { flex: 1 },
+  label: { flexShrink: 1 },
+  share: { marginLeft: 'auto' },
 });

@@ -4,8 +4,8 @@ import { Card, Panel } from '../../components/Card';
 import { FigureStrip } from '../../components/FigureStrip';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
-import { QuantityText } from '../../components/QuantityText';
 import { buildChartBuckets } from './chartBuckets';
+import { MeasureText } from './MeasureText';
 import { ReportChart } from './ReportChart';
 import { formatFigure, getGroupLabel, SUBJECTS } from './subjects';
 
@@ -28,11 +28,7 @@ export function SummaryCard({ subject, range, total, groups }) {
     <Card>
       <Column gap="none">
         <AppText variant="caption">{t(`reports.totals.${subject}`)}</AppText>
-        {measure === 'qty' ? (
-          <QuantityText variant="figure" qty={total.qty} unit={total.unit} />
-        ) : (
-          <AppText variant="figure">{formatFigure(total, measure)}</AppText>
-        )}
+        <MeasureText variant="figure" figures={total} measure={measure} />
       </Column>
       <Column gap="none">
         <ReportChart bars={bars} label={chartLabel} />

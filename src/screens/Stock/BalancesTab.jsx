@@ -1,6 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
 import Boxes from 'lucide-react-native/icons/boxes';
-import Plus from 'lucide-react-native/icons/plus';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../components/Chip';
@@ -8,7 +6,7 @@ import { ListRow } from '../../components/ListRow';
 import { QuantityText } from '../../components/QuantityText';
 import { SearchableList } from '../../components/SearchableList';
 import { StatusChip } from '../../components/StatusChip';
-import { useAccess } from '../../hooks/useAccess';
+import { useCreateAction } from '../../hooks/useCreateAction';
 import { useWarehouseLookup } from '../../hooks/useLookups';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { useSearch } from '../../hooks/useSearch';
@@ -20,8 +18,6 @@ import { WarehouseFilter } from './WarehouseFilter';
 
 export function BalancesTab({ params, tabBar }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { hasModule } = useAccess();
   const { transfer, adjustment } = useStockActions();
   const search = useSearch();
   const [isCriticalOnly, setIsCriticalOnly] = useState(
@@ -36,11 +32,11 @@ export function BalancesTab({ params, tabBar }) {
   const query = useStockItems(filters);
   const summary = useStockSummary();
   const hasOneWarehouse = useWarehouseLookup().data?.length === 1;
-  const createProduct = {
+  const createProduct = useCreateAction({
+    module: 'products',
+    route: 'ProductForm',
     label: t('pickers.newProduct'),
-    icon: Plus,
-    onPress: () => navigation.navigate('ProductForm'),
-  };
+  });
 
   return (
     <StockTabScreen
@@ -75,7 +71,8 @@ export function BalancesTab({ params, tabBar }) {
           icon: Boxes,
           title: t('stock.emptyTitle'),
           hint: t('stock.emptyHint'),
-          action: hasModule('products') && createProduct,
+          badgeIcon: createProduct?.icon,
+          action: createProduct,
         }}
         action={hasOneWarehouse ? adjustment : transfer}
         renderItem={item => <StockRow item={item} warehouseId={warehouseId} />}

@@ -1,4 +1,5 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -87,6 +88,7 @@ export function MovementsTab({ params, tabBar }) {
         isFiltered={Object.values(filters).some(Boolean)}
         emptyState={{
           icon: ArrowLeftRight,
+          badgeIcon: Plus,
           title: t('stock.movements.emptyTitle'),
           hint: t('stock.movements.emptyHint'),
         }}

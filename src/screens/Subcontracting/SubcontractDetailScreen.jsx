@@ -27,7 +27,7 @@ import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { useSubcontract } from '../../hooks/useSubcontracting';
 import { formatTimestamp } from '../../utils/dates';
 import { computeRatio, toBig } from '../../utils/decimals';
-import { formatMoney, formatNumber, joinParts } from '../../utils/format';
+import { formatMoney, formatQuantity, joinParts } from '../../utils/format';
 import { SubcontractMenu } from './SubcontractMenu';
 import { getSubcontractStatus } from './subcontractStatus';
 
@@ -89,8 +89,8 @@ function SubcontractProgress({ order }) {
   const { t } = useTranslation();
   const sentUnit = order.sentProduct.unit;
   const buildFigure = (key, qty, unit, color) => ({
-    label: `${t(`subcontracting.figures.${key}`)} (${t(`units.${unit}`)})`,
-    value: formatNumber(qty),
+    label: t(`subcontracting.figures.${key}`),
+    value: formatQuantity(qty, unit),
     color: toBig(qty).gt(0) ? color : 'text',
   });
   return (
