@@ -44,6 +44,17 @@ test('a field error of the server appears beside its field', async () => {
   await expectText('Metin çok uzun');
 });
 
+test('a valid attempt removes the message of an invalid one', async () => {
+  server.onPost('/warehouses').reply(() => new Promise(() => {}));
+  renderScreen(WarehouseFormScreen);
+  await press('Kaydet');
+  await screen.findByText('İşaretli alanları kontrol edin');
+  await userEvent.paste(screen.getByLabelText('Depo adı'), 'Boyahane');
+  await press('Kaydet');
+
+  expect(screen.queryByText('İşaretli alanları kontrol edin')).toBeNull();
+});
+
 test('a save without a network is refused before any request', async () => {
   useConnectionStore.setState({ hasNetwork: false });
   await submitForm();

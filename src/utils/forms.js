@@ -1,13 +1,17 @@
 import { t } from 'i18next';
 import { get } from 'react-hook-form';
 import { translateErrorCode } from './errors';
-import { showErrorToast } from './toast';
+import { hideToast, showErrorToast } from './toast';
 
 /** Validates the form, and calls onValid with its values if it has no error. */
 export function validateForm(form, onValid) {
   form.clearErrors();
   return form.handleSubmit(
-    values => onValid(values),
+    values => {
+      // The message of an earlier, invalid attempt must not outlast a valid one.
+      hideToast();
+      onValid(values);
+    },
     () => showErrorToast({ title: t('errors.validation_failed') }),
   )();
 }

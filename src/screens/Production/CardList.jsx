@@ -3,6 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterChips } from '../../components/FilterChips';
 import { SearchableList } from '../../components/SearchableList';
+import { useAccess } from '../../hooks/useAccess';
+import { useCreateAction } from '../../hooks/useCreateAction';
 import { useCards } from '../../hooks/useProduction';
 import { useSearch } from '../../hooks/useSearch';
 import { CardItem } from './CardItem';
@@ -14,6 +16,12 @@ export function CardList() {
   const search = useSearch();
   const [status, setStatus] = useState(OPEN_STATUSES);
   const query = useCards({ status, search: search.term });
+  const { canApprove } = useAccess();
+  const createWorkOrder = useCreateAction({
+    module: 'production',
+    route: 'WorkOrderForm',
+    label: t('production.workOrder.create'),
+  });
   const options = [
     { value: OPEN_STATUSES, label: t('production.openFilter') },
     ...['active', 'waiting', 'done'].map(value => ({
@@ -36,6 +44,7 @@ export function CardList() {
         icon: Layers,
         title: t('production.card.emptyTitle'),
         hint: t('production.card.emptyHint'),
+        action: canApprove && createWorkOrder,
       }}
       renderItem={card => <CardItem card={card} />}
     />
