@@ -123,6 +123,12 @@ def test_critical_level_is_demand(api):
     assert get_suggestions(api) == {"SAC": ("purchase", "63.5")}
 
 
+def test_shortage_of_another_company_is_not_listed(api, other_api):
+    create_product(other_api, criticalLevel="5")
+
+    assert get_requirements(api) == {}
+
+
 def test_pieces_are_suggested_whole(api):
     create_product(api, code="KILIT", unit="pcs", stock="0.5", criticalLevel="3")
 

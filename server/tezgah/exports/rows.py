@@ -1,5 +1,6 @@
 """Reads the rows of an export."""
 
+from collections import namedtuple
 from collections.abc import Iterable, Iterator
 from typing import Any
 
@@ -21,7 +22,12 @@ def stream_rows(statement: AnySelect) -> Iterator[Any]:
     Each batch is a FETCH with its own statement timeout, during which other requests run.
     """
     with db.session.execute(statement.execution_options(yield_per=BATCH_SIZE)) as result:
-        yield from result.scalars() if len(result.keys()) == 1 else result
+        if len(result.keys()) == 1:
+            yield from result.scalars()
+        else:
+            # Reading an attribute of a Row takes several times as long as of a named tuple.
+            row_class = namedtuple("row_class", result.keys())  # type: ignore[misc]
+            yield from map(row_class._make, result)
 
 
 def check_row_count(statements: Iterable[AnySelect], error_code: str = "export_too_large") -> None:

@@ -18,7 +18,7 @@ class SupplyMethod(StrEnum):
     PURCHASE = "purchase"
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, slots=True)
 class Flow:
     """A future change of a product's stock: negative for demand, positive for supply.
 
@@ -33,7 +33,7 @@ class Flow:
     order_line_id: UUID | None = None
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, slots=True)
 class PlanItem:
     """inputs are the (product_id, quantity per unit) that supplying the product consumes."""
 
@@ -46,7 +46,7 @@ class PlanItem:
     inputs: Sequence[tuple[UUID, Decimal]]
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, slots=True)
 class Shortage:
     item: PlanItem
     shortage_qty: Decimal

@@ -1,25 +1,25 @@
 """What is short, and the document that would cover each shortage."""
 
-from collections.abc import Iterable
+from collections import defaultdict
+from collections.abc import Iterable, Sequence
+from dataclasses import replace
 from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
-
 from tezgah.core.context import get_member
 from tezgah.core.decimals import ZERO, round_quantity
 from tezgah.core.modules import Module
-from tezgah.core.records import get_record
+from tezgah.core.records import get_record, get_records
 from tezgah.core.references import RefType
-from tezgah.extensions import db
+from tezgah.exports.snapshot import begin_snapshot
 from tezgah.planning.flows import list_flows
 from tezgah.planning.netting import Flow, PlanItem, Shortage, SupplyMethod, compute_shortages
 from tezgah.planning.sources import (
-    Components,
+    list_components,
     list_last_purchases,
-    list_last_subcontracts,
-    list_recipes,
+    list_products_at_risk,
+    list_supply_tree,
 )
 from tezgah.products.models import Product, Unit
 from tezgah.subcontracting.models import SubcontractOrder
@@ -33,36 +33,32 @@ METHOD_MODULES = {
 
 def list_requirements(method: SupplyMethod | None = None) -> list[dict[str, Any]]:
     """Return the shortages that the member's modules can cover, by product name."""
-    flows, recipes, subcontracts = list_flows(), list_recipes(), list_last_subcontracts()
-    # Read last, so that it has every product that the rows above name.
-    products = _list_products()
-    items = {
-        product.id: _build_item(product, recipes.get(product.id), subcontracts.get(product.id))
-        for product in products
-    }
     methods = [
         name
         for name, module in METHOD_MODULES.items()
         if method in (None, name) and get_member().has_module(module)
     ]
-    shortages = {
-        shortage.item.id: shortage
-        for shortage in compute_shortages(items, flows)
+    begin_snapshot()
+    shortages = [
+        (product, shortage)
+        for product, shortage in _compute_product_shortages()
         if shortage.item.method in methods
-    }
+    ]
+    products_by_method = defaultdict(list)
+    for product, shortage in shortages:
+        products_by_method[shortage.item.method].append(product)
     purchases = list_last_purchases(
-        [
-            item_id
-            for item_id, shortage in shortages.items()
-            if shortage.item.method == SupplyMethod.PURCHASE
-        ]
+        [product.id for product in products_by_method[SupplyMethod.PURCHASE]]
+    )
+    subcontracts = get_records(
+        SubcontractOrder,
+        [product.subcontract_id for product in products_by_method[SupplyMethod.SUBCONTRACT]],
     )
     return [
         _build_requirement(
-            product, shortages[product.id], purchases.get(product.id), subcontracts.get(product.id)
+            product, shortage, purchases.get(product.id), subcontracts.get(product.subcontract_id)
         )
-        for product in products
-        if product.id in shortages
+        for product, shortage in shortages
     ]
 
 
@@ -83,25 +79,33 @@ def get_projection(product_id: UUID) -> dict[str, Decimal]:
     }
 
 
-def _list_products() -> Any:
-    columns = (Product.id, Product.code, Product.name, Product.unit, Product.active)
-    statement = select(*columns, Product.total_qty, Product.critical_level)
-    return db.session.execute(statement.order_by(Product.name, Product.id)).all()
+def _compute_product_shortages() -> list[tuple[Any, Shortage]]:
+    """Only a shortage adds demand, so netting reads just what lies under the direct ones."""
+    flows = list_flows()
+    products = list_supply_tree(_list_directly_short_ids(flows))
+    components = list_components([product.id for product in products if product.has_recipe])
+    items = {
+        product.id: _build_item(product, components.get(product.id, ())) for product in products
+    }
+    shortages = {shortage.item.id: shortage for shortage in compute_shortages(items, flows)}
+    return [(product, shortages[product.id]) for product in products if product.id in shortages]
 
 
-def _build_item(
-    product: Any, recipe: Components | None, subcontract: SubcontractOrder | None
-) -> PlanItem:
+def _list_directly_short_ids(flows: Sequence[Flow]) -> list[UUID]:
+    """Return the products that are short before any suggestion consumes them."""
+    products = list_products_at_risk({flow.product_id for flow in flows if flow.qty < 0})
+    items = {product.id: replace(_build_item(product, ()), inputs=()) for product in products}
+    return [shortage.item.id for shortage in compute_shortages(items, flows)]
+
+
+def _build_item(product: Any, components: Sequence[tuple[UUID, Decimal]]) -> PlanItem:
     """An inactive product cannot be ordered or made, so it needs no reserve and no inputs."""
-    method, inputs = SupplyMethod.PURCHASE, []
-    if recipe is not None:
-        method, inputs = SupplyMethod.WORK_ORDER, recipe
-    elif subcontract:
-        sent_qty_per_unit = subcontract.sent_qty / subcontract.expected_qty
-        method, inputs = (
-            SupplyMethod.SUBCONTRACT,
-            [(subcontract.sent_product_id, sent_qty_per_unit)],
-        )
+    method, inputs = SupplyMethod.PURCHASE, components
+    if product.has_recipe:
+        method = SupplyMethod.WORK_ORDER
+    elif product.subcontract_id:
+        method = SupplyMethod.SUBCONTRACT
+        inputs = [(product.sent_product_id, product.sent_qty / product.expected_qty)]
     return PlanItem(
         id=product.id,
         code=product.code,
@@ -109,7 +113,7 @@ def _build_item(
         critical_level=(product.critical_level or ZERO) if product.active else ZERO,
         is_discrete=product.unit == Unit.PIECES,
         method=method,
-        inputs=inputs if product.active else [],
+        inputs=inputs if product.active else (),
     )
 
 
@@ -131,7 +135,7 @@ def _build_requirement(
         "order_line_id": order_line_ids[0] if len(order_line_ids) == 1 else None,
         "last_purchase": last_purchase,
     }
-    if item.method == SupplyMethod.SUBCONTRACT and last_subcontract:
+    if last_subcontract:
         sent_qty = (
             shortage.suggested_qty * last_subcontract.sent_qty / last_subcontract.expected_qty
         )

@@ -1,14 +1,26 @@
 """Reads how each product is obtained: its recipe, last subcontract or last purchase."""
 
 from collections import defaultdict
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from decimal import Decimal
-from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Text, select, true
-from sqlalchemy.orm import aliased
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    Uuid,
+    any_,
+    exists,
+    func,
+    literal,
+    or_,
+    select,
+    true,
+    union_all,
+)
 
 from tezgah.accounts.models import Account
 from tezgah.core.context import get_company_id
@@ -20,22 +32,34 @@ from tezgah.subcontracting.models import SubcontractOrder
 Components = list[tuple[UUID, Decimal]]
 
 
-def list_recipes() -> dict[UUID, Components]:
-    """Return the (component_id, qty_per_unit) of each product with components or steps."""
-    recipes: dict[UUID, Components] = defaultdict(list)
-    # An id stands in many lines, and parsing it each time would be most of the work.
-    parse_id = cache(UUID)
-    lines = select(
-        RecipeLine.product_id.cast(Text),
-        RecipeLine.component_id.cast(Text),
-        RecipeLine.qty_per_unit,
-    )
-    for product_id, component_id, qty_per_unit in db.session.execute(lines):
-        recipes[parse_id(product_id)].append((parse_id(component_id), qty_per_unit))
-    first_steps = select(RecipeStep.product_id.cast(Text)).where(RecipeStep.seq == 1)
-    for product_id in db.session.scalars(first_steps):
-        recipes.setdefault(parse_id(product_id), [])
-    return dict(recipes)
+def list_products_at_risk(demanded_ids: Collection[UUID]) -> Sequence[Any]:
+    """Return the products of demanded_ids, and those under their critical level or under zero."""
+    is_low = Product.total_qty < func.coalesce(Product.critical_level, 0)
+    statement = _select_products().where(or_(_match_ids(Product.id, demanded_ids), is_low))
+    return db.session.execute(statement).all()
+
+
+def list_supply_tree(product_ids: Collection[UUID]) -> Sequence[Any]:
+    """Return the products of product_ids and, at any depth, all that supplying them consumes."""
+    products, lines = Product.__table__.c, RecipeLine.__table__.c
+    tree = select(products.id).where(_match_ids(products.id, product_ids)).cte(recursive=True)
+    components = select(lines.component_id).where(lines.product_id == tree.c.id)
+    sent_product = _select_last_subcontract(tree.c.id, "sent_product_id")
+    inputs = union_all(components.correlate(tree), sent_product.correlate(tree)).lateral()
+    tree = tree.union(select(inputs.c.component_id).select_from(tree).join(inputs, true()))
+    statement = _select_products().join(tree, tree.c.id == Product.id)
+    return db.session.execute(statement.order_by(Product.name, Product.id)).all()
+
+
+def list_components(product_ids: Collection[UUID]) -> dict[UUID, Components]:
+    """Return the (component_id, qty_per_unit) of each of product_ids."""
+    lines = select(RecipeLine.product_id, RecipeLine.component_id, RecipeLine.qty_per_unit)
+    components = defaultdict(list)
+    for product_id, component_id, qty_per_unit in db.session.execute(
+        lines.where(_match_ids(RecipeLine.product_id, product_ids))
+    ):
+        components[product_id].append((component_id, qty_per_unit))
+    return components
 
 
 def list_recipe_tree(product_id: UUID) -> dict[UUID, Components]:
@@ -51,21 +75,6 @@ def list_recipe_tree(product_id: UUID) -> dict[UUID, Components]:
         recipes.setdefault(line.product_id, []).append((line.component_id, line.qty_per_unit))
         recipes.setdefault(line.component_id, [])
     return recipes
-
-
-def list_last_subcontracts() -> dict[UUID, SubcontractOrder]:
-    """Return, by product id, the newest subcontract from which the product has come back."""
-    candidate = aliased(SubcontractOrder)
-    last_id = (
-        select(candidate.id)
-        .where(candidate.return_product_id == Product.id, candidate.returned_qty > 0)
-        .order_by(candidate.created_at.desc())
-        .limit(1)
-        .scalar_subquery()
-    )
-    last_ids = select(last_id).select_from(Product)
-    orders = db.session.scalars(select(SubcontractOrder).where(SubcontractOrder.id.in_(last_ids)))
-    return {order.return_product_id: order for order in orders}
 
 
 def list_last_purchases(product_ids: Collection[UUID]) -> dict[UUID, Any]:
@@ -84,6 +93,45 @@ def list_last_purchases(product_ids: Collection[UUID]) -> dict[UUID, Any]:
         .select_from(Product)
         .join(last_line, true())
         .join(Account, Account.id == last_line.c.account_id)
-        .where(Product.id.in_(product_ids))
+        .where(_match_ids(Product.id, product_ids))
     )
     return {row.id: row for row in rows}
+
+
+def _select_products() -> Select[*tuple[Any, ...]]:
+    """Select each product's stock, whether it has a recipe, and its last subcontract."""
+    has_recipe = or_(
+        exists().where(RecipeLine.product_id == Product.id),
+        exists().where(RecipeStep.product_id == Product.id),
+    )
+    column_names = ("id", "sent_product_id", "sent_qty", "expected_qty")
+    subcontract = _select_last_subcontract(Product.id, *column_names).lateral()
+    return (
+        select(
+            *(Product.id, Product.code, Product.name, Product.unit, Product.active),
+            *(Product.total_qty, Product.critical_level),
+            has_recipe.label("has_recipe"),
+            subcontract.c.id.label("subcontract_id"),
+            *subcontract.c["sent_product_id", "sent_qty", "expected_qty"],
+        )
+        .select_from(Product)
+        .outerjoin(subcontract, true())
+    )
+
+
+def _select_last_subcontract(
+    product_id: SQLColumnExpression[UUID], *column_names: str
+) -> Select[*tuple[Any, ...]]:
+    """Select the newest subcontract from which the product has come back."""
+    orders = SubcontractOrder.__table__.c
+    return (
+        select(*(orders[name] for name in column_names))
+        .where(orders.return_product_id == product_id, orders.returned_qty > 0)
+        .order_by(orders.created_at.desc())
+        .limit(1)
+    )
+
+
+def _match_ids(column: SQLColumnExpression[UUID], ids: Collection[UUID]) -> ColumnElement[bool]:
+    """One array parameter, where IN would have thousands."""
+    return column == any_(literal(list(ids), ARRAY(Uuid)))
