@@ -113,4 +113,4 @@ def test_statement_count_does_not_grow_with_rows(api):
         content = "Cari Adı;Bakiye\n" + "".join(f"{prefix}{row};5\n" for row in range(row_count))
         return count_statements(api.app, lambda: upload_file(api, "accounts", content))
 
-    assert count_import_statements("A", 2) == count_import_statements("B", 300)
+    assert count_import_statements("A", 2) == count_import_statements("B", 1001)

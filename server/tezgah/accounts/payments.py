@@ -5,15 +5,18 @@ from collections.abc import Collection, Mapping
 from dataclasses import replace
 from decimal import Decimal
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import select
 
 from tezgah.accounts.models import Account, LedgerEntryType, Payment
 from tezgah.accounts.posting import LedgerChange, post_ledger_entries
+from tezgah.core.bulk import insert_in_bulk
 from tezgah.core.clock import get_business_date
 from tezgah.core.context import get_member
 from tezgah.core.errors import ConflictError, InvalidInputError
+from tezgah.core.ids import create_id
 from tezgah.core.numbering import DocumentPrefix, allocate_document_number
 from tezgah.core.records import add_record, get_record, lock_record, translate_violation
 from tezgah.core.references import DocumentReference, RefType
@@ -106,21 +109,37 @@ def list_opening_balances(account_ids: Collection[UUID]) -> dict[UUID, Decimal]:
 
 def post_opening_balances(amounts: Mapping[UUID, Decimal]) -> None:
     """Post signed amounts by account id, in a fixed number of statements. Zeros are skipped."""
-    payments = [
-        Payment(
-            type=LedgerEntryType.OPENING_BALANCE,
-            account_id=account_id,
-            amount=amount,
-            date=get_business_date(),
-            member_id=get_member().id,
-        )
+    changes = [
+        _build_opening_change(account_id, amount)
         for account_id, amount in sorted(amounts.items())
         if amount
     ]
-    db.session.add_all(payments)
     with translate_violation(_build_opening_balance_error()):
-        db.session.flush()
-    post_ledger_entries([_build_change(payment) for payment in payments])
+        insert_in_bulk(Payment, [_build_payment_row(change) for change in changes])
+    post_ledger_entries(changes)
+
+
+def _build_opening_change(account_id: UUID, amount: Decimal) -> LedgerChange:
+    payment_id = create_id()
+    return LedgerChange(
+        reference=DocumentReference(RefType.PAYMENT, payment_id, None),
+        account_id=account_id,
+        amount=amount,
+        type=LedgerEntryType.OPENING_BALANCE,
+        source_id=payment_id,
+        entry_date=get_business_date(),
+    )
+
+
+def _build_payment_row(change: LedgerChange) -> dict[str, Any]:
+    return {
+        "id": change.source_id,
+        "type": change.type,
+        "account_id": change.account_id,
+        "amount": change.amount,
+        "date": change.entry_date,
+        "member_id": get_member().id,
+    }
 
 
 def _build_change(payment: Payment) -> LedgerChange:

@@ -9,6 +9,8 @@ from typing import Any
 
 import orjson
 from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
     CursorResult,
     Executable,
     Insert,
@@ -17,14 +19,16 @@ from sqlalchemy import (
     Text,
     Update,
     Uuid,
+    any_,
     bindparam,
     column,
     func,
     insert,
+    literal,
     select,
     update,
 )
-from sqlalchemy.orm import lazyload
+from sqlalchemy.orm import InstrumentedAttribute, lazyload
 
 from tezgah.core.clock import get_current_time
 from tezgah.core.context import get_company_id
@@ -37,6 +41,13 @@ Rows = Sequence[Mapping[str, Any]]
 
 def get_table(model: type[Base]) -> Table:
     return db.metadata.tables[model.__tablename__]
+
+
+def match_any(
+    key: ColumnElement[Any] | InstrumentedAttribute[Any], values: Iterable[Any]
+) -> ColumnElement[bool]:
+    """Like key.in_(values), with one array parameter instead of one for each of thousands."""
+    return key == any_(literal(list(values), ARRAY(key.type)))
 
 
 def build_row_source(table: Table, column_names: Iterable[str]) -> TableValuedAlias:

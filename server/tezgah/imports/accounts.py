@@ -1,19 +1,20 @@
 """Creates and updates accounts, which have no code, by name and tax number."""
 
 from collections import defaultdict
-from collections.abc import Collection, Mapping
+from collections.abc import Mapping
 from decimal import Decimal
 from typing import Any
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import exists, select
 
 from tezgah.accounts.models import Account, AccountKind, LedgerEntry, LedgerEntryType
 from tezgah.accounts.payments import EntrySide, list_opening_balances, post_opening_balances
 from tezgah.accounts.services import is_valid_tax_no
-from tezgah.core.bulk import insert_in_bulk
+from tezgah.core.bulk import insert_in_bulk, match_any
 from tezgah.core.decimals import ZERO, format_money
 from tezgah.core.events import Resource
+from tezgah.core.ids import create_id
 from tezgah.core.records import flush_in_bulk
 from tezgah.core.transaction import mark_changed
 from tezgah.extensions import db
@@ -28,17 +29,17 @@ _FIELDS = ("name", "kind", "tax_no", "phone")
 
 def import_accounts(table: Table, is_dry_run: bool) -> Outcome:
     entries_by_name = table.index_entries("name", lambda entry: _fold_name(entry.values["name"]))
-    statement = select(Account)
+    entries = _match_accounts(table, entries_by_name)
+    statement = select(Account).where(match_any(Account.id, entries))
     if not is_dry_run:
         statement = statement.order_by(Account.id).with_for_update(key_share=True)
     accounts = {account.id: account for account in db.session.scalars(statement)}
-    entries = _match_accounts(table, entries_by_name, accounts.values())
     for entry in entries.values():
         if "tax_no" in entry.values and not is_valid_tax_no(entry.values["tax_no"]):
             table.add_warning(entry, "tax_no", "invalid_tax_no")
     amounts = _plan_opening_balances(table, entries, accounts)
 
-    updated_accounts = [accounts[account_id] for account_id in entries.keys() & accounts.keys()]
+    updated_accounts = list(accounts.values())
     outcome = Outcome(
         created_count=len(entries) - len(updated_accounts),
         updated_count=len(updated_accounts),
@@ -54,8 +55,9 @@ def import_accounts(table: Table, is_dry_run: bool) -> Outcome:
         if assign_values(account, entries[account.id].values, _FIELDS):
             changed_accounts.append(account)
     flush_in_bulk(changed_accounts, _FIELDS)
-    new_ids = entries.keys() - accounts.keys()
-    insert_in_bulk(Account, [_build_row(new_id, entries[new_id]) for new_id in new_ids])
+    insert_in_bulk(
+        Account, [_build_row(key, entry) for key, entry in entries.items() if key not in accounts]
+    )
     post_opening_balances(amounts)
     mark_changed(Resource.ACCOUNTS)
     return outcome
@@ -65,12 +67,10 @@ def _fold_name(name: str) -> str:
     return "".join(filter(str.isalnum, fold_code(name))) or name
 
 
-def _match_accounts(
-    table: Table, entries_by_name: Mapping[str, Entry], accounts: Collection[Account]
-) -> dict[UUID, Entry]:
+def _match_accounts(table: Table, entries_by_name: Mapping[str, Entry]) -> dict[UUID, Entry]:
     """Key each entry by the id of its account, or by a new id."""
     accounts_by_name, unnamed_by_tax_no = defaultdict(list), defaultdict(list)
-    for account in accounts:
+    for account in db.session.execute(select(Account.id, Account.name, Account.tax_no)):
         name = _fold_name(account.name)
         accounts_by_name[name].append(account)
         # An account that the file does not name may be in it under another spelling.
@@ -86,7 +86,7 @@ def _match_accounts(
         if len(matches) > 1:
             table.add_error(entry, "name", "several_accounts")
             continue
-        first_entry = entries.setdefault(matches[0].id if matches else uuid4(), entry)
+        first_entry = entries.setdefault(matches[0].id if matches else create_id(), entry)
         if first_entry is not entry:
             table.add_error(entry, "tax_no", "repeated", first_entry.row.number)
     return entries
@@ -96,11 +96,12 @@ def _plan_opening_balances(
     table: Table, entries: Mapping[UUID, Entry], accounts: Mapping[UUID, Account]
 ) -> dict[UUID, Decimal]:
     """Return the amounts to post. An account with an opening balance or any entry gets none."""
-    openings = list_opening_balances(list(entries.keys() & accounts.keys()))
+    openings = list_opening_balances(list(accounts))
     has_entries = exists().where(
         LedgerEntry.account_id == Account.id, LedgerEntry.type != LedgerEntryType.OPENING_BALANCE
     )
-    ids_in_use = {*openings, *db.session.scalars(select(Account.id).where(has_entries))}
+    statement = select(Account.id).where(match_any(Account.id, accounts), has_entries)
+    ids_in_use = {*openings, *db.session.scalars(statement)}
     amounts = {}
     for account_id, entry in entries.items():
         amount = _read_amount(table, entry)

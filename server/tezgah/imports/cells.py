@@ -16,7 +16,7 @@ class DecimalSeparator(StrEnum):
     POINT = "point"
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, slots=True)
 class Cell:
     """text is trimmed and never blank. number is set for a workbook's numeric cell."""
 

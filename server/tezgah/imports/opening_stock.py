@@ -10,6 +10,7 @@ from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by, array_agg
 
 from tezgah.core.access import check_module
+from tezgah.core.bulk import match_any
 from tezgah.core.context import get_member
 from tezgah.core.decimals import ZERO, format_quantity
 from tezgah.core.modules import Module
@@ -32,7 +33,7 @@ class OpeningStock:
     reason: str = OPENING_REASON
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, slots=True)
 class StockHistory:
     """A product's movements in one warehouse."""
 
@@ -113,7 +114,7 @@ def _list_histories(product_ids: Collection[UUID], warehouse_id: UUID) -> dict[U
             func.bool_or(~is_opening),
         )
         .where(
-            StockMovement.product_id.in_(list(product_ids)),
+            match_any(StockMovement.product_id, product_ids),
             StockMovement.warehouse_id == warehouse_id,
         )
         .group_by(StockMovement.product_id)

@@ -2,13 +2,14 @@
 
 from collections.abc import Collection
 from typing import Any
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import select
 
-from tezgah.core.bulk import insert_in_bulk
+from tezgah.core.bulk import insert_in_bulk, match_any
 from tezgah.core.errors import ConflictError
 from tezgah.core.events import Resource
+from tezgah.core.ids import create_id
 from tezgah.core.records import flush_in_bulk, translate_violation
 from tezgah.core.transaction import mark_changed
 from tezgah.extensions import db
@@ -33,7 +34,7 @@ def import_products(table: Table, is_dry_run: bool, warehouse_id: UUID | None = 
     products_by_key = find_products(entries_by_key, should_lock=not is_dry_run)
     updates = [(product, entries_by_key[key]) for key, product in products_by_key.items()]
     new_entries = {
-        uuid4(): entry for key, entry in entries_by_key.items() if key not in products_by_key
+        create_id(): entry for key, entry in entries_by_key.items() if key not in products_by_key
     }
     for entry in new_entries.values():
         table.require_value(entry, "name")
@@ -66,7 +67,7 @@ def import_products(table: Table, is_dry_run: bool, warehouse_id: UUID | None = 
 
 def find_products(code_keys: Collection[str], should_lock: bool) -> dict[str, Product]:
     """Return the products that exist, by folded code."""
-    statement = select(Product.code_key, Product).where(Product.code_key.in_(list(code_keys)))
+    statement = select(Product.code_key, Product).where(match_any(Product.code_key, code_keys))
     if should_lock:
         statement = statement.order_by(Product.id).with_for_update(key_share=True)
     return dict(db.session.execute(statement).all())

@@ -1,18 +1,19 @@
 """Replaces the components of each product in the file, and appends operations that it lacks."""
 
 from collections import defaultdict
-from collections.abc import Mapping
+from collections.abc import Collection, Mapping
 from dataclasses import dataclass, field
 from graphlib import CycleError, TopologicalSorter
 from itertools import pairwise
 from typing import Any
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import delete, select
 
-from tezgah.core.bulk import insert_in_bulk
+from tezgah.core.bulk import insert_in_bulk, match_any
 from tezgah.core.events import Resource
 from tezgah.core.fields import MAX_LINE_COUNT
+from tezgah.core.ids import create_id
 from tezgah.core.records import flush_in_bulk
 from tezgah.core.transaction import mark_changed
 from tezgah.extensions import db
@@ -40,12 +41,10 @@ class RecipeDraft:
 
 
 def import_recipes(table: Table, is_dry_run: bool) -> Outcome:
-    stored_lines: dict[UUID, dict[UUID, int]] = defaultdict(dict)
-    for product_id, component_id, step_seq in db.session.execute(
-        select(RecipeLine.product_id, RecipeLine.component_id, RecipeLine.step_seq)
-    ):
-        stored_lines[product_id][component_id] = step_seq
-    drafts = _build_drafts(table, stored_lines, should_lock=not is_dry_run)
+    codes = {entry.values.get(name, "") for entry in table.entries for name in _CODE_FIELDS}
+    products = find_products({fold_code(code) for code in codes}, should_lock=not is_dry_run)
+    stored_lines = _list_stored_lines([product.id for product in products.values()])
+    drafts = _build_drafts(table, products, stored_lines)
     new_components = {key: draft.entries for key, draft in drafts.items() if draft.lines}
     graph: dict[UUID, Mapping[UUID, Any]] = {**stored_lines, **new_components}
     _check_cycles(table, drafts, graph)
@@ -61,26 +60,43 @@ def import_recipes(table: Table, is_dry_run: bool) -> Outcome:
     if is_dry_run or table.errors:
         return outcome
 
-    component_ids = {component_id for components in graph.values() for component_id in components}
-    raw_products = [draft.product for draft in raw_drafts]
-    for product in raw_products:
-        is_component = product.id in component_ids
-        product.type = ProductType.SEMI_FINISHED if is_component else ProductType.FINISHED
-    flush_in_bulk(raw_products, ["type"])
-    db.session.execute(delete(RecipeLine).where(RecipeLine.product_id.in_(list(new_components))))
+    db.session.execute(delete(RecipeLine).where(match_any(RecipeLine.product_id, new_components)))
     insert_in_bulk(RecipeLine, [line for draft in drafts.values() for line in draft.lines])
     insert_in_bulk(RecipeStep, [step for draft in drafts.values() for step in draft.new_steps])
+    _promote_raw_products([draft.product for draft in raw_drafts])
     mark_changed(Resource.PRODUCTS)
     return outcome
 
 
+def _list_stored_lines(product_ids: Collection[UUID]) -> StoredLines:
+    """Return the lines of product_ids and of every product under them, where a cycle can form."""
+    lines = RecipeLine.__table__.c
+    select_lines = select(lines.product_id, lines.component_id, lines.step_seq)
+    tree = select_lines.where(match_any(lines.product_id, product_ids)).cte(recursive=True)
+    tree = tree.union(select_lines.where(lines.product_id == tree.c.component_id))
+    stored_lines: dict[UUID, dict[UUID, int]] = defaultdict(dict)
+    for product_id, component_id, step_seq in db.session.execute(select(tree)):
+        stored_lines[product_id][component_id] = step_seq
+    return stored_lines
+
+
+def _promote_raw_products(products: list[Product]) -> None:
+    """A raw material with a recipe is semi-finished if a recipe uses it, and else finished."""
+    is_used = match_any(RecipeLine.component_id, [product.id for product in products])
+    component_ids = set(db.session.scalars(select(RecipeLine.component_id).where(is_used)))
+    for product in products:
+        is_component = product.id in component_ids
+        product.type = ProductType.SEMI_FINISHED if is_component else ProductType.FINISHED
+    flush_in_bulk(products, ["type"])
+
+
 def _build_drafts(
-    table: Table, stored_lines: StoredLines, should_lock: bool
+    table: Table, products: Mapping[str, Product], stored_lines: StoredLines
 ) -> dict[UUID, RecipeDraft]:
-    codes = {entry.values.get(name, "") for entry in table.entries for name in _CODE_FIELDS}
-    products = find_products({fold_code(code) for code in codes}, should_lock)
+    is_in_file = match_any(RecipeStep.product_id, [product.id for product in products.values()])
+    statement = select(RecipeStep.product_id, RecipeStep.name, RecipeStep.seq).where(is_in_file)
     stored_steps = defaultdict(list)
-    for step in db.session.execute(select(RecipeStep.product_id, RecipeStep.name, RecipeStep.seq)):
+    for step in db.session.execute(statement):
         stored_steps[step.product_id].append(step)
 
     drafts: dict[UUID, RecipeDraft] = {}
@@ -122,7 +138,12 @@ def _add_step(table: Table, draft: RecipeDraft, entry: Entry) -> int | None:
         draft.step_count += 1
         draft.step_seqs[fold_code(name)] = draft.step_count
         draft.new_steps.append(
-            {"id": uuid4(), "product_id": draft.product.id, "seq": draft.step_count, "name": name}
+            {
+                "id": create_id(),
+                "product_id": draft.product.id,
+                "seq": draft.step_count,
+                "name": name,
+            }
         )
         if draft.step_count == MAX_LINE_COUNT + 1:
             table.add_error(entry, "step_name", "too_many_lines", MAX_LINE_COUNT)
@@ -143,7 +164,7 @@ def _add_line(
         table.add_error(entry, "component_code", "too_many_lines", MAX_LINE_COUNT)
     draft.lines.append(
         {
-            "id": uuid4(),
+            "id": create_id(),
             "product_id": draft.product.id,
             "component_id": component.id,
             "position": len(draft.lines),

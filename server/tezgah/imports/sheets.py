@@ -33,7 +33,7 @@ _INVISIBLE_CHARACTERS = str.maketrans("\u00a0\u202f", "  ", "\u200b\ufeff\x1a")
 _TEXT_FORMULA = re.compile(r'="([^"]*)"')
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, slots=True)
 class Row:
     """number is the row as a spreadsheet shows it; cells are the filled ones, by column index."""
 

@@ -17,7 +17,7 @@ SAMPLE_ROW_COUNT = 20
 _TOTAL_LABEL = re.compile(r"(genel|ara)?toplam(lar|tutar|miktar|bakiye)?|(grand|sub)?total")
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, slots=True)
 class Issue:
     """row and column locate it as a spreadsheet does; detail completes the code's message."""
 
@@ -29,13 +29,13 @@ class Issue:
     detail: str | None = None
 
 
-@dataclass(frozen=True)
+@dataclass(slots=True)
 class Entry:
     """A data row. values has the fields whose cells are filled and valid."""
 
     row: Row
     values: dict[str, Any] = field(default_factory=dict)
-    invalid_fields: set[str] = field(default_factory=set)
+    invalid_fields: tuple[str, ...] = ()
 
 
 @dataclass
@@ -49,7 +49,7 @@ class Table:
     missing_fields: set[str] = field(default_factory=set)
 
     def add_error(self, entry: Entry, field_name: str, code: str, detail: Any = None) -> None:
-        entry.invalid_fields.add(field_name)
+        entry.invalid_fields += (field_name,)
         self.errors.append(self._build_issue(entry.row, field_name, code, detail))
 
     def add_warning(self, entry: Entry, field_name: str, code: str, detail: Any = None) -> None:

@@ -7,15 +7,10 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
-    ARRAY,
-    ColumnElement,
     Select,
     SQLColumnExpression,
-    Uuid,
-    any_,
     exists,
     func,
-    literal,
     or_,
     select,
     true,
@@ -23,6 +18,7 @@ from sqlalchemy import (
 )
 
 from tezgah.accounts.models import Account
+from tezgah.core.bulk import match_any
 from tezgah.core.context import get_company_id
 from tezgah.extensions import db
 from tezgah.products.models import Product, RecipeLine, RecipeStep
@@ -35,14 +31,14 @@ Components = list[tuple[UUID, Decimal]]
 def list_products_at_risk(demanded_ids: Collection[UUID]) -> Sequence[Any]:
     """Return the products of demanded_ids, and those under their critical level or under zero."""
     is_low = Product.total_qty < func.coalesce(Product.critical_level, 0)
-    statement = _select_products().where(or_(_match_ids(Product.id, demanded_ids), is_low))
+    statement = _select_products().where(or_(match_any(Product.id, demanded_ids), is_low))
     return db.session.execute(statement).all()
 
 
 def list_supply_tree(product_ids: Collection[UUID]) -> Sequence[Any]:
     """Return the products of product_ids and, at any depth, all that supplying them consumes."""
     products, lines = Product.__table__.c, RecipeLine.__table__.c
-    tree = select(products.id).where(_match_ids(products.id, product_ids)).cte(recursive=True)
+    tree = select(products.id).where(match_any(products.id, product_ids)).cte(recursive=True)
     components = select(lines.component_id).where(lines.product_id == tree.c.id)
     sent_product = _select_last_subcontract(tree.c.id, "sent_product_id")
     inputs = union_all(components.correlate(tree), sent_product.correlate(tree)).lateral()
@@ -56,7 +52,7 @@ def list_components(product_ids: Collection[UUID]) -> dict[UUID, Components]:
     lines = select(RecipeLine.product_id, RecipeLine.component_id, RecipeLine.qty_per_unit)
     components = defaultdict(list)
     for product_id, component_id, qty_per_unit in db.session.execute(
-        lines.where(_match_ids(RecipeLine.product_id, product_ids))
+        lines.where(match_any(RecipeLine.product_id, product_ids))
     ):
         components[product_id].append((component_id, qty_per_unit))
     return components
@@ -93,7 +89,7 @@ def list_last_purchases(product_ids: Collection[UUID]) -> dict[UUID, Any]:
         .select_from(Product)
         .join(last_line, true())
         .join(Account, Account.id == last_line.c.account_id)
-        .where(_match_ids(Product.id, product_ids))
+        .where(match_any(Product.id, product_ids))
     )
     return {row.id: row for row in rows}
 
@@ -130,8 +126,3 @@ def _select_last_subcontract(
         .order_by(orders.created_at.desc())
         .limit(1)
     )
-
-
-def _match_ids(column: SQLColumnExpression[UUID], ids: Collection[UUID]) -> ColumnElement[bool]:
-    """One array parameter, where IN would have thousands."""
-    return column == any_(literal(list(ids), ARRAY(Uuid)))

@@ -86,10 +86,6 @@ def select_groups(report: Report, query: ReportQuery) -> Select[*tuple[Any, ...]
     return _select_named_groups(report, query, groups.subquery())
 
 
-def list_groups(report: Report, query: ReportQuery) -> list[Figures]:
-    return _fetch_figures(select_groups(report, query))
-
-
 def summarize_groups(report: Report, query: ReportQuery, limit: int | None) -> Summary:
     """Return the first limit groups of select_groups, and the totals."""
     grouping = report.get_grouping(query.group_by)

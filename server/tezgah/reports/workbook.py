@@ -2,15 +2,17 @@
 
 from dataclasses import replace
 from datetime import date
+from itertools import chain, islice
 from types import SimpleNamespace
 from typing import Any
 
 from tezgah.exports.cells import CellType
 from tezgah.exports.files import GeneratedFile
 from tezgah.exports.labels import VALUE_LABELS
+from tezgah.exports.rows import stream_rows
 from tezgah.exports.workbook import SheetColumn, SheetData, write_workbook
 from tezgah.products.models import UNIT_LABELS
-from tezgah.reports.aggregation import NO_KEY, Figures, ReportQuery, list_groups
+from tezgah.reports.aggregation import NO_KEY, Figures, ReportQuery, select_groups
 from tezgah.reports.services import Subject, add_ratios, get_report
 
 TITLES = {
@@ -52,14 +54,16 @@ FIGURE_COLUMNS = [
 def export_report(subject: Subject, query: ReportQuery) -> GeneratedFile:
     """The grouping of query comes first."""
     groupings = dict.fromkeys([query.group_by, *get_report(subject, query.group_by).groupings])
-    sheets = [_build_sheet(subject, replace(query, group_by=group_by)) for group_by in groupings]
+    sheets = (_build_sheet(subject, replace(query, group_by=group_by)) for group_by in groupings)
     dates = f"{query.from_date:%d.%m.%Y} - {query.to_date:%d.%m.%Y}"
     title = TITLES[subject] if subject == Subject.STOCK else f"{TITLES[subject]} {dates}"
     return write_workbook(title, sheets)
 
 
 def _build_sheet(subject: Subject, query: ReportQuery) -> SheetData:
-    rows = [add_ratios(group) for group in list_groups(get_report(subject, query.group_by), query)]
+    statement = select_groups(get_report(subject, query.group_by), query)
+    groups = (add_ratios(row._asdict()) for row in stream_rows(statement))
+    first_groups = list(islice(groups, 1))
     header = GROUP_HEADERS[query.group_by]
     group_column = SheetColumn(
         header,
@@ -67,10 +71,11 @@ def _build_sheet(subject: Subject, query: ReportQuery) -> SheetData:
         CellType.DATE if query.group_by == "day" else CellType.TEXT,
         width=32,
     )
-    figure_columns = [column for column in FIGURE_COLUMNS if rows and column.source in rows[0]]
-    return SheetData(
-        header, [group_column, *figure_columns], (SimpleNamespace(**row) for row in rows)
-    )
+    figure_columns = [
+        column for group in first_groups for column in FIGURE_COLUMNS if column.source in group
+    ]
+    rows = (SimpleNamespace(**group) for group in chain(first_groups, groups))
+    return SheetData(header, [group_column, *figure_columns], rows)
 
 
 def _get_group_label(group_by: str, row: Figures) -> Any:
