@@ -3,7 +3,7 @@ const MAX_FILE_NAME_LENGTH = 100;
 /** Replaces what a file system or a file URL would read as syntax, and keeps the extension. */
 export function sanitizeFileName(name) {
   return name
-    .replace(/[\\/:*?"<>|#%\s]+/g, '-')
+    .replace(/[\\/:*?"<>|#%\s-]+/g, '-')
     .slice(-MAX_FILE_NAME_LENGTH)
     .replace(/^[.-]+/, '');
 }

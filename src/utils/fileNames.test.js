@@ -11,6 +11,7 @@ test.each([
 
 test.each([
   ['Boru 1/2" #3.png', 'Boru-1-2-3.png'],
+  ['Rapor 04.01 - 10.01.xlsx', 'Rapor-04.01-10.01.xlsx'],
   ['../Çelik.png', 'Çelik.png'],
   [`${'a'.repeat(300)}.png`, `${'a'.repeat(96)}.png`],
 ])('the name %s is made safe', (name, expected) => {
