@@ -70,7 +70,11 @@ RecordT = TypeVar("RecordT", bound=CompanyRecord)
 
 _CURRENT_COMPANY_ID = bindparam("scope_company_id", callable_=find_company_id, type_=Uuid)
 _COMPANY_SCOPE = with_loader_criteria(
-    CompanyScoped, lambda model: model.company_id == _CURRENT_COMPANY_ID, include_aliases=True
+    CompanyScoped,
+    lambda model: model.company_id == _CURRENT_COMPANY_ID,
+    include_aliases=True,
+    # A relationship cannot lead to another company's row, so its loader needs no filter.
+    propagate_to_loaders=False,
 )
 
 
