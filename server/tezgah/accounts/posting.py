@@ -14,7 +14,6 @@ from tezgah.accounts.models import Account, LedgerEntry, LedgerEntryType
 from tezgah.core.bulk import (
     build_row_source,
     build_row_update,
-    execute_with_rows,
     get_table,
     insert_in_bulk,
 )
@@ -23,6 +22,7 @@ from tezgah.core.context import get_member
 from tezgah.core.decimals import ZERO
 from tezgah.core.events import Resource
 from tezgah.core.references import DocumentReference
+from tezgah.core.row_writes import combine_writes, write_rows
 from tezgah.core.transaction import mark_changed
 from tezgah.extensions import db
 
@@ -61,8 +61,9 @@ def post_ledger_entries(changes: Sequence[LedgerChange]) -> None:
         {"id": change.account_id, "balance": change.amount, "debit_total": change.debit_amount}
         for change in changes
     ]
-    execute_with_rows(_build_balance_update(), increments)
-    insert_in_bulk(LedgerEntry, [_build_entry_row(change) for change in changes])
+    with combine_writes():
+        write_rows(_build_balance_update(), increments)
+        insert_in_bulk(LedgerEntry, [_build_entry_row(change) for change in changes])
     mark_changed(Resource.ACCOUNTS)
 
 

@@ -83,6 +83,13 @@ def update_record(record: RecordT, values: Mapping[str, Any]) -> RecordT:
     return record
 
 
+def build_record(model: type[RecordT], **values: Any) -> RecordT:
+    """Return a read-only copy, outside the session, of a row that insert_in_bulk stored."""
+    record = model()
+    set_for_bulk_flush(record, **values)
+    return record
+
+
 def set_for_bulk_flush(record: CompanyRecord, **values: Any) -> None:
     """Set values that only flush_in_bulk writes, unseen by the session's slower flush."""
     for name, value in values.items():

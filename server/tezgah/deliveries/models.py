@@ -4,9 +4,9 @@ from enum import StrEnum
 from typing import ClassVar
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, UniqueConstraint, Uuid, text
+from sqlalchemy import CheckConstraint, Index, UniqueConstraint, Uuid, exists, text
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import Mapped, declared_attr, mapped_column
+from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
 
 from tezgah.accounts.models import Account
 from tezgah.core.decimals import ZERO, add_vat
@@ -171,6 +171,11 @@ class SupplyOrder(CompanyRecord):
             order_by=[Delivery.created_at, Delivery.no],
             viewonly=True,
         )
+
+    @declared_attr
+    @classmethod
+    def has_deliveries(cls) -> Mapped[bool]:
+        return column_property(exists().where(Delivery.parent_id == cls.id))
 
     @property
     def total_with_vat(self) -> Decimal:

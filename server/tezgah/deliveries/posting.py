@@ -13,13 +13,13 @@ from sqlalchemy.orm.attributes import set_committed_value
 
 from tezgah.accounts.models import LedgerEntryType
 from tezgah.accounts.posting import post_ledger_entry
-from tezgah.core.bulk import create_in_bulk
+from tezgah.core.bulk import insert_in_bulk
 from tezgah.core.context import get_member
 from tezgah.core.decimals import ZERO
 from tezgah.core.errors import ConflictError, InvalidInputError
 from tezgah.core.fields import format_plain_decimal
 from tezgah.core.numbering import DocumentPrefix, allocate_document_number
-from tezgah.core.records import check_all_found, flush_in_bulk
+from tezgah.core.records import build_record, check_all_found, flush_in_bulk
 from tezgah.core.references import DocumentReference
 from tezgah.deliveries.models import (
     Delivery,
@@ -71,7 +71,7 @@ def create_delivery(
     """Number and store a delivery; post_delivery then moves its stock and credits its amount."""
     attached_keys = attach_photos(photo_keys)
     # Read for the response now, since later the number's lock makes other deliveries wait.
-    earlier_deliveries = list(order.deliveries)
+    earlier_deliveries = list(order.deliveries) if order.has_deliveries else []
     values = {
         "no": allocate_document_number(DocumentPrefix.DELIVERY),
         "parent_type": parent_type,
@@ -83,10 +83,10 @@ def create_delivery(
         "amount": amount,
         "member_id": get_member().id,
     }
-    [delivery] = create_in_bulk(Delivery, [values])
+    [delivery_row] = insert_in_bulk(Delivery, [values])
     line_rows = [
         {
-            "delivery_id": delivery.id,
+            "delivery_id": delivery_row["id"],
             "line_id": item.line_id,
             "position": index,
             "product_id": item.product.id,
@@ -95,8 +95,13 @@ def create_delivery(
         }
         for index, item in enumerate(items)
     ]
-    set_committed_value(delivery, "lines", create_in_bulk(DeliveryLine, line_rows))
-    set_committed_value(delivery, "reversals", [])
+    lines = [
+        build_record(DeliveryLine, **row, product=item.product)
+        for row, item in zip(insert_in_bulk(DeliveryLine, line_rows), items, strict=True)
+    ]
+    delivery = build_record(
+        Delivery, **delivery_row, warehouse=warehouse, member=get_member(), lines=lines
+    )
     set_committed_value(order, "deliveries", [*earlier_deliveries, delivery])
     return delivery
 

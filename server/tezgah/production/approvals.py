@@ -10,6 +10,7 @@ from sqlalchemy.dialects.postgresql import distinct_on
 from tezgah.core.decimals import ZERO
 from tezgah.core.records import flush_in_bulk, set_for_bulk_flush
 from tezgah.core.references import DocumentReference, RefType
+from tezgah.core.row_writes import combine_writes
 from tezgah.extensions import db
 from tezgah.orders.progress import lock_order_lines
 from tezgah.production.calculations import compute_material_cost
@@ -54,9 +55,10 @@ def approve_entries(entry_ids: Collection[UUID]) -> Sequence[ProductionEntry]:
     posting = StockPosting(products)
     for entry in entries:
         posting.add(_get_reference(entry), _approve_entry(entry))
-    save_reviews(entries)
-    _save_totals(work_orders)
-    posting.write()
+    with combine_writes():
+        save_reviews(entries)
+        _save_totals(work_orders)
+        posting.write()
     refresh_order_lines(lines.values())
     return entries
 

@@ -17,6 +17,7 @@ from tezgah.core.records import (
     lock_record,
     set_for_bulk_flush,
 )
+from tezgah.core.row_writes import combine_writes
 from tezgah.deliveries.models import Delivery, DeliveryType
 from tezgah.deliveries.notifications import notify_delivery
 from tezgah.deliveries.orders import check_not_closed, update_posted_amount
@@ -47,12 +48,14 @@ def receive_purchase(
         for index, values in enumerate(lines)
         if values["qty"]
     ]
-    amount = _save_received_qtys(order)
-    notify_delivery(order, DeliveryType.PURCHASE, items)
-    delivery = create_delivery(
-        order, DeliveryType.PURCHASE, order.warehouse, items, amount=amount, **attachments
-    )
-    post_delivery(order, delivery, items)
+    with combine_writes():
+        amount = _save_received_qtys(order)
+        notify_delivery(order, DeliveryType.PURCHASE, items)
+    with combine_writes():
+        delivery = create_delivery(
+            order, DeliveryType.PURCHASE, order.warehouse, items, amount=amount, **attachments
+        )
+        post_delivery(order, delivery, items)
     return order
 
 

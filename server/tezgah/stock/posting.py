@@ -11,16 +11,17 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Executable, select
+from sqlalchemy import Insert, select
 from sqlalchemy.dialects.postgresql import insert
 
-from tezgah.core.bulk import build_row_source, execute_with_rows, get_table, insert_in_bulk
-from tezgah.core.context import get_member
+from tezgah.core.bulk import build_row_source, get_table, insert_in_bulk
+from tezgah.core.context import get_company_id, get_member
 from tezgah.core.errors import InvalidInputError
 from tezgah.core.events import Resource
 from tezgah.core.fields import format_plain_decimal
 from tezgah.core.records import flush_in_bulk, get_records, set_for_bulk_flush
 from tezgah.core.references import DocumentReference
+from tezgah.core.row_writes import combine_writes, execute_with_rows, write_rows
 from tezgah.core.transaction import mark_changed
 from tezgah.extensions import db
 from tezgah.products.critical_level import refresh_critical_flag, send_critical_alerts
@@ -83,17 +84,18 @@ class StockPosting:
         """Store the movements, balances and products, or raise insufficient_stock."""
         if not self._changes:
             return
-        _update_balances(self._changes, self._products)
         changed_products = [
             product
             for product, previous_total in self._previous_totals.items()
             if product.total_qty != previous_total
         ]
-        for product in changed_products:
-            refresh_critical_flag(product)
-        send_critical_alerts(changed_products)
-        flush_in_bulk(list(self._previous_totals), DERIVED_PRODUCT_COLUMNS)
-        insert_in_bulk(StockMovement, self._movement_rows)
+        with combine_writes():
+            _update_balances(self._changes, self._products)
+            for product in changed_products:
+                refresh_critical_flag(product)
+            send_critical_alerts(changed_products)
+            flush_in_bulk(list(self._previous_totals), DERIVED_PRODUCT_COLUMNS)
+            insert_in_bulk(StockMovement, self._movement_rows)
         mark_changed(Resource.STOCK)
 
 
@@ -148,13 +150,20 @@ def _update_balances(changes: Sequence[StockChange], products: Mapping[UUID, Pro
     for change in changes:
         net_qtys[change.product_id, change.warehouse_id] += change.qty
 
-    balances = execute_with_rows(
-        _build_balance_upsert(),
-        [
-            {"product_id": product_id, "warehouse_id": warehouse_id, "qty": qty}
-            for (product_id, warehouse_id), qty in net_qtys.items()
-        ],
-    )
+    company_id = get_company_id()
+    rows = [
+        {
+            "company_id": company_id,
+            "product_id": product_id,
+            "warehouse_id": warehouse_id,
+            "qty": qty,
+        }
+        for (product_id, warehouse_id), qty in net_qtys.items()
+    ]
+    if min(net_qtys.values()) >= 0:
+        write_rows(_build_balance_upsert(), rows)
+        return
+    balances = execute_with_rows(_build_balance_upsert(), rows)
     negative_qtys = {
         (product_id, warehouse_id): qty
         for product_id, warehouse_id, qty in balances
@@ -165,10 +174,11 @@ def _update_balances(changes: Sequence[StockChange], products: Mapping[UUID, Pro
 
 
 @cache
-def _build_balance_upsert() -> Executable:
+def _build_balance_upsert() -> Insert:
     balances = get_table(StockBalance)
     names = ["product_id", "warehouse_id", "qty"]
-    statement = insert(balances).from_select(names, select(build_row_source(balances, names)))
+    source = build_row_source(balances, ["company_id", *names])
+    statement = insert(balances).from_select(source.c.keys(), select(source))
     return statement.on_conflict_do_update(
         constraint="pk_stock_balances", set_={"qty": balances.c.qty + statement.excluded.qty}
     ).returning(*balances.c[*names])
