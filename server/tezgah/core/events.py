@@ -3,23 +3,17 @@
 from collections import defaultdict
 from collections.abc import Collection
 from enum import StrEnum
-from functools import cache
 from typing import Any
 from uuid import UUID
 
 from flask import Flask, current_app
 from redis import Redis
 from socketio import PubSubManager
-from sqlalchemy import Select, Text, bindparam, cast, func, select
-from sqlalchemy.orm import load_only
 
 from tezgah.config import REDIS_TIMEOUTS
-from tezgah.core.clock import get_current_time
-from tezgah.core.context import get_company_id
 from tezgah.core.event_publisher import EventPublisher
-from tezgah.core.identity import Member, UserSession
 from tezgah.core.modules import Module
-from tezgah.extensions import db
+from tezgah.core.recipients import Recipient, list_recipients
 
 
 class Resource(StrEnum):
@@ -94,41 +88,9 @@ def get_event_channel(app: Flask) -> str:
     return f"{app.config['REDIS_PREFIX']}:events"
 
 
-def get_socket_room(member_id: UUID, user_session_id: UUID | str) -> str:
-    return f"{member_id}:{user_session_id}"
-
-
 def get_user_room(user_id: UUID) -> str:
     """The room of all of a user's sockets. It outlives a membership, so it carries no data."""
     return f"user:{user_id}"
-
-
-def list_member_rooms() -> dict[Member, list[str]]:
-    """Return the current company's active members, each with the rooms of their valid sessions.
-
-    Each transaction reads them once, so a revoked permission applies to the next.
-    """
-    key = ("member_rooms", get_company_id())
-    if key not in db.session.info:
-        rows = db.session.execute(_build_member_query(), {"now": get_current_time()})
-        db.session.info[key] = {
-            member: [get_socket_room(member.id, session_id) for session_id in session_ids or ()]
-            for member, session_ids in rows
-        }
-    member_rooms: dict[Member, list[str]] = db.session.info[key]
-    return member_rooms
-
-
-@cache
-def _build_member_query() -> Select[Member, Any]:
-    session_ids = select(func.array_agg(cast(UserSession.id, Text))).where(
-        UserSession.user_id == Member.user_id, UserSession.expires_at > bindparam("now")
-    )
-    return (
-        select(Member, session_ids.scalar_subquery())
-        .where(Member.active)
-        .options(load_only(Member.modules, Member.is_admin, Member.can_approve))
-    )
 
 
 def list_recipient_rooms(resources: Collection[Resource]) -> dict[tuple[Resource, ...], list[str]]:
@@ -136,9 +98,9 @@ def list_recipient_rooms(resources: Collection[Resource]) -> dict[tuple[Resource
     if not PLANNED_RESOURCES.isdisjoint(resources):
         resources = {*resources, Resource.PLANNING}
     rooms_by_resources = defaultdict(list)
-    for member, rooms in list_member_rooms().items():
-        if rooms and (readable := _filter_readable(member, resources)):
-            rooms_by_resources[readable].extend(rooms)
+    for member in list_recipients():
+        if member.session_ids and (readable := _filter_readable(member, resources)):
+            rooms_by_resources[readable].extend(member.rooms)
     return rooms_by_resources
 
 
@@ -157,7 +119,7 @@ def publish_event(name: str, payload: dict[str, Any], rooms: list[str]) -> None:
         get_event_publisher().emit(name, payload, room=rooms)
 
 
-def _filter_readable(member: Member, resources: Collection[Resource]) -> tuple[Resource, ...]:
+def _filter_readable(member: Recipient, resources: Collection[Resource]) -> tuple[Resource, ...]:
     return tuple(
         resource
         for resource in sorted(resources)

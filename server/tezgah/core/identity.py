@@ -3,6 +3,7 @@
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
+from typing import TYPE_CHECKING, Any
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, Text, UniqueConstraint, text
@@ -49,7 +50,24 @@ class Company(Record):
     closed_at: Mapped[datetime | None] = mapped_column(TIMESTAMP)
 
 
-class Member(CompanyRecord):
+class PermissionChecks:
+    """Shared by Member and the lighter Recipient, which define the attributes."""
+
+    if TYPE_CHECKING:
+        modules: Any
+        is_admin: Any
+        can_approve: Any
+
+    def has_module(self, *modules: Module) -> bool:
+        """Whether the member holds at least one of modules."""
+        return self.is_admin or any(module in self.modules for module in modules)
+
+    @property
+    def is_approver(self) -> bool:
+        return self.is_admin or (self.can_approve and self.has_module(Module.PRODUCTION))
+
+
+class Member(PermissionChecks, CompanyRecord):
     """A user's membership of a company. History refers to it, so it outlives the user."""
 
     __tablename__ = "members"
@@ -64,14 +82,6 @@ class Member(CompanyRecord):
     active: Mapped[bool] = mapped_column(default=True)
 
     company: Mapped[Company] = relationship()
-
-    def has_module(self, *modules: Module) -> bool:
-        """Whether the member holds at least one of modules."""
-        return self.is_admin or any(module in self.modules for module in modules)
-
-    @property
-    def is_approver(self) -> bool:
-        return self.is_admin or (self.can_approve and self.has_module(Module.PRODUCTION))
 
 
 class InviteStatus(StrEnum):

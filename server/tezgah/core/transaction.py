@@ -26,6 +26,7 @@ def run_after_commit(callback: Callable[[], object]) -> None:
 
 def commit_transaction() -> None:
     """Commit, then publish. What is committed is acknowledged, so publishing never raises."""
+    db.session.flush()  # A changed membership decides the recipients.
     resources = db.session.info.get("changed_resources")
     rooms = list_recipient_rooms(resources) if resources else {}
     callbacks = db.session.info.get("commit_callbacks", [])

@@ -10,7 +10,8 @@ from sqlalchemy.exc import OperationalError
 from tezgah.core.authentication import authenticate_member
 from tezgah.core.context import get_user_session
 from tezgah.core.errors import ApiError
-from tezgah.core.events import get_event_channel, get_socket_room, get_user_room
+from tezgah.core.events import get_event_channel, get_user_room
+from tezgah.core.recipients import get_socket_room
 from tezgah.live_updates.listener import EventListener
 
 MAX_CLIENT_MESSAGE_BYTES = 4096

@@ -5,8 +5,8 @@ from sqlalchemy import ColumnElement, select
 
 from tezgah.core.clock import get_business_date
 from tezgah.core.context import set_company_id
-from tezgah.core.identity import Member
 from tezgah.core.modules import Module
+from tezgah.core.recipients import Recipient
 from tezgah.core.references import RefType
 from tezgah.core.transaction import commit_transaction
 from tezgah.extensions import db
@@ -51,7 +51,7 @@ def _match_unannounced() -> list[ColumnElement[bool]]:
     ]
 
 
-def _is_recipient(member: Member) -> bool:
+def _is_recipient(member: Recipient) -> bool:
     return member.has_module(Module.MACHINES) or member.is_approver
 
 

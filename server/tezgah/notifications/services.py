@@ -6,12 +6,11 @@ from uuid import UUID
 
 from tezgah.core.bulk import insert_in_bulk
 from tezgah.core.context import get_company_id
-from tezgah.core.events import Resource, list_member_rooms, publish_event
-from tezgah.core.identity import Member
+from tezgah.core.events import Resource, publish_event
 from tezgah.core.ids import create_id
+from tezgah.core.recipients import Recipient, list_recipients
 from tezgah.core.references import RefType
 from tezgah.core.transaction import mark_changed, run_after_commit
-from tezgah.extensions import db
 from tezgah.notifications.models import Notification
 
 # An import can raise thousands of alerts at once; the rest reach only the inbox.
@@ -28,24 +27,24 @@ class NotificationContent:
     ref_id: UUID
 
 
-def notify_members(is_recipient: Callable[[Member], bool], *contents: NotificationContent) -> None:
+def notify_members(
+    is_recipient: Callable[[Recipient], bool], *contents: NotificationContent
+) -> None:
     """Add contents to the inbox of each active member for whom is_recipient is true."""
     if not contents:
         return
-    with db.session.no_autoflush:
-        rows: list[dict[str, Any]] = []
-        for member, rooms in list_member_rooms().items():
-            if is_recipient(member):
-                member_rows = [_build_row(member, content) for content in contents]
-                rows.extend(member_rows)
-                for row in member_rows[:MAX_PUSH_MESSAGE_COUNT]:
-                    _push_after_commit(row, rooms)
-        if rows:
-            insert_in_bulk(Notification, rows)
-            mark_changed(Resource.NOTIFICATIONS)
+    rows: list[dict[str, Any]] = []
+    for member in filter(is_recipient, list_recipients()):
+        member_rows = [_build_row(member, content) for content in contents]
+        rows.extend(member_rows)
+        for row in member_rows[:MAX_PUSH_MESSAGE_COUNT]:
+            _push_after_commit(row, member.rooms)
+    if rows:
+        insert_in_bulk(Notification, rows)
+        mark_changed(Resource.NOTIFICATIONS)
 
 
-def _build_row(member: Member, content: NotificationContent) -> dict[str, Any]:
+def _build_row(member: Recipient, content: NotificationContent) -> dict[str, Any]:
     return {"id": create_id(), "member_id": member.id, **vars(content)}
 
 

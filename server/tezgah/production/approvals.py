@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import distinct_on
+from sqlalchemy.orm.attributes import set_committed_value
 
 from tezgah.core.decimals import ZERO
 from tezgah.core.records import flush_in_bulk, set_for_bulk_flush
@@ -59,6 +60,10 @@ def approve_entries(entry_ids: Collection[UUID]) -> Sequence[ProductionEntry]:
         save_reviews(entries)
         _save_totals(work_orders)
         posting.write()
+    movements = posting.build_movements()
+    for entry in entries:
+        own_movements = [movement for movement in movements if movement.source_id == entry.id]
+        set_committed_value(entry, "movements", own_movements)
     refresh_order_lines(lines.values())
     return entries
 

@@ -9,7 +9,7 @@ from uuid import UUID
 from tezgah.production.calculations import CardTotals, compute_consumed_qty
 from tezgah.production.models import EntryStatus, ProductionEntry, WorkOrder
 from tezgah.products.models import Product
-from tezgah.stock.posting import list_original_movements
+from tezgah.stock.models import StockMovement
 from tezgah.warehouses.models import Warehouse
 
 APPROVAL = 1
@@ -70,13 +70,20 @@ def compute_joint_effects(entries: Sequence[ProductionEntry]) -> list[StockEffec
 
 def list_posted_effects(entries: Sequence[ProductionEntry]) -> list[StockEffect]:
     """Return the net effect that the approval of entries had, increases first."""
-    work_orders = {entry.id: entry.work_order for entry in entries if entry.reviewer}
-    effects = []
-    for movement in list_original_movements(work_orders) if work_orders else []:
-        work_order = work_orders[movement.source_id]
-        warehouse = work_order.output_warehouse if movement.qty > 0 else work_order.warehouse
-        effects.append(StockEffect(movement.product, warehouse, movement.qty))
-    return sum_effects(effects)
+    return sum_effects(
+        [
+            _build_posted_effect(movement, entry.work_order)
+            for entry in entries
+            if entry.reviewer
+            for movement in entry.movements
+            if not movement.is_reversal
+        ]
+    )
+
+
+def _build_posted_effect(movement: StockMovement, work_order: WorkOrder) -> StockEffect:
+    warehouse = work_order.output_warehouse if movement.qty > 0 else work_order.warehouse
+    return StockEffect(movement.product, warehouse, movement.qty)
 
 
 def sum_effects(effects: Sequence[StockEffect]) -> list[StockEffect]:

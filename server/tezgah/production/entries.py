@@ -140,7 +140,7 @@ def reject_entry(entry_id: UUID, reason: str) -> ProductionEntry:
     save_reviews([entry])
     save_progress(entry.work_order)
     notify_members(
-        lambda member: member.id == entry.member_id and member is not get_member(),
+        lambda member: member.id == entry.member_id and member.id != get_member().id,
         _build_notification(entry, "Kayıt reddedildi", reason),
     )
     return entry
@@ -162,7 +162,7 @@ def reject_pending_entries(work_order: WorkOrder, reason: str) -> None:
         )
     )
     notify_members(
-        lambda member: member.id in submitter_ids and member is not get_member(),
+        lambda member: member.id in submitter_ids and member.id != get_member().id,
         NotificationContent(
             title=f"Kayıt reddedildi: {work_order.product.name}",
             body=f"{work_order.no} · {reason}",

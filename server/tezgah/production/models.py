@@ -27,7 +27,7 @@ from tezgah.core.search import search_index
 from tezgah.machines.models import Machine
 from tezgah.personnel.models import Person
 from tezgah.products.models import Product
-from tezgah.stock.models import StockBalance
+from tezgah.stock.models import StockBalance, StockMovement
 from tezgah.warehouses.models import Warehouse
 
 
@@ -283,6 +283,12 @@ class ProductionEntry(CompanyRecord):
     machine: Mapped[Machine | None] = many_to_one("ProductionEntry.machine_id", "Machine")
     operator: Mapped[Person] = many_to_one("ProductionEntry.operator_id", "Person")
     reviewer: Mapped[Member | None] = many_to_one("ProductionEntry.reviewer_id", "Member")
+    movements: Mapped[list[StockMovement]] = one_to_many(
+        "ProductionEntry",
+        "StockMovement.source_id",
+        order_by="StockMovement.created_at",
+        viewonly=True,
+    )
 
     @property
     def approved_by(self) -> UUID | None:

@@ -4,15 +4,19 @@ from dataclasses import replace
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy.orm.attributes import set_committed_value
+
 from tezgah.core.context import get_member
 from tezgah.core.errors import ConflictError
 from tezgah.core.events import Resource
 from tezgah.core.numbering import DocumentPrefix, allocate_document_number
 from tezgah.core.records import add_record, get_record, lock_record
 from tezgah.core.transaction import mark_changed
+from tezgah.products.services import lock_products
 from tezgah.stock.models import MovementType, StockDocument, StockDocumentType
 from tezgah.stock.posting import (
     StockChange,
+    StockPosting,
     build_reversal,
     list_original_movements,
     post_stock_movements,
@@ -39,7 +43,10 @@ def post_stock_document(
     )
     document = create_stock_document(type, warehouse, reason, to_warehouse)
     changes = [change for line in lines for change in _build_changes(document, line)]
-    post_stock_movements(document.reference, changes)
+    posting = StockPosting(lock_products({change.product_id for change in changes}))
+    posting.add(document.reference, changes)
+    posting.write()
+    set_committed_value(document, "movements", posting.build_movements())
     return document
 
 

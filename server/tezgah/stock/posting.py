@@ -19,7 +19,7 @@ from tezgah.core.context import get_company_id, get_member
 from tezgah.core.errors import InvalidInputError
 from tezgah.core.events import Resource
 from tezgah.core.fields import format_plain_decimal
-from tezgah.core.records import flush_in_bulk, get_records, set_for_bulk_flush
+from tezgah.core.records import build_record, flush_in_bulk, get_records, set_for_bulk_flush
 from tezgah.core.references import DocumentReference
 from tezgah.core.row_writes import combine_writes, execute_with_rows, write_rows
 from tezgah.core.transaction import mark_changed
@@ -63,7 +63,7 @@ class StockPosting:
         self._products = locked_products
         self._previous_totals: dict[Product, Decimal] = {}
         self._changes: list[StockChange] = []
-        self._movement_rows: list[dict[str, Any]] = []
+        self._movement_rows: list[Mapping[str, Any]] = []
 
     def add(self, reference: DocumentReference, changes: Sequence[StockChange]) -> None:
         """Update the totals and average costs by changes, none of which is zero."""
@@ -95,8 +95,15 @@ class StockPosting:
                 refresh_critical_flag(product)
             send_critical_alerts(changed_products)
             flush_in_bulk(list(self._previous_totals), DERIVED_PRODUCT_COLUMNS)
-            insert_in_bulk(StockMovement, self._movement_rows)
+            self._movement_rows = list(insert_in_bulk(StockMovement, self._movement_rows))
         mark_changed(Resource.STOCK)
+
+    def build_movements(self) -> list[StockMovement]:
+        """Return the written movements, for a response, without reading them back."""
+        return [
+            build_record(StockMovement, **row, product=self._products[row["product_id"]])
+            for row in self._movement_rows
+        ]
 
 
 def post_stock_movements(reference: DocumentReference, changes: Sequence[StockChange]) -> None:
