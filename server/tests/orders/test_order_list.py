@@ -1,5 +1,7 @@
 from tests.support.database import count_statements
 from tests.support.orders import build_line, create_cabinet, create_order
+from tests.support.production import create_assembly, create_work_order, produce_output
+from tests.support.sales import ship_order
 
 
 def list_ids(api, **query):
@@ -39,6 +41,28 @@ def test_search_finds_the_order_number(api, cabinet, order):
     create_order(api, build_line(cabinet, "1"))
 
     assert list_ids(api, search=order["no"].lower()) == [order["id"]]
+
+
+def test_row_names_the_first_line_and_counts_all(api, cabinet):
+    create_order(api, build_line(cabinet, "3"), build_line(create_cabinet(api), "1"))
+
+    [row] = api.get("/orders")["items"]
+
+    assert row["firstLine"]["product"]["id"] == cabinet["id"]
+    assert (row["firstLine"]["qty"], row["lineCount"]) == ("3", 2)
+
+
+def test_progress_averages_the_lines_instead_of_adding_their_quantities(api, cabinet):
+    panel = create_assembly(api, salesPrice="10")
+    order = create_order(api, build_line(cabinet, "200"), build_line(panel, "2"))
+    ship_order(api, order, "200")
+    produce_output(
+        api, create_work_order(api, panel, "2", orderLineId=order["lines"][1]["id"]), "1"
+    )
+
+    [row] = api.get("/orders")["items"]
+
+    assert (row["shippedRatio"], row["readyRatio"]) == (0.5, 0.75)
 
 
 def test_list_hides_orders_of_another_company(other_api, order):

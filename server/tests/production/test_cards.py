@@ -87,3 +87,7 @@ def test_search_matches_step_and_product(api, machine_order):
     items = api.get("/operation-cards", search="bukum pano")["items"]
 
     assert [card["name"] for card in items] == ["Büküm"]
+
+
+def test_row_of_a_card_without_a_machine_has_none(api, work_order):
+    assert api.get("/operation-cards")["items"][0]["machine"] is None

@@ -5,13 +5,14 @@ import time_machine
 
 from tests.support.database import count_statements, execute_sql
 from tests.support.machines import create_machine
-from tests.support.master_data import get_stock_qty
+from tests.support.master_data import create_product, get_stock_qty
 from tests.support.notifications import (
     list_notifications,
 )
 from tests.support.production import (
     approve_entry,
     close_work_order,
+    create_assembly,
     create_work_order,
     get_work_order,
     produce_output,
@@ -147,6 +148,36 @@ def test_list_filters_by_submitter(api, operator, work_order):
     items = operator.get("/production-entries", memberId=operator.member_id)["items"]
 
     assert [item["goodQty"] for item in items] == ["2"]
+
+
+def list_pending_entries(api):
+    return api.send("GET", "/production-entries", query_string={"status": "pending"}).json["items"]
+
+
+def test_pending_list_shows_what_each_approval_will_move(api, work_order):
+    entry = submit_entry(api, work_order, "3")
+
+    [row] = list_pending_entries(api)
+
+    assert [effect["qty"] for effect in row["nextEffects"]] == ["3", "-6"]
+    assert row["nextEffects"] == entry["nextEffects"]
+
+
+def test_pending_list_statement_count_does_not_grow_with_rows(app, api, work_order):
+    submit_entry(api, work_order, "1")
+    statement_count = count_statements(app, lambda: list_pending_entries(api))
+    for _ in range(3):
+        product = create_assembly(api, (create_product(api), "1"))
+        submit_entry(api, create_work_order(api, product), "1")
+
+    assert count_statements(app, lambda: list_pending_entries(api)) == statement_count
+
+
+def test_work_order_row_has_the_pending_output_of_its_last_card(api, three_step_order):
+    submit_entry(api, three_step_order, "5", seq=1)
+    submit_entry(api, three_step_order, "2", seq=3)
+
+    assert api.get("/work-orders")["items"][0]["pendingQty"] == "2"
 
 
 @pytest.mark.parametrize("path", ["/production-entries", "/operation-cards", "/work-orders"])

@@ -4,7 +4,7 @@ from decimal import Decimal
 from typing import Any
 
 from sqlalchemy import Select, func, select
-from sqlalchemy.orm import selectinload
+from sqlalchemy.orm import lazyload, selectinload
 
 from tezgah.core.clock import get_business_date
 from tezgah.core.identity import Member
@@ -51,7 +51,7 @@ def _select_due_purchases() -> Select[Any]:
         .where(PurchaseOrder.status.in_(PENDING_PURCHASE_STATUSES))
         .where(PurchaseOrder.due_date <= get_business_date())
         .order_by(PurchaseOrder.due_date, PurchaseOrder.created_at)
-        .options(selectinload(PurchaseOrder.lines))
+        .options(selectinload(PurchaseOrder.lines), lazyload(PurchaseOrder.warehouse))
     )
 
 
@@ -61,6 +61,11 @@ def _select_overdue_subcontracts() -> Select[Any]:
         .where(SubcontractOrder.status.in_(PENDING_SUBCONTRACT_STATUSES))
         .where(SubcontractOrder.due_date < get_business_date())
         .order_by(SubcontractOrder.due_date, SubcontractOrder.created_at)
+        .options(
+            lazyload(SubcontractOrder.sent_product),
+            lazyload(SubcontractOrder.warehouse),
+            lazyload(SubcontractOrder.return_warehouse),
+        )
     )
 
 

@@ -3,7 +3,7 @@ from marshmallow import fields
 from tezgah.core.fields import OPTIONAL, Choice, Quantity
 from tezgah.core.references import RefType
 from tezgah.core.schemas import ApiSchema
-from tezgah.production.schemas import CardSchema
+from tezgah.production.schemas import CardRowSchema
 from tezgah.products.models import Unit
 
 
@@ -55,5 +55,5 @@ class HomeSchema(ApiSchema):
     unread_count = fields.Integer()
     due_groups = fields.Nested(DueGroupSchema, many=True)
     setup_steps = fields.Nested(SetupStepsSchema, allow_none=True)
-    open_cards = fields.Nested(CardSchema, many=True, metadata=OPTIONAL)
+    open_cards = fields.Nested(CardRowSchema, many=True, metadata=OPTIONAL)
     shift_crews = fields.Nested(ShiftCrewSchema, many=True, metadata=OPTIONAL)

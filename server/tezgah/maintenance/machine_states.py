@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from uuid import UUID
 
 from sqlalchemy import Select, func, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import joinedload, lazyload
 
 from tezgah.core.pagination import Page, PageRequest
 from tezgah.core.records import get_record
@@ -14,7 +14,7 @@ from tezgah.machines.models import Machine, MachineStatus
 from tezgah.machines.services import list_machines
 from tezgah.maintenance.models import MaintenanceKind, MaintenanceRecord, MaintenanceStatus
 from tezgah.maintenance.queries import list_unresolved_records
-from tezgah.production.models import CardStatus, OperationCard
+from tezgah.production.models import CardStatus, OperationCard, WorkOrder
 from tezgah.shifts.models import ShiftAssignment
 from tezgah.shifts.queries import list_current_day_shifts
 
@@ -105,6 +105,11 @@ def _select_cards(machine_ids: Sequence[UUID], status: CardStatus) -> Select[Ope
     return (
         select(OperationCard)
         .where(OperationCard.machine_id.in_(machine_ids), OperationCard.status == status)
-        .options(joinedload(OperationCard.work_order))
+        .options(
+            lazyload(OperationCard.machine),
+            joinedload(OperationCard.work_order).options(
+                lazyload(WorkOrder.warehouse), lazyload(WorkOrder.output_warehouse)
+            ),
+        )
         .order_by(OperationCard.created_at, OperationCard.seq)
     )

@@ -25,7 +25,7 @@ blueprint = Blueprint("orders", __name__)
 @require_module(Module.ORDERS)
 @blueprint.arguments(OrderQuerySchema(), location="query")
 @blueprint.response(200, OrderPageSchema)
-def list_orders(query: dict[str, Any]) -> Page[CustomerOrder]:
+def list_orders(query: dict[str, Any]) -> Page[Any]:
     return services.list_orders(**query)
 
 

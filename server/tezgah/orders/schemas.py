@@ -57,6 +57,30 @@ class OrderSchema(ApiSchema):
     lines = Lines(OrderLineSchema, required=True)
 
 
+class FirstLineSchema(ApiSchema):
+    product = fields.Nested(ProductSummarySchema)
+    qty = Quantity()
+
+
+class LineSummarySchema(ApiSchema):
+    first_line = fields.Nested(FirstLineSchema)
+    line_count = fields.Integer()
+
+
+class OrderRowSchema(LineSummarySchema):
+    """The ratios average the lines' shares, whose units may differ. Ready: made or shipped."""
+
+    id = fields.UUID()
+    no = fields.String()
+    account_name = fields.String()
+    due_date = Date()
+    status = Choice(OrderStatus)
+    is_pending = fields.Boolean()
+    total = Money()
+    shipped_ratio = fields.Float()
+    ready_ratio = fields.Float()
+
+
 class OrderDetailSchema(OrderSchema):
     line_ids_in_use = fields.Function(
         list_line_ids_in_use,
@@ -79,4 +103,4 @@ class OrderQuerySchema(SearchQuerySchema):
     account_id = fields.UUID()
 
 
-OrderPageSchema = build_page_schema(OrderSchema)
+OrderPageSchema = build_page_schema(OrderRowSchema)

@@ -1,8 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
-from sqlalchemy.orm import contains_eager, selectinload
+from sqlalchemy import func, select
 
 from tezgah.accounts.models import Account
 from tezgah.core.clock import get_business_date
@@ -16,8 +15,9 @@ from tezgah.core.references import RefType
 from tezgah.core.search import SearchSources, match_joined_search
 from tezgah.core.transaction import mark_changed
 from tezgah.notifications.services import NotificationContent, notify_members
+from tezgah.orders.line_summaries import add_line_summaries
 from tezgah.orders.lines import replace_lines
-from tezgah.orders.models import PENDING_ORDER_STATUSES, CustomerOrder, OrderStatus
+from tezgah.orders.models import PENDING_ORDER_STATUSES, CustomerOrder, OrderLine, OrderStatus
 from tezgah.orders.progress import lock_order, refresh_order_status
 
 
@@ -28,16 +28,21 @@ def list_orders(
     pending: bool = False,
     overdue: bool = False,
     account_id: UUID | None = None,
-) -> Page[CustomerOrder]:
+) -> Page[Any]:
     """List pending orders by due date, and any other selection newest first."""
     search_sources: SearchSources = {
         CustomerOrder: CustomerOrder.id,
         Account: CustomerOrder.account_id,
     }
+    is_pending = CustomerOrder.status.in_(PENDING_ORDER_STATUSES)
     statement = (
-        select(CustomerOrder)
+        select(
+            *(CustomerOrder.id, CustomerOrder.no, CustomerOrder.status),
+            *(CustomerOrder.due_date, CustomerOrder.total),
+            is_pending.label("is_pending"),
+            Account.name.label("account_name"),
+        )
         .join(CustomerOrder.account)
-        .options(contains_eager(CustomerOrder.account), selectinload(CustomerOrder.lines))
         .where(match_joined_search(search, search_sources))
     )
     if status:
@@ -48,9 +53,16 @@ def list_orders(
         statement = statement.where(CustomerOrder.due_date < get_business_date())
     creation_keys = [CustomerOrder.created_at, CustomerOrder.id]
     if pending or overdue:
-        statement = statement.where(CustomerOrder.status.in_(PENDING_ORDER_STATUSES))
-        return paginate(statement, page, [CustomerOrder.due_date, *creation_keys])
-    return paginate(statement, page, creation_keys, descending=True)
+        rows = paginate(statement.where(is_pending), page, [CustomerOrder.due_date, *creation_keys])
+    else:
+        rows = paginate(statement, page, creation_keys, descending=True)
+    ready_qty = func.greatest(OrderLine.shipped_qty, OrderLine.produced_qty)
+    return add_line_summaries(
+        rows,
+        OrderLine.order_id,
+        shipped_ratio=func.avg(OrderLine.shipped_qty / OrderLine.qty),
+        ready_ratio=func.avg(func.least(ready_qty / OrderLine.qty, 1)),
+    )
 
 
 def create_order(account_id: UUID, lines: list[dict[str, Any]], **values: Any) -> CustomerOrder:

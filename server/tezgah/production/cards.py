@@ -1,11 +1,13 @@
 """Operation cards. A machine is locked before a work order, as a fault report does."""
 
 from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import select, update
-from sqlalchemy.orm import contains_eager, joinedload
+from sqlalchemy.orm import joinedload
 
+from tezgah.core.bundles import RecordBundle
 from tezgah.core.clock import get_current_time
 from tezgah.core.errors import ConflictError
 from tezgah.core.events import Resource
@@ -19,6 +21,20 @@ from tezgah.machines.services import get_active_machine
 from tezgah.production.models import CardStatus, OperationCard, WorkOrder
 from tezgah.production.state import check_open, save_progress
 from tezgah.products.models import Product
+from tezgah.products.summary import PRODUCT_SUMMARY
+
+_ROWS = (
+    select(
+        *(OperationCard.id, OperationCard.name, OperationCard.status),
+        *(OperationCard.target_qty, OperationCard.good_qty, OperationCard.pending_qty),
+        WorkOrder.no.label("work_order_no"),
+        PRODUCT_SUMMARY,
+        RecordBundle("machine", Machine.id, Machine.code, Machine.name),
+    )
+    .join(OperationCard.work_order)
+    .join(WorkOrder.product)
+    .outerjoin(OperationCard.machine)
+)
 
 
 def list_cards(
@@ -26,7 +42,7 @@ def list_cards(
     search: str | None = None,
     statuses: Sequence[CardStatus] = (),
     machine_id: UUID | None = None,
-) -> Page[OperationCard]:
+) -> Page[Any]:
     """List active cards first, each status oldest first; only done cards, newest first."""
     search_sources: SearchSources = {
         OperationCard: OperationCard.id,
@@ -34,17 +50,7 @@ def list_cards(
         WorkOrder: WorkOrder.id,
         Product: WorkOrder.product_id,
     }
-    statement = (
-        select(OperationCard)
-        .join(OperationCard.work_order)
-        .join(WorkOrder.product)
-        .outerjoin(OperationCard.machine)
-        .options(
-            contains_eager(OperationCard.machine),
-            contains_eager(OperationCard.work_order).contains_eager(WorkOrder.product),
-        )
-        .where(match_joined_search(search, search_sources))
-    )
+    statement = _ROWS.where(match_joined_search(search, search_sources))
     if statuses:
         statement = statement.where(OperationCard.status.in_(statuses))
     if machine_id:

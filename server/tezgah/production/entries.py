@@ -6,13 +6,12 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import func, select, update
-from sqlalchemy.orm import joinedload, selectinload
+from sqlalchemy.orm import selectinload
 
 from tezgah.core.clock import get_current_time
 from tezgah.core.context import get_member
 from tezgah.core.decimals import ZERO
 from tezgah.core.errors import ConflictError, ForbiddenError, InvalidInputError
-from tezgah.core.pagination import Page, PageRequest, paginate
 from tezgah.core.records import (
     add_record,
     check_all_found,
@@ -29,19 +28,6 @@ from tezgah.production.cards import lock_open_card
 from tezgah.production.models import EntryStatus, ProductionEntry, ScrapReason, WorkOrder
 from tezgah.production.state import WORK_ORDER_CHILDREN, save_progress
 from tezgah.products.units import format_unit_quantity
-
-_WITH_WORK_ORDER = joinedload(ProductionEntry.work_order).options(*WORK_ORDER_CHILDREN)
-
-
-def list_entries(
-    page: PageRequest, statuses: Sequence[EntryStatus] = (), **filters: UUID
-) -> Page[ProductionEntry]:
-    """List entries, newest first. filters are card_id, work_order_id and member_id."""
-    statement = select(ProductionEntry).filter_by(**filters).options(_WITH_WORK_ORDER)
-    if statuses:
-        statement = statement.where(ProductionEntry.status.in_(statuses))
-    sort_keys = [ProductionEntry.created_at, ProductionEntry.id]
-    return paginate(statement, page, sort_keys, descending=True)
 
 
 def count_pending_entries() -> int:

@@ -14,6 +14,7 @@ from tezgah.production import (
     cards,
     effects,
     entries,
+    entry_list,
     order_links,
     schemas,
     work_orders,
@@ -27,7 +28,7 @@ blueprint = Blueprint("production", __name__)
 @require_module(Module.PRODUCTION, Module.ORDERS)
 @blueprint.arguments(schemas.WorkOrderQuerySchema(), location="query")
 @blueprint.response(200, schemas.WorkOrderPageSchema)
-def list_work_orders(query: dict[str, Any]) -> Page[WorkOrder]:
+def list_work_orders(query: dict[str, Any]) -> Page[Any]:
     return work_orders.list_work_orders(**query)
 
 
@@ -90,7 +91,7 @@ def cancel_work_order(values: dict[str, Any], work_order_id: UUID) -> WorkOrder:
 @require_module(Module.PRODUCTION)
 @blueprint.arguments(schemas.CardQuerySchema(), location="query")
 @blueprint.response(200, schemas.CardPageSchema)
-def list_cards(query: dict[str, Any]) -> Page[OperationCard]:
+def list_cards(query: dict[str, Any]) -> Page[Any]:
     return cards.list_cards(**query)
 
 
@@ -127,8 +128,8 @@ def pause_card(card_id: UUID) -> OperationCard:
 @require_module(Module.PRODUCTION)
 @blueprint.arguments(schemas.EntryQuerySchema(), location="query")
 @blueprint.response(200, schemas.ProductionEntryPageSchema)
-def list_entries(query: dict[str, Any]) -> Page[ProductionEntry]:
-    return entries.list_entries(**query)
+def list_entries(query: dict[str, Any]) -> Page[Any]:
+    return entry_list.list_entries(**query)
 
 
 @blueprint.post("/production-entries")

@@ -7,6 +7,7 @@ from tezgah.core.decimals import ZERO
 from tezgah.core.fields import (
     MAX_NOTE_LENGTH,
     NON_NEGATIVE,
+    OPTIONAL,
     POSITIVE,
     Choice,
     Date,
@@ -74,13 +75,22 @@ class CardSummarySchema(ApiSchema):
     qr_value = fields.String()
 
 
-class CardSchema(CardSummarySchema):
+class CardRowSchema(ApiSchema):
+    id = fields.UUID()
+    name = fields.String()
+    status = Choice(CardStatus)
+    work_order_no = fields.String()
+    product = fields.Nested(ProductSummarySchema)
+    machine = fields.Nested(MachineLookupSchema, allow_none=True)
+    target_qty = Quantity()
+    good_qty = Quantity()
+    pending_qty = Quantity()
+
+
+class CardDetailSchema(CardSummarySchema):
     work_order_no = fields.String(attribute="work_order.no")
     work_order_status = Choice(WorkOrderStatus, attribute="work_order.status")
     product = fields.Nested(ProductSummarySchema, attribute="work_order.product")
-
-
-class CardDetailSchema(CardSchema):
     previous_card = fields.Nested(CardSummarySchema, allow_none=True)
     has_machine_fault = fields.Boolean(attribute="machine.has_open_fault", dump_default=False)
     default_operator = ComputedNested(
@@ -108,24 +118,28 @@ class WorkOrderInputSchema(ApiSchema):
     note = Text(MAX_NOTE_LENGTH, allow_none=True)
 
 
-class WorkOrderSchema(WorkOrderInputSchema):
+class WorkOrderRowSchema(ApiSchema):
     id = fields.UUID()
     no = fields.String()
+    order_no = fields.String(allow_none=True)
     status = Choice(WorkOrderStatus)
     product = fields.Nested(ProductSummarySchema)
-    warehouse_name = fields.String(attribute="warehouse.name")
-    output_warehouse_name = fields.String(attribute="output_warehouse.name")
-    order_id = fields.UUID(allow_none=True)
-    order_no = fields.String(allow_none=True)
+    warehouse_id = fields.UUID()
+    output_warehouse_id = fields.UUID()
+    qty = Quantity()
     produced_qty = Quantity()
     pending_qty = Quantity()
-    scrap_qty = Quantity()
-    close_reason = fields.String(allow_none=True)
-    qr_value = fields.String()
+    due_date = Date(allow_none=True)
     created_at = fields.DateTime()
 
 
-class WorkOrderDetailSchema(WorkOrderSchema):
+class WorkOrderDetailSchema(WorkOrderRowSchema, WorkOrderInputSchema):
+    warehouse_name = fields.String(attribute="warehouse.name")
+    output_warehouse_name = fields.String(attribute="output_warehouse.name")
+    order_id = fields.UUID(allow_none=True)
+    scrap_qty = Quantity()
+    close_reason = fields.String(allow_none=True)
+    qr_value = fields.String()
     machine = fields.Nested(MachineLookupSchema, allow_none=True)
     has_entries = fields.Boolean()
     has_postings = fields.Boolean()
@@ -177,7 +191,26 @@ class EntryInputSchema(ApiSchema):
             raise ValidationError("empty_entry: expected goodQty + scrapQty above 0", "goodQty")
 
 
-class ProductionEntrySchema(EntryInputSchema):
+class ProductionEntryRowSchema(ApiSchema):
+    id = fields.UUID()
+    status = Choice(EntryStatus)
+    work_order_no = fields.String()
+    card_name = fields.String()
+    is_last_card = fields.Boolean()
+    product = fields.Nested(ProductSummarySchema)
+    operator_name = fields.String()
+    good_qty = Quantity()
+    scrap_qty = Quantity()
+    reject_reason = fields.String(allow_none=True)
+    created_at = fields.DateTime()
+    next_effects = fields.Nested(
+        StockEffectSchema,
+        many=True,
+        metadata={**OPTIONAL, "description": "Of approving it. Present with status=pending alone."},
+    )
+
+
+class ProductionEntryDetailSchema(EntryInputSchema):
     id = fields.UUID()
     status = Choice(EntryStatus)
     card_name = fields.String(attribute="card.name")
@@ -202,9 +235,6 @@ class ProductionEntrySchema(EntryInputSchema):
         many=True,
         metadata={"description": "Of approving a pending entry, or reversing an approved one."},
     )
-
-
-class ProductionEntryDetailSchema(ProductionEntrySchema):
     posted_effects = ComputedNested(
         StockEffectSchema, lambda entry: list_posted_effects([entry]), many=True
     )
@@ -235,7 +265,7 @@ class PendingCountSchema(ApiSchema):
     count = fields.Integer()
 
 
-CardPageSchema = build_page_schema(CardSchema)
-WorkOrderPageSchema = build_page_schema(WorkOrderSchema)
+CardPageSchema = build_page_schema(CardRowSchema)
+WorkOrderPageSchema = build_page_schema(WorkOrderRowSchema)
 LinkableLinePageSchema = build_page_schema(LinkableLineSchema)
-ProductionEntryPageSchema = build_page_schema(ProductionEntrySchema)
+ProductionEntryPageSchema = build_page_schema(ProductionEntryRowSchema)

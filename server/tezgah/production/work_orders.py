@@ -5,7 +5,6 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.orm import contains_eager, selectinload
 
 from tezgah.core.access import check_module
 from tezgah.core.clock import get_current_time
@@ -31,10 +30,25 @@ from tezgah.production.state import WORK_ORDER_CHILDREN, check_open, lock_work_o
 from tezgah.products.models import Product, ProductType
 from tezgah.products.recipes import get_recipe
 from tezgah.products.services import get_active_products
+from tezgah.products.summary import PRODUCT_SUMMARY
 from tezgah.warehouses.services import get_active_warehouse
 
 DEFAULT_STEP_NAME = "Üretim"
 CANCELLATION_REJECT_REASON = "İş emri iptal edildi"
+
+_LAST_CARD_PENDING_QTY = (
+    select(OperationCard.pending_qty)
+    .where(OperationCard.work_order_id == WorkOrder.id)
+    .order_by(OperationCard.seq.desc())
+    .limit(1)
+)
+_ROWS = select(
+    *(WorkOrder.id, WorkOrder.no, WorkOrder.order_no, WorkOrder.status),
+    *(WorkOrder.qty, WorkOrder.produced_qty, WorkOrder.due_date, WorkOrder.created_at),
+    *(WorkOrder.warehouse_id, WorkOrder.output_warehouse_id),
+    _LAST_CARD_PENDING_QTY.label("pending_qty"),
+    PRODUCT_SUMMARY,
+).join(WorkOrder.product)
 
 
 def list_work_orders(
@@ -43,15 +57,10 @@ def list_work_orders(
     statuses: Sequence[WorkOrderStatus] = (),
     order_id: UUID | None = None,
     product_id: UUID | None = None,
-) -> Page[WorkOrder]:
+) -> Page[Any]:
     """List work orders, newest first. The orders module may list only those of one order."""
     search_sources: SearchSources = {WorkOrder: WorkOrder.id, Product: WorkOrder.product_id}
-    statement = (
-        select(WorkOrder)
-        .join(WorkOrder.product)
-        .options(contains_eager(WorkOrder.product), selectinload(WorkOrder.cards))
-        .where(match_joined_search(search, search_sources))
-    )
+    statement = _ROWS.where(match_joined_search(search, search_sources))
     if order_id:
         statement = statement.where(WorkOrder.order_id == order_id)
     else:

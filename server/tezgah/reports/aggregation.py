@@ -193,6 +193,8 @@ def _build_group_order(report: Report, query: ReportQuery, groups: FromClause) -
 
 
 def _select_group_facts(report: Report, query: ReportQuery, key: str) -> Subquery:
+    if query.group_by == "day" and (day := _parse_key(key, date)):
+        query = replace(query, from_date=max(day, query.from_date), to_date=min(day, query.to_date))
     statement = _select_facts(report, query)
     column = statement.selected_columns[report.get_grouping(query.group_by).column]
     return statement.where(column == _parse_key(key, column.type.python_type)).subquery()

@@ -107,6 +107,14 @@ class SalesReceipt(CompanyRecord):
         return self.status != ReceiptStatus.DRAFT
 
     @property
+    def first_line(self) -> "SalesReceiptLine":
+        return self.lines[0]
+
+    @property
+    def line_count(self) -> int:
+        return len(self.lines)
+
+    @property
     def reverses_no(self) -> str | None:
         return self.original.no if self.reverses_id and self.original else None
 

@@ -26,7 +26,7 @@ blueprint = Blueprint("sales", __name__)
 @require_module(Module.SALES)
 @blueprint.arguments(SalesReceiptQuerySchema(), location="query")
 @blueprint.response(200, SalesReceiptPageSchema)
-def list_receipts(query: dict[str, Any]) -> Page[SalesReceipt]:
+def list_receipts(query: dict[str, Any]) -> Page[Any]:
     return queries.list_receipts(**query)
 
 

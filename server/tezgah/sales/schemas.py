@@ -8,7 +8,7 @@ from tezgah.core.schemas import (
     SearchQuerySchema,
     build_page_schema,
 )
-from tezgah.orders.schemas import PricedLineSchema
+from tezgah.orders.schemas import LineSummarySchema, PricedLineSchema
 from tezgah.sales.models import ReceiptStatus
 from tezgah.stock.schemas import LineQuantitySchema
 
@@ -35,14 +35,20 @@ class SalesReceiptCreationSchema(SalesReceiptDraftSchema):
     post_now = fields.Boolean(load_default=False)
 
 
-class SalesReceiptSchema(SalesReceiptDraftSchema):
-    """A reversing receipt has negative quantities and amounts. A draft has no number or date."""
-
+class SalesReceiptRowSchema(LineSummarySchema):
     id = fields.UUID()
     no = fields.String(allow_none=True)
-    date = fields.Date(allow_none=True)
     issued_at = fields.DateTime()
     status = Choice(ReceiptStatus)
+    account_name = fields.String()
+    warehouse_id = fields.UUID()
+    grand_total = Money()
+
+
+class SalesReceiptSchema(SalesReceiptDraftSchema, SalesReceiptRowSchema):
+    """A reversing receipt has negative quantities and amounts. A draft has no number or date."""
+
+    date = fields.Date(allow_none=True)
     posted = fields.Boolean()
     account_name = fields.String(attribute="account.name")
     warehouse_name = fields.String(attribute="warehouse.name")
@@ -52,7 +58,6 @@ class SalesReceiptSchema(SalesReceiptDraftSchema):
     reason = fields.String(allow_none=True)
     total = Money()
     vat_amount = Money()
-    grand_total = Money()
 
 
 class SalesReceiptDetailSchema(SalesReceiptSchema):
@@ -77,4 +82,4 @@ class SellableStockSchema(ApiSchema):
     qty = Quantity(dump_only=True)
 
 
-SalesReceiptPageSchema = build_page_schema(SalesReceiptSchema)
+SalesReceiptPageSchema = build_page_schema(SalesReceiptRowSchema)

@@ -5,6 +5,7 @@ from datetime import date, timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, or_, select
+from sqlalchemy.orm import lazyload
 
 from tezgah.core.clock import get_business_date, get_day_start
 from tezgah.core.pagination import Page, PageRequest, paginate
@@ -66,6 +67,7 @@ def _build_plan_rows(persons: Sequence[Person], week_start: date) -> list[PlanRo
             match_week(week_start),
             ShiftAssignment.person_id.in_([person.id for person in persons]),
         )
+        .options(lazyload(ShiftAssignment.person))
         .order_by(ShiftAssignment.starts_at)
     ):
         assignments[assignment.person_id].append(assignment)

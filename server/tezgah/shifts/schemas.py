@@ -45,17 +45,20 @@ class ShiftTemplateSchema(ApiSchema):
     active = fields.Boolean()
 
 
-class ShiftAssignmentSchema(ApiSchema):
+class PlannedShiftSchema(ApiSchema):
     id = fields.UUID(dump_only=True)
-    person_id = fields.UUID(required=True)
     template_id = fields.UUID(required=True)
     date = Date(required=True)
-    machine_id = fields.UUID(load_default=None)
     starts_at = fields.DateTime(dump_only=True)
     ends_at = fields.DateTime(dump_only=True)
-    person_name = fields.String(attribute="person.name", dump_only=True)
     template = fields.Nested(ShiftTemplateSchema, dump_only=True)
     machine = fields.Nested(MachineLookupSchema, dump_only=True, allow_none=True)
+
+
+class ShiftAssignmentSchema(PlannedShiftSchema):
+    person_id = fields.UUID(required=True)
+    machine_id = fields.UUID(load_default=None)
+    person_name = fields.String(attribute="person.name", dump_only=True)
 
 
 class ShiftAssignmentQuerySchema(PageQuerySchema, DateRangeQuerySchema):
@@ -103,7 +106,7 @@ class ShiftPlanRowSchema(ApiSchema):
     role = fields.String(attribute="person.role", allow_none=True)
     active = fields.Boolean(attribute="person.active")
     minute_count = fields.Integer()
-    assignments = fields.Nested(ShiftAssignmentSchema, many=True)
+    assignments = fields.Nested(PlannedShiftSchema, many=True)
 
 
 ShiftTemplatePageSchema = build_page_schema(ShiftTemplateSchema)

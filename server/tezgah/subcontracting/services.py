@@ -6,6 +6,8 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy.orm import joinedload, lazyload
+
 from tezgah.accounts.models import Account
 from tezgah.companies.services import resolve_vat_rate
 from tezgah.core.errors import ConflictError, InvalidInputError
@@ -16,6 +18,7 @@ from tezgah.core.records import add_record, get_record, lock_record, update_reco
 from tezgah.core.transaction import mark_changed
 from tezgah.deliveries.orders import check_not_closed, check_unchanged, select_orders
 from tezgah.products.services import get_active_products
+from tezgah.products.summary import SUMMARY_COLUMNS
 from tezgah.subcontracting.models import SubcontractOrder, SubcontractStatus
 from tezgah.subcontracting.progress import compute_fee, refresh_progress
 from tezgah.warehouses.services import get_active_warehouse
@@ -34,7 +37,11 @@ def list_subcontracts(
     due_by: date | None = None,
     sent_product_id: UUID | None = None,
 ) -> Page[SubcontractOrder]:
-    statement = select_orders(SubcontractOrder, search, account_id, due_by)
+    statement = select_orders(SubcontractOrder, search, account_id, due_by).options(
+        joinedload(SubcontractOrder.return_product).load_only(*SUMMARY_COLUMNS),
+        lazyload(SubcontractOrder.sent_product),
+        lazyload(SubcontractOrder.return_warehouse),
+    )
     if statuses:
         statement = statement.where(SubcontractOrder.status.in_(statuses))
     if sent_product_id:

@@ -11,7 +11,7 @@ import { useOrders } from '../../hooks/useOrders';
 import { useSearch } from '../../hooks/useSearch';
 import { formatMoney } from '../../utils/format';
 import { describeLines } from '../Sales/describeLines';
-import { computeOrderProgress, getOrderStatus } from './orderStatus';
+import { getOrderStatus } from './orderStatus';
 
 const TABS = ['pending', 'completed', 'cancelled'];
 const PENDING_FILTERS = {
@@ -87,8 +87,9 @@ function OrderCard({ order, onPress }) {
       subtitle={order.no}
       status={getOrderStatus(order)}
       progress={{
-        ...computeOrderProgress(order),
-        label: describeLines(order.lines),
+        ratio: order.shippedRatio,
+        pendingRatio: order.readyRatio - order.shippedRatio,
+        label: describeLines(order),
         color: 'success',
       }}
       date={order.dueDate}

@@ -20,14 +20,3 @@ export function computeLineProgress({ qty, shippedQty, producedQty }) {
   const producedRatio = Math.min(computeRatio(producedQty, qty), 1);
   return { ratio, pendingRatio: Math.max(producedRatio - ratio, 0) };
 }
-
-/** Averages the lines' shares, since quantities of different units cannot be added. */
-export function computeOrderProgress({ lines }) {
-  const shares = lines.map(computeLineProgress);
-  const computeMean = name =>
-    shares.reduce((sum, share) => sum + share[name], 0) / shares.length;
-  return {
-    ratio: computeMean('ratio'),
-    pendingRatio: computeMean('pendingRatio'),
-  };
-}

@@ -63,7 +63,7 @@ export function ReceiptListScreen({ navigation }) {
             title={receipt.accountName}
             subtitle={joinParts(
               receipt.no,
-              t('common.lineCount', { lineCount: receipt.lines.length }),
+              t('common.lineCount', { lineCount: receipt.lineCount }),
             )}
             status={getReceiptStatus(receipt)}
             date={toBusinessDate(receipt.issuedAt)}

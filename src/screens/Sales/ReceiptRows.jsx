@@ -26,9 +26,7 @@ export function ReceiptRows({ receipts }) {
         >
           <Row>
             <Column fill>
-              <AppText variant="caption">
-                {describeLines(receipt.lines)}
-              </AppText>
+              <AppText variant="caption">{describeLines(receipt)}</AppText>
             </Column>
             <AppText variant="title">{formatMoney(receipt.grandTotal)}</AppText>
           </Row>

@@ -2,11 +2,11 @@ import { t } from 'i18next';
 import { formatQuantity, joinParts } from '../../utils/format';
 
 /** Summarises a document: its only product with the quantity, or its first and a count. */
-export function describeLines([{ product, qty }, ...otherLines]) {
+export function describeLines({ firstLine: { product, qty }, lineCount }) {
   return joinParts(
     product.name,
-    otherLines.length > 0
-      ? t('sales.moreLines', { lineCount: otherLines.length })
+    lineCount > 1
+      ? t('sales.moreLines', { lineCount: lineCount - 1 })
       : formatQuantity(qty, product.unit),
   );
 }
