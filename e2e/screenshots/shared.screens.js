@@ -53,3 +53,25 @@ test('states that every screen shares', async ({ page, api }) => {
   await openDemo(page, 'planner');
   await captureRoute(page, 'state-no-permission', 'Orders');
 });
+
+test('a save whose response is lost', async ({ page, api }) => {
+  async function saveWarehouse() {
+    await openRoute(page, 'WarehouseForm');
+    await getField(page, 'Depo adı').fill('Hurda Deposu');
+    await tap(page, 'Kaydet');
+  }
+
+  await openApp(page, api);
+  await page.route(
+    '**/api/warehouses',
+    route => route.fetch().then(() => route.abort()),
+    { times: 1 },
+  );
+  await saveWarehouse();
+  await page.getByText('Tekrar dene').waitFor();
+  await capture(page, 'state-save-failed');
+  await page.reload();
+  await saveWarehouse();
+  await page.getByText('Bu farklı bir kayıt, kaydet').waitFor();
+  await capture(page, 'state-earlier-save');
+});
