@@ -13,6 +13,15 @@ def test_cursor_continues_in_turkish_order(api):
     assert second_page["nextCursor"] is None
 
 
+def test_cursor_continues_after_a_critical_product(api):
+    create_product(api, name="Zımba", stock="1", criticalLevel="5")
+    create_product(api, name="Cıvata")
+
+    cursor = api.get("/stock", limit=1)["nextCursor"]
+
+    assert [item["productName"] for item in api.get("/stock", cursor=cursor)["items"]] == ["Cıvata"]
+
+
 def test_cursor_of_another_list_is_refused(api):
     create_product(api)
     create_product(api)

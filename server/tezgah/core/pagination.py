@@ -62,9 +62,11 @@ def _match_following_rows(
     """The first key's own bound lets an index scan start there when the keys span two tables."""
     # PostgreSQL reads each string literal as the type of the key it is compared with.
     literals = [literal(value, String) for value in values]
+    # tuple_ adds the parentheses that a key such as NOT is_critical needs.
+    first_key = tuple_(sort_keys[0])
     if descending:
-        return and_(tuple_(*sort_keys) < tuple_(*literals), sort_keys[0] <= literals[0])
-    return and_(tuple_(*sort_keys) > tuple_(*literals), sort_keys[0] >= literals[0])
+        return and_(tuple_(*sort_keys) < tuple_(*literals), first_key <= tuple_(literals[0]))
+    return and_(tuple_(*sort_keys) > tuple_(*literals), first_key >= tuple_(literals[0]))
 
 
 def _read_cursor(serializer: URLSafeSerializer, cursor: str) -> list[str]:

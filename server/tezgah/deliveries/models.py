@@ -4,7 +4,7 @@ from enum import StrEnum
 from typing import ClassVar
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, UniqueConstraint, Uuid, exists, text
+from sqlalchemy import CheckConstraint, Index, UniqueConstraint, Uuid, select, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
 
@@ -175,7 +175,9 @@ class SupplyOrder(CompanyRecord):
     @declared_attr
     @classmethod
     def has_deliveries(cls) -> Mapped[bool]:
-        return column_property(exists().where(Delivery.parent_id == cls.id))
+        """Not an EXISTS, which PostgreSQL answers for a list by hashing every delivery."""
+        first_delivery = select(Delivery.parent_id).where(Delivery.parent_id == cls.id).limit(1)
+        return column_property(first_delivery.scalar_subquery().is_not(None))
 
     @property
     def total_with_vat(self) -> Decimal:

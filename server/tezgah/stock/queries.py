@@ -13,7 +13,7 @@ from tezgah.core.clock import match_date_range
 from tezgah.core.decimals import ZERO
 from tezgah.core.identity import Member
 from tezgah.core.pagination import Page, PageRequest, paginate
-from tezgah.core.search import match_search
+from tezgah.core.search import match_joined_search, match_search
 from tezgah.extensions import db
 from tezgah.products.models import Product
 from tezgah.stock.models import (
@@ -166,7 +166,7 @@ def select_movements(
     to_date: date | None = None,
 ) -> Select[*tuple[Any, ...]]:
     statement = _MOVEMENTS.where(
-        match_search(search, Product.search_text),
+        match_joined_search(search, {Product: StockMovement.product_id}),
         *match_date_range(StockMovement.created_at, from_date, to_date),
     )
     if product_id:
