@@ -67,6 +67,7 @@ test('stock postings', async ({ page, api }) => {
   await tap(page, 'Transfer');
   await getField(page, /^Miktar/).fill('200');
   await tap(page, 'Transfer et');
+  await page.getByRole('alert').getByText('Stok yetersiz').waitFor();
   await tap(page, 'İletiyi gizle');
   await capture(page, 'stock-transfer-shortfall');
   await getField(page, /^Miktar/).fill('36,5');

@@ -40,5 +40,5 @@ export function EffectList({ title, effects }) {
 const styles = StyleSheet.create({
   // A value too long for the label's line moves under it.
   row: { justifyContent: 'flex-end', rowGap: 0 },
-  label: { flexGrow: 1, flexBasis: '45%' },
+  label: { flexGrow: 1, flexShrink: 1 },
 });

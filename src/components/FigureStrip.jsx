@@ -15,11 +15,10 @@ const MIN_ROW_WIDTH = 248;
 export function FigureStrip({ figures, maxColumnCount = 4 }) {
   const maxLength = Math.max(...figures.map(({ value }) => `${value}`.length));
   const isCompact = maxLength * figures.length > LARGE_CHARACTER_COUNT;
-  const columnCount =
-    [figures.length, 2].find(
-      count =>
-        count <= maxColumnCount && maxLength * count <= SMALL_CHARACTER_COUNT,
-    ) ?? 1;
+  const fitsOneRow =
+    figures.length <= maxColumnCount &&
+    maxLength * figures.length <= SMALL_CHARACTER_COUNT;
+  const columnCount = fitsOneRow ? figures.length : 2;
   // One more column of this width would not fit in a row.
   const columnStyle = { minWidth: `${100 / (columnCount + 1) + 1}%` };
   const labelStyle = { minWidth: MIN_ROW_WIDTH / columnCount };

@@ -52,6 +52,6 @@ const styles = StyleSheet.create({
   },
   // A trailing element that leaves the texts too little width moves under them.
   content: { justifyContent: 'flex-end', rowGap: 0 },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: '45%', minWidth: 120 },
   trailing: { maxWidth: '100%' },
 });

@@ -180,14 +180,15 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     borderColor: colors.border,
     borderWidth: 1,
-    borderTopWidth: 0,
+    // The divider is a top border: a row of fractional height can overlap the one above.
+    borderBottomWidth: 0,
   },
   firstRow: {
-    borderTopWidth: 1,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
   },
   lastRow: {
+    borderBottomWidth: 1,
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
   },

@@ -109,6 +109,7 @@ const styles = StyleSheet.create({
   retry: {
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
+    paddingVertical: spacing.sm,
     marginBottom: -spacing.md,
   },
 });

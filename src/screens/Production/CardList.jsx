@@ -42,6 +42,7 @@ export function CardList() {
       isFiltered={status !== OPEN_STATUSES}
       emptyState={{
         icon: Layers,
+        badgeIcon: canApprove ? createWorkOrder?.icon : undefined,
         title: t('production.card.emptyTitle'),
         hint: t('production.card.emptyHint'),
         action: canApprove && createWorkOrder,

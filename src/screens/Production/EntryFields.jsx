@@ -31,7 +31,7 @@ export function EntryFields({ form, card }) {
 
   return (
     <Card>
-      <Column gap="xs">
+      <Column gap="sm">
         <StepperField
           control={control}
           name="goodQty"

@@ -9,7 +9,7 @@ import { sumDecimals, toBig } from '../../utils/decimals';
 import { formatNumber } from '../../utils/format';
 import { getGroupLabel, getMeasure } from './subjects';
 
-const CHART_SIZE = 112;
+const CHART_SIZE = 104;
 const CHART_THEME = { background: colors.card, plotBackground: colors.card };
 const SLICE_COLORS = [colors.brand, colors.accent, colors.info, colors.pending];
 
