@@ -69,7 +69,7 @@ def delete_current_user() -> None:
 
 @blueprint.post("/me/saves/resolve")
 @require_member
-@blueprint.arguments(SaveKeySchema)
+@blueprint.arguments(SaveKeySchema())
 @blueprint.response(200, SaveOutcomeSchema)
 def resolve_save(values: dict[str, Any]) -> dict[str, Any]:
     return unconfirmed_saves.resolve_save(**values)

@@ -2,13 +2,14 @@
 
 from decimal import Decimal
 from typing import Any
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from tezgah.accounts.models import LedgerEntryType
 from tezgah.accounts.posting import post_ledger_entry
 from tezgah.core.decimals import ZERO, add_vat, compute_total, round_money
 from tezgah.core.errors import ConflictError, InvalidInputError
 from tezgah.core.fields import format_plain_decimal
+from tezgah.core.ids import create_id
 from tezgah.core.records import add_record, check_all_found, flush_in_bulk
 from tezgah.orders.progress import lock_order
 from tezgah.sales.drafts import lock_receipt
@@ -108,7 +109,7 @@ def _build_reversal_receipt(
     net_total = compute_total((line.reversible_qty, line.unit_price) for line in original.lines)
     vat_rate = original.vat_rate
     return SalesReceipt(
-        id=uuid4(),
+        id=create_id(),
         status=ReceiptStatus.REVERSAL,
         reverses_id=original.id,
         reason=reason,

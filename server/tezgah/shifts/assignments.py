@@ -5,13 +5,14 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 from enum import StrEnum
 from typing import Any
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from tezgah.core.errors import ConflictError, InvalidInputError
 from tezgah.core.events import Resource
+from tezgah.core.ids import create_id
 from tezgah.core.records import get_record
 from tezgah.core.transaction import mark_changed
 from tezgah.extensions import db
@@ -121,7 +122,7 @@ def _store_shifts(shifts: Sequence[RequestedShift]) -> AssignmentResult:
 
     The caller locks the persons: concurrent inserts under an exclusion constraint can deadlock.
     """
-    shifts_by_id = {uuid4(): shift for shift in sorted(shifts, key=_get_sort_key)}
+    shifts_by_id = {create_id(): shift for shift in sorted(shifts, key=_get_sort_key)}
     rows = [
         _build_row(assignment_id, shift)
         for assignment_id, shift in shifts_by_id.items()
