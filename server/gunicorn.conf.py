@@ -17,5 +17,6 @@ def post_worker_init(worker: Any) -> None:
     # The loaded application lives as long as the worker, so no collection needs to scan it.
     gc.freeze()
     # Most objects die with their request, so a collection during one would scan them in vain.
-    gc.set_threshold(10_000)
+    # Evicted compiled statements are old reference cycles, so old objects are collected often.
+    gc.set_threshold(10_000, 1, 1)
     worker.log.info("Worker is ready")

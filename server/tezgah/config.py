@@ -15,6 +15,8 @@ REDIS_TIMEOUTS = {"socket_timeout": 0.25, "socket_connect_timeout": 0.25}
 BROKER_TIMEOUTS = {"socket_timeout": 0.5, "socket_connect_timeout": 0.5}
 DATABASE_CONNECT_TIMEOUT_SECONDS = 3
 DATABASE_POOL_TIMEOUT_SECONDS = 5
+# SQLAlchemy keeps up to 1.5 times this many compiled statements, of about 130 kB each.
+COMPILED_STATEMENT_COUNT = 80
 # Frees the locks of an API host that vanished in mid-transaction.
 IDLE_TRANSACTION_TIMEOUT_SECONDS = 120
 
@@ -39,6 +41,7 @@ def load_config() -> dict[str, Any]:
         "SQLALCHEMY_ENGINE_OPTIONS": {
             "pool_pre_ping": True,
             "hide_parameters": True,
+            "query_cache_size": COMPILED_STATEMENT_COUNT,
             "json_deserializer": orjson.loads,
             "pool_timeout": DATABASE_POOL_TIMEOUT_SECONDS,
             "connect_args": {

@@ -82,6 +82,13 @@ def test_cycle_through_a_stored_recipe_is_an_error(api):
     assert list_issues(api, "recipes", f"{HEADER}SAC;YM;1") == [(2, "B", "cycle")]
 
 
+def test_cycle_through_a_product_that_the_file_does_not_name_is_an_error(api):
+    create_product(api, code="PANO", type="finished")
+    upload_file(api, "recipes", f"{BODY_RECIPE}\nPANO;YM;1")
+
+    assert list_issues(api, "recipes", f"{HEADER}SAC;PANO;1") == [(2, "B", "cycle")]
+
+
 def test_product_import_cannot_make_a_product_with_a_recipe_raw(api):
     upload_file(api, "recipes", BODY_RECIPE)
 

@@ -1,7 +1,7 @@
 """Base schemas. Python names are snake_case and JSON names camelCase."""
 
 from functools import cached_property
-from typing import Any
+from typing import Any, Self
 
 from marshmallow import Schema, ValidationError, fields, post_load, validate, validates_schema
 from marshmallow.utils import get_value
@@ -16,6 +16,10 @@ MAX_PAGE_SIZE = 200
 
 
 class ApiSchema(Schema):
+    def __deepcopy__(self, memo: dict[int, Any]) -> Self:
+        """No schema changes once built, but each of flask-smorest's decorators would copy it."""
+        return self
+
     def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
         first_word, *other_words = field_name.split("_")
         field_obj.data_key = field_obj.data_key or first_word + "".join(map(str.title, other_words))

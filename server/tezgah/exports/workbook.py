@@ -13,7 +13,7 @@ from jinja2 import Environment, PackageLoader, StrictUndefined
 from tezgah.exports.cells import CellType, encode_cells, get_column_letter
 from tezgah.exports.files import XLSX_TYPE, GeneratedFile
 
-BATCH_SIZE = 500
+BATCH_SIZE = 250
 
 _TEMPLATES = Environment(
     loader=PackageLoader("tezgah.exports"), autoescape=True, undefined=StrictUndefined
