@@ -4,28 +4,36 @@ import { ApiError, client } from './client';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-const UPLOAD_TIMEOUT_MS = 60000;
+const PHOTO_TIMEOUT_MS = 60000;
 // The server builds a large export before it sends the first byte.
-const DOWNLOAD_TIMEOUT_MS = 120000;
+const DOWNLOAD_TIMEOUT_MS = 600000;
 
 /** @returns {Promise<Schemas['Photo']>} */
 export function uploadPhoto(formData) {
-  return client.post('/media', formData, { timeout: UPLOAD_TIMEOUT_MS });
+  return client.post('/media', formData, { timeout: PHOTO_TIMEOUT_MS });
 }
 
 /** Resolves with the photo as a data URL, since an image URL would not carry the token. */
 export async function getPhotoUri(key) {
-  const { blob } = await downloadFile(`/media/${key}`);
+  const { blob } = await downloadFile(
+    `/media/${key}`,
+    undefined,
+    PHOTO_TIMEOUT_MS,
+  );
   return readAsDataUrl(blob);
 }
 
 /** Resolves with { name, type, blob }. */
-export async function downloadFile(path, params) {
+export async function downloadFile(
+  path,
+  params,
+  timeout = DOWNLOAD_TIMEOUT_MS,
+) {
   // The client cannot read an error body that arrives as a blob, so every status resolves.
   const { blob, headers, status } = await client.get(path, {
     params,
     responseType: 'blob',
-    timeout: DOWNLOAD_TIMEOUT_MS,
+    timeout,
     validateStatus: () => true,
     transformResponse: (body, responseHeaders, responseStatus) => ({
       blob: body,

@@ -24,7 +24,6 @@ from tests.support.master_data import (
 )
 from tests.support.purchasing import create_purchase, receive_purchase
 from tezgah.exports import rows as export_rows
-from tezgah.exports import workbook
 
 PATHS_BY_MODULE = {
     "products": ["/exports/products"],
@@ -111,7 +110,6 @@ def test_movement_export_names_a_count_difference(api):
 
 
 def test_export_has_the_rows_of_every_batch_in_order(api, monkeypatch):
-    monkeypatch.setattr(workbook, "BATCH_SIZE", 2)
     monkeypatch.setattr(export_rows, "BATCH_SIZE", 2)
     product = create_product(api)
     for qty in range(1, 6):
@@ -214,6 +212,21 @@ def test_company_export_shows_references_by_name(api):
         "HM-001",
         100,
     )
+
+
+def test_company_export_has_no_table_or_column_name_of_the_database(api):
+    sheets = download_workbook(api, "/exports/company")
+
+    names = [name for sheet in sheets for name in (sheet.title, *next(sheet.values))]
+    assert [name for name in names if name[0].islower()] == []
+
+
+def test_company_export_names_modules_in_turkish(api):
+    create_member(api, "purchasing")
+
+    rows = read_rows(download_workbook(api, "/exports/company")["Kullanıcılar"])
+
+    assert rows[-1]["Yetkiler"] == "Satın Alma"
 
 
 def test_company_export_has_no_row_of_another_company(api, other_api):

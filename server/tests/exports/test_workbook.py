@@ -5,8 +5,7 @@ import pytest
 from openpyxl import load_workbook
 from openpyxl.utils.escape import unescape
 
-from tezgah.exports.cells import CellType, get_column_letter
-from tezgah.exports.workbook import SheetColumn, SheetData, write_workbook
+from tezgah.exports.workbook import CellType, SheetColumn, SheetData, write_workbook
 
 
 def write_column(values, header="Başlık", **options):
@@ -58,9 +57,3 @@ def test_options_become_a_drop_down_list():
     (rule,) = write_column([], options=["Adet", "KG"]).data_validations.dataValidation
 
     assert (rule.formula1, str(rule.sqref)) == ('"Adet,KG"', "A2:A1048576")
-
-
-def test_column_letters_continue_after_z():
-    assert [get_column_letter(index) for index in (0, 25, 26, 701, 702)] == [
-        *("A", "Z", "AA", "ZZ", "AAA")
-    ]

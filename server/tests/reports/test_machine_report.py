@@ -1,9 +1,10 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 
 import pytest
 import time_machine
 
 from tests.support.api import create_company
+from tests.support.files import download_rows
 from tests.support.machines import (
     create_machine,
     plan_maintenance,
@@ -87,3 +88,13 @@ def test_records_of_a_machine_are_its_faults(api, machine):
     records = api.get("/reports/records", subject="machines", groupBy="machine", key=machine["id"])
 
     assert [record["refId"] for record in records["items"]] == [fault["id"]]
+
+
+def test_export_has_the_whole_minutes_that_the_app_shows(api, clock, machine):
+    fault = report_fault(api, machine)
+    clock.move_to(build_time(1, 9) + timedelta(seconds=20))
+    resolve_record(api, fault)
+
+    (row,) = download_rows(api, "/exports/reports", subject="machines", groupBy="machine")
+
+    assert (row["Duruş (dk)"], row["Ortalama onarım (dk)"]) == (60, 60)

@@ -1,5 +1,6 @@
 """All of a company's data: one sheet for each table, so that a new table cannot be forgotten."""
 
+from collections.abc import Iterable
 from operator import itemgetter
 from typing import Any
 
@@ -21,13 +22,12 @@ from sqlalchemy import (
 from tezgah.core.clock import get_business_date
 from tezgah.core.context import get_company_id, get_member
 from tezgah.core.decimals import MONEY_PLACES
-from tezgah.exports.cells import CellType
 from tezgah.exports.company_headers import COLUMN_HEADERS, SHEET_NAMES
 from tezgah.exports.files import GeneratedFile
-from tezgah.exports.labels import VALUE_LABELS
+from tezgah.exports.labels import MODULE_LABELS, VALUE_LABELS
 from tezgah.exports.rows import check_row_count, stream_rows
 from tezgah.exports.snapshot import begin_snapshot
-from tezgah.exports.workbook import SheetColumn, SheetData, write_workbook
+from tezgah.exports.workbook import CellType, SheetColumn, SheetData, write_workbook
 from tezgah.extensions import db
 
 # The server's own bookkeeping, and the members' personal inboxes, are left out.
@@ -39,7 +39,7 @@ _OMITTED_TABLES = (
 )
 _OMITTED_COLUMNS = (
     *("company_id", "user_id", "is_alert_sent", "is_due_notified", "is_attached", "order_no"),
-    *("has_entries", "has_open_fault", "has_postings"),
+    *("has_entries", "has_open_fault", "has_postings", "is_setup_dismissed"),
     *("line_count", "pending_line_count", "received_percent"),
 )
 # A reference is shown by the first of these that its table has.
@@ -114,7 +114,7 @@ def _build_column(index: int, header: str, column: ColumnElement[Any]) -> SheetC
         case Enum() | Boolean():
             return SheetColumn(header, get_value, labels=VALUE_LABELS)
         case ARRAY():
-            return SheetColumn(header, lambda row: ", ".join(map(str, row[index] or ())))
+            return SheetColumn(header, lambda row: _join_items(row[index] or ()))
         case DateTime():
             return SheetColumn(header, get_value, CellType.TIMESTAMP, width=17)
         case Date():
@@ -124,3 +124,8 @@ def _build_column(index: int, header: str, column: ColumnElement[Any]) -> SheetC
         case Numeric() | Integer():
             return SheetColumn(header, get_value, CellType.QUANTITY)
     return SheetColumn(header, get_value, width=24)
+
+
+def _join_items(items: Iterable[Any]) -> str:
+    """items are modules or photo keys."""
+    return ", ".join(MODULE_LABELS.get(item) or str(item) for item in items)

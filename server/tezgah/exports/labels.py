@@ -2,6 +2,7 @@
 
 from typing import Any
 
+from tezgah.core.modules import Module
 from tezgah.products.models import UNIT_LABELS
 
 VALUE_LABELS: dict[Any, str] = {
@@ -72,4 +73,19 @@ VALUE_LABELS: dict[Any, str] = {
     "dimension": "Ölçü hatası",
     "material": "Malzeme hatası",
     "other": "Diğer",
+}
+
+MODULE_LABELS = {
+    Module.ORDERS: "Siparişler",
+    Module.PRODUCTION: "Üretim",
+    Module.STOCK: "Stok",
+    Module.SUBCONTRACTING: "Fason",
+    Module.PURCHASING: "Satın Alma",
+    Module.PRODUCTS: "Ürünler",
+    Module.WAREHOUSES: "Depolar",
+    Module.MACHINES: "Makineler",
+    Module.PERSONNEL: "Personel",
+    Module.ACCOUNTS: "Cari Hesaplar",
+    Module.SALES: "Satış Fişleri",
+    Module.REPORTS: "Raporlar",
 }

@@ -9,12 +9,11 @@ from uuid import UUID
 from tezgah.accounts.ledger import LEDGER_ORDER, get_brought_forward, select_ledger_entries
 from tezgah.accounts.models import Account, LedgerEntry
 from tezgah.core.records import get_record
-from tezgah.exports.cells import CellType
 from tezgah.exports.files import GeneratedFile
 from tezgah.exports.labels import VALUE_LABELS
 from tezgah.exports.rows import check_row_count, stream_rows
 from tezgah.exports.snapshot import begin_snapshot
-from tezgah.exports.workbook import SheetColumn, SheetData, write_workbook
+from tezgah.exports.workbook import CellType, SheetColumn, SheetData, write_workbook
 
 LEDGER_COLUMNS = (
     SheetColumn("Tarih", "date", CellType.DATE, width=12),

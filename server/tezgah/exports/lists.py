@@ -10,11 +10,10 @@ from sqlalchemy import SQLColumnExpression, Uuid, select
 from tezgah.accounts.services import ACCOUNT_SORT_KEYS, select_accounts
 from tezgah.core.clock import get_business_date
 from tezgah.core.decimals import ZERO
-from tezgah.exports.cells import CellType
 from tezgah.exports.files import GeneratedFile
 from tezgah.exports.labels import VALUE_LABELS
 from tezgah.exports.rows import AnySelect, check_row_count, stream_rows
-from tezgah.exports.workbook import SheetColumn, SheetData, write_workbook
+from tezgah.exports.workbook import CellType, SheetColumn, SheetData, write_workbook
 from tezgah.extensions import db
 from tezgah.products.services import PRODUCT_SORT_KEYS, select_products
 from tezgah.purchasing.queries import PURCHASE_SORT_KEYS, select_purchases

@@ -7,10 +7,11 @@ from typing import Any
 from sqlalchemy import Select, func, select
 
 from tezgah.core.errors import InvalidInputError
-from tezgah.exports.workbook import BATCH_SIZE
 from tezgah.extensions import db
 
-# Fits a worksheet's 1,048,576 rows, and is ready within the app's download timeout of 120 s.
+# The worker's other requests wait while one batch is written.
+BATCH_SIZE = 100
+# Fits a worksheet's 1,048,576 rows, and is ready within the app's download timeout of 10 min.
 MAX_EXPORT_ROW_COUNT = 1_000_000
 
 AnySelect = Select[*tuple[Any, ...]]

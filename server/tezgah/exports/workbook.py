@@ -1,30 +1,30 @@
-"""Writes .xlsx files in batches of rows, so that memory use does not depend on their size."""
+"""Writes .xlsx files row by row, so that memory use does not depend on their size."""
 
-from collections.abc import Callable, Iterable, Iterator, Mapping, Sequence
+from collections.abc import Callable, Iterable, Mapping, Sequence
 from dataclasses import dataclass
-from itertools import islice
+from enum import Enum
 from operator import attrgetter
-from tempfile import TemporaryFile
+from tempfile import TemporaryDirectory, TemporaryFile
 from typing import Any
-from zipfile import ZIP_DEFLATED, ZipFile
 
-from jinja2 import Environment, PackageLoader, StrictUndefined
+from xlsxwriter import Workbook
 
-from tezgah.exports.cells import CellType, encode_cells, get_column_letter
+from tezgah.core.clock import BUSINESS_TIME_ZONE
+from tezgah.core.threads import run_in_thread
 from tezgah.exports.files import XLSX_TYPE, GeneratedFile
 
-BATCH_SIZE = 250
+_LAST_ROW_INDEX = 1_048_575
+_HEADER_FORMAT = {"bold": True, "font_color": "#FFFFFF", "bg_color": "#233E55", "valign": "vcenter"}
 
-_TEMPLATES = Environment(
-    loader=PackageLoader("tezgah.exports"), autoescape=True, undefined=StrictUndefined
-)
-_TEMPLATE_NAMES_BY_PART = {
-    "[Content_Types].xml": "content_types",
-    "_rels/.rels": "package_relationships",
-    "xl/_rels/workbook.xml.rels": "workbook_relationships",
-    "xl/workbook.xml": "workbook",
-    "xl/styles.xml": "styles",
-}
+
+class CellType(Enum):
+    """The value is the number format, which the spreadsheet shows in its user's locale."""
+
+    TEXT = "@"
+    QUANTITY = "General"
+    MONEY = "#,##0.00"
+    DATE = "dd\\.mm\\.yyyy"
+    TIMESTAMP = "dd\\.mm\\.yyyy hh:mm"
 
 
 @dataclass(frozen=True)
@@ -40,10 +40,6 @@ class SheetColumn:
     # The text to write for each stored value.
     labels: Mapping[Any, str] | None = None
 
-    def read_values(self, rows: Iterable[Any]) -> Iterable[Any]:
-        values = map(self.source if callable(self.source) else attrgetter(self.source), rows)
-        return [self.labels.get(value, value) for value in values] if self.labels else values
-
 
 @dataclass(frozen=True)
 class SheetData:
@@ -54,63 +50,63 @@ class SheetData:
     rows: Iterable[Any]
 
 
-@dataclass(frozen=True)
-class _WrittenSheet:
-    name: str
-    last_letter: str
-    last_row_number: int
-
-
 def write_workbook(title: str, sheets: Iterable[SheetData]) -> GeneratedFile:
     content = TemporaryFile()  # noqa: SIM115
-    with ZipFile(content, "w", ZIP_DEFLATED, compresslevel=1) as archive:
-        written_sheets = [
-            _write_sheet(archive, number, sheet) for number, sheet in enumerate(sheets, 1)
-        ]
-        for path, template_name in _TEMPLATE_NAMES_BY_PART.items():
-            archive.writestr(path, _render_template(template_name, sheets=written_sheets))
+    with TemporaryDirectory() as directory:
+        workbook = Workbook(content, {"constant_memory": True, "tmpdir": directory})
+        for sheet in sheets:
+            _write_sheet(workbook, sheet)
+        run_in_thread(workbook.close)
     return GeneratedFile(title, XLSX_TYPE, content)
 
 
-def _write_sheet(archive: ZipFile, sheet_number: int, sheet: SheetData) -> _WrittenSheet:
-    columns = {get_column_letter(index): column for index, column in enumerate(sheet.columns)}
-    with archive.open(f"xl/worksheets/sheet{sheet_number}.xml", "w") as xml:
-        xml.write(_render_template("sheet_start", columns=columns))
-        xml.write(_encode_header(columns))
-        last_row_number = 1
-        for batch in _iterate_batches(iter(sheet.rows)):
-            xml.write(_encode_rows(columns, last_row_number + 1, batch))
-            last_row_number += len(batch)
-        written_sheet = _WrittenSheet(sheet.name, list(columns)[-1], last_row_number)
-        xml.write(_render_template("sheet_end", columns=columns, sheet=written_sheet))
-    return written_sheet
-
-
-def _iterate_batches(rows: Iterator[Any]) -> Iterator[list[Any]]:
-    while batch := list(islice(rows, BATCH_SIZE)):
-        yield batch
-
-
-def _encode_header(columns: Mapping[str, SheetColumn]) -> bytes:
-    cells = [
-        cell
-        for letter, column in columns.items()
-        for cell in encode_cells(CellType.HEADER, letter, ["1"], [column.header])
+def _write_sheet(workbook: Workbook, sheet: SheetData) -> None:
+    worksheet = workbook.add_worksheet(sheet.name)
+    _write_header(workbook, worksheet, sheet.columns)
+    cell_handlers = [
+        (index, _build_reader(column), _build_writer(worksheet, column.type))
+        for index, column in enumerate(sheet.columns)
     ]
-    return f'<row r="1" ht="22" customHeight="1">{"".join(cells)}</row>'.encode()
+    row_index = 0
+    for row_index, row in enumerate(sheet.rows, 1):
+        for column_index, read_value, write_cell in cell_handlers:
+            if (value := read_value(row)) is not None:
+                write_cell(row_index, column_index, value)
+    worksheet.autofilter(0, 0, row_index, len(sheet.columns) - 1)
 
 
-def _encode_rows(columns: Mapping[str, SheetColumn], first_number: int, rows: list[Any]) -> bytes:
-    numbers = [str(first_number + index) for index in range(len(rows))]
-    cells_by_column = [
-        encode_cells(column.type, letter, numbers, column.read_values(rows))
-        for letter, column in columns.items()
-    ]
-    return "".join(
-        f'<row r="{number}">{"".join(cells)}</row>'
-        for number, *cells in zip(numbers, *cells_by_column, strict=True)
-    ).encode()
+def _write_header(workbook: Workbook, worksheet: Any, columns: Sequence[SheetColumn]) -> None:
+    header_format = workbook.add_format(_HEADER_FORMAT)
+    worksheet.set_row(0, 22)
+    worksheet.freeze_panes(1, 0)
+    worksheet.repeat_rows(0)
+    worksheet.ignore_errors({"number_stored_as_text": "A1:XFD1048576"})
+    for index, column in enumerate(columns):
+        column_format = workbook.add_format({"num_format": column.type.value})
+        worksheet.set_column(index, index, column.width, column_format)
+        worksheet.write_string(0, index, column.header, header_format)
+        if column.options:
+            rule = {"validate": "list", "source": list(column.options), "show_error": False}
+            worksheet.data_validation(1, index, _LAST_ROW_INDEX, index, rule)
 
 
-def _render_template(name: str, **values: Any) -> bytes:
-    return _TEMPLATES.get_template(f"{name}.xml.jinja").render(values).encode()
+def _build_reader(column: SheetColumn) -> Callable[[Any], Any]:
+    read_value = column.source if callable(column.source) else attrgetter(column.source)
+    if (labels := column.labels) is None:
+        return read_value
+    return lambda row: labels.get(value := read_value(row), value)
+
+
+def _build_writer(worksheet: Any, cell_type: CellType) -> Callable[[int, int, Any], object]:
+    """A cell takes the format of its column. Only write() would turn text into a formula."""
+    match cell_type:
+        case CellType.TEXT:
+            return lambda row, column, value: worksheet.write_string(row, column, str(value))
+        case CellType.DATE:
+            return lambda row, column, value: worksheet.write_datetime(row, column, value)
+        case CellType.TIMESTAMP:
+            return lambda row, column, value: worksheet.write_datetime(
+                row, column, value.astimezone(BUSINESS_TIME_ZONE).replace(tzinfo=None)
+            )
+        case CellType.QUANTITY | CellType.MONEY:
+            return lambda row, column, value: worksheet.write_number(row, column, float(value))

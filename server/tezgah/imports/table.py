@@ -5,8 +5,9 @@ from collections.abc import Callable, Hashable, Mapping, Sequence
 from dataclasses import dataclass, field
 from typing import Any
 
+from xlsxwriter.utility import xl_col_to_name
+
 from tezgah.core.errors import InvalidInputError
-from tezgah.exports.cells import get_column_letter
 from tezgah.imports.cells import CellError, DecimalSeparator, fold_label
 from tezgah.imports.columns import Column, recognize_columns, score_header
 from tezgah.imports.sheets import HEAD_ROW_COUNT, Row, check_row_count, read_sheet
@@ -84,7 +85,7 @@ class Table:
         return [
             {
                 "index": index,
-                "letter": get_column_letter(index),
+                "letter": xl_col_to_name(index),
                 "header": _get_excerpt(self.header, index),
                 "sample": samples.get(index),
                 "field": field_names.get(index),
@@ -97,7 +98,7 @@ class Table:
         return Issue(
             code,
             row.number,
-            column=None if index is None else get_column_letter(index),
+            column=None if index is None else xl_col_to_name(index),
             field=field_name,
             value=None if index is None else _get_excerpt(row, index),
             detail=None if detail is None else str(detail),

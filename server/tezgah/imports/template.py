@@ -1,8 +1,7 @@
 """The empty workbook that a user fills in, with a second sheet that explains its columns."""
 
-from tezgah.exports.cells import CellType
 from tezgah.exports.files import GeneratedFile
-from tezgah.exports.workbook import SheetColumn, SheetData, write_workbook
+from tezgah.exports.workbook import CellType, SheetColumn, SheetData, write_workbook
 from tezgah.imports.columns import Column
 from tezgah.imports.services import Importer
 

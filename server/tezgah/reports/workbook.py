@@ -1,16 +1,17 @@
 """A report as a workbook: one sheet per grouping, with every group."""
 
+from collections.abc import Callable
 from dataclasses import replace
 from datetime import date
 from itertools import chain, islice
 from types import SimpleNamespace
 from typing import Any
 
-from tezgah.exports.cells import CellType
+from tezgah.core.decimals import round_money
 from tezgah.exports.files import GeneratedFile
 from tezgah.exports.labels import VALUE_LABELS
 from tezgah.exports.rows import stream_rows
-from tezgah.exports.workbook import SheetColumn, SheetData, write_workbook
+from tezgah.exports.workbook import CellType, SheetColumn, SheetData, write_workbook
 from tezgah.products.models import UNIT_LABELS
 from tezgah.reports.aggregation import NO_KEY, Figures, ReportQuery, select_groups
 from tezgah.reports.services import Subject, add_ratios, get_report
@@ -49,6 +50,14 @@ FIGURE_COLUMNS = [
     SheetColumn("Arıza sayısı", "fault_count", CellType.QUANTITY),
     SheetColumn("Ortalama onarım (dk)", "mean_repair_minutes", CellType.QUANTITY, width=22),
 ]
+# A cell holds the figure that the app shows.
+ROUNDING_BY_FIGURE: dict[str, Callable[[Any], Any]] = {
+    "scrap_cost": round_money,
+    "amount": round_money,
+    "margin": round_money,
+    "downtime_minutes": int,
+    "mean_repair_minutes": int,
+}
 
 
 def export_report(subject: Subject, query: ReportQuery) -> GeneratedFile:
@@ -62,7 +71,7 @@ def export_report(subject: Subject, query: ReportQuery) -> GeneratedFile:
 
 def _build_sheet(subject: Subject, query: ReportQuery) -> SheetData:
     statement = select_groups(get_report(subject, query.group_by), query)
-    groups = (add_ratios(row._asdict()) for row in stream_rows(statement))
+    groups = (_round_figures(add_ratios(row._asdict())) for row in stream_rows(statement))
     first_groups = list(islice(groups, 1))
     header = GROUP_HEADERS[query.group_by]
     group_column = SheetColumn(
@@ -76,6 +85,14 @@ def _build_sheet(subject: Subject, query: ReportQuery) -> SheetData:
     ]
     rows = (SimpleNamespace(**group) for group in chain(first_groups, groups))
     return SheetData(header, [group_column, *figure_columns], rows)
+
+
+def _round_figures(figures: Figures) -> Figures:
+    return figures | {
+        name: round_figure(figures[name])
+        for name, round_figure in ROUNDING_BY_FIGURE.items()
+        if figures.get(name) is not None
+    }
 
 
 def _get_group_label(group_by: str, row: Figures) -> Any:
