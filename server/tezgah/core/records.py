@@ -7,7 +7,7 @@ from typing import Any
 from uuid import UUID
 
 from psycopg2.errors import ExclusionViolation, ForeignKeyViolation, UniqueViolation
-from sqlalchemy import ColumnElement, Select, bindparam, inspect, select
+from sqlalchemy import ColumnElement, Select, bindparam, exists, inspect, or_, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm.attributes import set_committed_value
 from sqlalchemy.sql.base import ExecutableOption
@@ -68,6 +68,17 @@ def check_all_found(
     for record_id in record_ids:
         if record_id not in found_ids:
             raise _build_not_found_error(model, record_id)
+
+
+def match_referenced(model: type[CompanyRecord]) -> ColumnElement[bool]:
+    """Match the records that a row references, unless that row is deleted with them."""
+    references = [
+        exists().where(key.parent == model.id, table.c.company_id == model.company_id)
+        for table in db.metadata.tables.values()
+        for key in table.foreign_keys
+        if key.target_fullname == f"{model.__tablename__}.id" and key.ondelete != "CASCADE"
+    ]
+    return or_(*references)
 
 
 def add_record(record: RecordT) -> RecordT:

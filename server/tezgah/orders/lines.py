@@ -4,11 +4,11 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import exists, or_, select
+from sqlalchemy import select
 
 from tezgah.core.decimals import ZERO
 from tezgah.core.errors import ConflictError, InvalidInputError
-from tezgah.core.records import check_all_found, flush_in_bulk
+from tezgah.core.records import check_all_found, flush_in_bulk, match_referenced
 from tezgah.extensions import db
 from tezgah.orders.models import CustomerOrder, OrderLine
 from tezgah.products.models import Product
@@ -53,13 +53,9 @@ def replace_lines(order: CustomerOrder, line_values: list[dict[str, Any]]) -> No
 
 def list_line_ids_in_use(order: CustomerOrder) -> list[UUID]:
     """Return the lines that a receipt or work order references, even a cancelled one."""
-    references = [
-        exists().where(key.parent == OrderLine.id)
-        for table in db.metadata.tables.values()
-        for key in table.foreign_keys
-        if key.target_fullname == "order_lines.id"
-    ]
-    statement = select(OrderLine.id).where(OrderLine.order_id == order.id, or_(*references))
+    statement = select(OrderLine.id).where(
+        OrderLine.order_id == order.id, match_referenced(OrderLine)
+    )
     return list(db.session.scalars(statement))
 
 

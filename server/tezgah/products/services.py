@@ -3,7 +3,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, exists, func, or_, select, union
+from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, func, select, union
 
 from tezgah.core.errors import ConflictError, InvalidInputError
 from tezgah.core.events import Resource
@@ -13,6 +13,7 @@ from tezgah.core.records import (
     check_all_found,
     get_record,
     get_records,
+    match_referenced,
     translate_violation,
     update_record,
 )
@@ -134,13 +135,7 @@ def is_product_in_use(product_id: UUID) -> bool:
 
 def list_product_ids_in_use(product_ids: Collection[UUID]) -> set[UUID]:
     """Return those that any row references; a product's own recipe is deleted with it."""
-    references = [
-        exists().where(key.parent == Product.id, table.c.company_id == Product.company_id)
-        for table in db.metadata.tables.values()
-        for key in table.foreign_keys
-        if key.target_fullname == "products.id" and key.ondelete != "CASCADE"
-    ]
-    statement = select(Product.id).where(Product.id.in_(product_ids), or_(*references))
+    statement = select(Product.id).where(Product.id.in_(product_ids), match_referenced(Product))
     return set(db.session.scalars(statement))
 
 
