@@ -21,7 +21,7 @@ from tezgah.imports.table import Entry, Table
 from tezgah.products.critical_level import refresh_critical_flag, send_critical_alerts
 from tezgah.products.models import UNIT_LABELS, Product, ProductType
 from tezgah.products.services import list_product_ids_in_use, list_product_ids_with_recipe
-from tezgah.stock.documents import post_stock_document
+from tezgah.stock.documents import create_stock_document, post_document_lines
 from tezgah.stock.models import StockDocumentType
 
 _UPDATED_FIELDS = ("name", "unit", "type", "category", "critical_level", "sales_price", "active")
@@ -56,9 +56,11 @@ def import_products(table: Table, is_dry_run: bool, warehouse_id: UUID | None = 
         insert_in_bulk(Product, [_build_row(*item) for item in new_entries.items()])
     products_with_new_level = _update_products(updates)
     if opening:
-        outcome.document_no = post_stock_document(
-            StockDocumentType.ADJUSTMENT, opening.warehouse.id, opening.lines, reason=opening.reason
-        ).no
+        document = create_stock_document(
+            StockDocumentType.ADJUSTMENT, opening.warehouse, opening.reason
+        )
+        post_document_lines(document, opening.lines)
+        outcome.document_no = document.no
     send_critical_alerts(products_with_new_level)
     flush_in_bulk(products_with_new_level, ["is_alert_sent"])
     mark_changed(Resource.PRODUCTS, Resource.STOCK)

@@ -42,12 +42,17 @@ def post_stock_document(
         get_active_warehouse(to_warehouse_id, "toWarehouseId") if to_warehouse_id else None
     )
     document = create_stock_document(type, warehouse, reason, to_warehouse)
+    posting = post_document_lines(document, lines)
+    set_committed_value(document, "movements", posting.build_movements())
+    return document
+
+
+def post_document_lines(document: StockDocument, lines: list[dict[str, Any]]) -> StockPosting:
     changes = [change for line in lines for change in _build_changes(document, line)]
     posting = StockPosting(lock_products({change.product_id for change in changes}))
     posting.add(document.reference, changes)
     posting.write()
-    set_committed_value(document, "movements", posting.build_movements())
-    return document
+    return posting
 
 
 def create_stock_document(
