@@ -2,11 +2,13 @@
 
 from collections.abc import Collection, Sequence
 from decimal import Decimal
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import func, select, update
-from sqlalchemy.orm import selectinload
+from sqlalchemy import Select, bindparam, func, select, update
+from sqlalchemy.orm import lazyload
+from sqlalchemy.orm.attributes import set_committed_value
 
 from tezgah.core.clock import get_current_time
 from tezgah.core.context import get_member
@@ -26,7 +28,7 @@ from tezgah.notifications.services import NotificationContent, notify_members
 from tezgah.personnel.models import Person
 from tezgah.production.cards import lock_open_card
 from tezgah.production.models import EntryStatus, ProductionEntry, ScrapReason, WorkOrder
-from tezgah.production.state import WORK_ORDER_CHILDREN, save_progress
+from tezgah.production.state import get_work_orders, save_progress
 from tezgah.products.units import format_unit_quantity
 
 
@@ -37,14 +39,23 @@ def count_pending_entries() -> int:
 
 def get_entries(entry_ids: Collection[UUID]) -> Sequence[ProductionEntry]:
     """Return entries in submission order, with their work orders, cards and components."""
-    entries = db.session.scalars(
-        select(ProductionEntry)
-        .where(ProductionEntry.id.in_(entry_ids))
-        .options(selectinload(ProductionEntry.work_order).options(*WORK_ORDER_CHILDREN))
-        .order_by(ProductionEntry.created_at)
-    ).all()
+    entries = db.session.scalars(_build_entry_query(), {"ids": list(entry_ids)}).all()
     check_all_found(ProductionEntry, entry_ids, {entry.id for entry in entries})
+    work_orders = get_work_orders({entry.work_order_id for entry in entries})
+    for entry in entries:
+        set_committed_value(entry, "work_order", work_orders[entry.work_order_id])
     return entries
+
+
+@cache
+def _build_entry_query() -> Select[ProductionEntry]:
+    """Joined with its work order too, the query takes longer to plan than two take to run."""
+    return (
+        select(ProductionEntry)
+        .where(ProductionEntry.id.in_(bindparam("ids")))
+        .options(lazyload(ProductionEntry.work_order))
+        .order_by(ProductionEntry.created_at)
+    )
 
 
 def get_entry(entry_id: UUID) -> ProductionEntry:

@@ -1,13 +1,17 @@
 """Loads and locks work orders, and derives their statuses."""
 
+from collections.abc import Collection
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy.orm import selectinload
+from sqlalchemy import Select, bindparam, select
+from sqlalchemy.orm import joinedload, selectinload
 
 from tezgah.core.errors import ConflictError
 from tezgah.core.events import Resource
 from tezgah.core.records import flush_in_bulk, lock_record, set_for_bulk_flush
 from tezgah.core.transaction import mark_changed
+from tezgah.extensions import db
 from tezgah.production.models import CardStatus, OperationCard, WorkOrder, WorkOrderStatus
 
 WORK_ORDER_CHILDREN = (selectinload(WorkOrder.cards), selectinload(WorkOrder.components))
@@ -21,6 +25,21 @@ MUTABLE_CARD_COLUMNS = (
 
 def lock_work_order(work_order_id: UUID) -> WorkOrder:
     return lock_record(WorkOrder, work_order_id, *WORK_ORDER_CHILDREN)
+
+
+def get_work_orders(work_order_ids: Collection[UUID]) -> dict[UUID, WorkOrder]:
+    """Return the work orders by id, with their cards and components."""
+    work_orders = db.session.scalars(_build_work_order_query(), {"ids": list(work_order_ids)})
+    return {work_order.id: work_order for work_order in work_orders.unique()}
+
+
+@cache
+def _build_work_order_query() -> Select[WorkOrder]:
+    return (
+        select(WorkOrder)
+        .where(WorkOrder.id.in_(bindparam("ids")))
+        .options(joinedload(WorkOrder.cards), selectinload(WorkOrder.components))
+    )
 
 
 def check_open(work_order: WorkOrder) -> None:
