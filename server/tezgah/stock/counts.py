@@ -5,9 +5,11 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
+from tezgah.core.bulk import insert_in_bulk
 from tezgah.core.errors import ConflictError
 from tezgah.core.fields import format_plain_decimal
 from tezgah.core.pagination import Page, PageRequest, paginate
+from tezgah.core.records import get_record
 from tezgah.products.services import lock_products
 from tezgah.stock.documents import create_stock_document
 from tezgah.stock.models import MovementType, StockCountLine, StockDocument, StockDocumentType
@@ -22,25 +24,25 @@ def post_stock_count(warehouse_id: UUID, lines: list[dict[str, Any]]) -> StockDo
     warehouse = get_active_warehouse(warehouse_id)
     document = create_stock_document(StockDocumentType.COUNT, warehouse, reason=None)
     # Every posting locks its products, so the checked balances hold until the commit.
-    products = lock_products([line["product_id"] for line in lines])
+    lock_products([line["product_id"] for line in lines])
     _check_balances_unchanged(warehouse_id, lines)
 
-    document.count_lines = [
-        StockCountLine(position=index, product=products[line["product_id"]], **line)
-        for index, line in enumerate(lines)
+    line_rows = [
+        {"document_id": document.id, "position": index, **line} for index, line in enumerate(lines)
     ]
+    insert_in_bulk(StockCountLine, line_rows)
     changes = [
         StockChange(
-            product_id=line.product_id,
+            product_id=line["product_id"],
             warehouse_id=warehouse_id,
-            qty=line.counted_qty - line.based_on_qty,
+            qty=line["counted_qty"] - line["based_on_qty"],
             type=MovementType.ADJUSTMENT,
             source_id=document.id,
         )
-        for line in document.count_lines
+        for line in lines
     ]
     post_stock_movements(document.reference, changes)
-    return document
+    return get_record(StockDocument, document.id)
 
 
 def list_stock_counts(page: PageRequest) -> Page[Any]:

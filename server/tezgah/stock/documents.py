@@ -6,11 +6,13 @@ from uuid import UUID
 
 from sqlalchemy.orm.attributes import set_committed_value
 
+from tezgah.core.bulk import insert_in_bulk
 from tezgah.core.context import get_member
 from tezgah.core.errors import ConflictError
 from tezgah.core.events import Resource
 from tezgah.core.numbering import DocumentPrefix, allocate_document_number
-from tezgah.core.records import add_record, get_record, lock_record
+from tezgah.core.records import build_record, get_record, lock_record
+from tezgah.core.row_writes import combine_writes
 from tezgah.core.transaction import mark_changed
 from tezgah.products.services import lock_products
 from tezgah.stock.models import MovementType, StockDocument, StockDocumentType
@@ -41,8 +43,9 @@ def post_stock_document(
     to_warehouse = (
         get_active_warehouse(to_warehouse_id, "toWarehouseId") if to_warehouse_id else None
     )
-    document = create_stock_document(type, warehouse, reason, to_warehouse)
-    posting = post_document_lines(document, lines)
+    with combine_writes():
+        document = create_stock_document(type, warehouse, reason, to_warehouse)
+        posting = post_document_lines(document, lines)
     set_committed_value(document, "movements", posting.build_movements())
     return document
 
@@ -64,16 +67,17 @@ def create_stock_document(
     is_transfer = type == StockDocumentType.TRANSFER
     prefix = DocumentPrefix.TRANSFER if is_transfer else DocumentPrefix.ADJUSTMENT
     mark_changed(Resource.STOCK)
-    return add_record(
-        StockDocument(
-            no=allocate_document_number(prefix),
-            type=type,
-            warehouse=warehouse,
-            to_warehouse=to_warehouse,
-            reason=reason,
-            member=get_member(),
-            count_lines=[],
-        )
+    values = {
+        "no": allocate_document_number(prefix),
+        "type": type,
+        "warehouse_id": warehouse.id,
+        "to_warehouse_id": to_warehouse.id if to_warehouse else None,
+        "reason": reason,
+        "member_id": get_member().id,
+    }
+    [row] = insert_in_bulk(StockDocument, [values])
+    return build_record(
+        StockDocument, **row, warehouse=warehouse, to_warehouse=to_warehouse, member=get_member()
     )
 
 
