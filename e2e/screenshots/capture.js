@@ -44,6 +44,7 @@ export async function capture(page, name, { isLoading = false } = {}) {
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   if (!isLoading) {
     await expect(page.getByRole('progressbar')).toHaveCount(0);
+    await expect(page.locator('[aria-busy="true"]:visible')).toHaveCount(0);
   }
   await page.setViewportSize(SMALL_VIEWPORT);
   await saveScreenshot(page, `360/${name}`);

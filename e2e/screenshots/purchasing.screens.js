@@ -39,6 +39,7 @@ test('purchasing in the demo company', async ({ page }) => {
   await captureRoute(page, 'purchasing-receive', 'PurchaseReceive', params);
   await tap(page, 'Kalanın tümünü al');
   await getField(page, 'Gelen: DKP Sac 2 mm').fill('312,5');
+  await page.locator('input:focus').blur();
   await capture(page, 'purchasing-receive-filled');
   await getField(page, 'Gelen: DKP Sac 2 mm').fill('583,5');
   await capture(page, 'purchasing-receive-excess');
