@@ -1,4 +1,4 @@
-import { getField, getText, openApp, tap } from './support/app';
+import { getField, getText, openApp, tapControl } from './support/app';
 import { expect, test } from './support/fixtures';
 
 test('a collection is reversed from the ledger, and the balance returns', async ({
@@ -15,19 +15,19 @@ test('a collection is reversed from the ledger, and the balance returns', async 
     amount: '10000',
   });
   await openApp(page, api);
-  await tap(page, 'Cari Hesaplar');
-  await tap(page, /Örnek Elektrik/);
-  await tap(page, 'Tahsilat gir');
+  await tapControl(page, 'Cari Hesaplar');
+  await tapControl(page, /Örnek Elektrik/);
+  await tapControl(page, 'Tahsilat gir');
   await getField(page, 'Tutar').fill('2.500,50');
-  await tap(page, 'Kaydet');
-  await tap(page, 'Tamam');
+  await tapControl(page, 'Kaydet');
+  await tapControl(page, 'Tamam');
   await expect(getText(page, '₺7.499,50')).toBeVisible();
 
-  await tap(page, /TH-\d{4}-0001/);
-  await tap(page, 'Ters kayıt yap');
+  await tapControl(page, /TH-\d{4}-0001/);
+  await tapControl(page, 'Ters kayıt yap');
   await getField(page, 'Neden').fill('Yanlış cari');
-  await tap(page, 'Ters kayıt yap');
-  await tap(page, 'Tamam');
+  await tapControl(page, 'Ters kayıt yap');
+  await tapControl(page, 'Tamam');
 
   expect((await api.get(`/accounts/${account.id}`)).balance).toBe('10000.00');
 });

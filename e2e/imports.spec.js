@@ -1,13 +1,13 @@
-import { getText, openApp, tap } from './support/app';
+import { getText, openApp, tapControl } from './support/app';
 import { chooseFile, takeDownload } from './support/device';
 import { expect, test } from './support/fixtures';
 import { buildCsvFile } from './support/imports';
 
 test.beforeEach(async ({ page, api }) => {
   await openApp(page, api);
-  await tap(page, /^Ürünler/);
-  await tap(page, 'Diğer işlemler');
-  await tap(page, "Ürünleri Excel'den aktar");
+  await tapControl(page, /^Ürünler/);
+  await tapControl(page, 'Diğer işlemler');
+  await tapControl(page, "Ürünleri Excel'den aktar");
 });
 
 test('a new company imports its products and sees their stock', async ({
@@ -19,11 +19,11 @@ test('a new company imports its products and sees their stock', async ({
     'HM-002;Cıvata M8;AD;800',
   ]);
   await chooseFile(page, 'Dosya seç', file);
-  await tap(page, 'Eldeki: Alınmayacak');
-  await tap(page, 'Açılış stoku', 'radio');
+  await tapControl(page, 'Eldeki: Alınmayacak');
+  await tapControl(page, 'Açılış stoku', 'radio');
   await expect(getText(page, 'Açılış stoku · Ana Depo')).toBeVisible();
-  await tap(page, 'İçe aktar');
-  await tap(page, 'Stoku gör');
+  await tapControl(page, 'İçe aktar');
+  await tapControl(page, 'Stoku gör');
 
   await expect(
     page.getByRole('button', { name: /DKP Sac.*1\.234,5/ }),
@@ -31,7 +31,7 @@ test('a new company imports its products and sees their stock', async ({
 });
 
 test('the template is shared under its Turkish name', async ({ page }) => {
-  const { name } = await takeDownload(page, () => tap(page, 'Şablon'));
+  const { name } = await takeDownload(page, () => tapControl(page, 'Şablon'));
 
   expect(name).toBe('Ürünler-Şablonu.xlsx');
 });

@@ -1,4 +1,4 @@
-import { getText, openApp, tap } from './support/app';
+import { getText, openApp, tapControl } from './support/app';
 import { expect, test } from './support/fixtures';
 import { createMember } from './support/members';
 
@@ -8,7 +8,7 @@ const WAREHOUSE_MODULES = ['warehouses', 'personnel'];
 async function openWarehouses(page, api) {
   const member = await createMember(api, { modules: WAREHOUSE_MODULES });
   await openApp(page, member);
-  await tap(page, 'Depolar');
+  await tapControl(page, 'Depolar');
   await expect.poll(() => readStorage(page)).toContain('Ana Depo');
   return member;
 }
@@ -60,7 +60,7 @@ test('cached reads survive a restart without the server', async ({
   await openWarehouses(page, api);
   await page.route('**/api/**', route => route.abort());
   await page.reload();
-  await tap(page, 'Depolar');
+  await tapControl(page, 'Depolar');
 
   await expect(getText(page, 'Ana Depo')).toBeVisible();
   await expect(getText(page, /^Bağlantı yok · Son güncelleme/)).toBeVisible();

@@ -1,4 +1,4 @@
-import { getField, getText, openApp, tap } from './support/app';
+import { getField, getText, openApp, tapControl } from './support/app';
 import { choosePhoto, scanValue } from './support/device';
 import { expect, test } from './support/fixtures';
 
@@ -15,24 +15,24 @@ test('acceptance 10: the twin on a second phone follows a fault and its repair',
 }) => {
   await createMachine(api);
   await openApp(secondPage, api);
-  await tap(secondPage, 'Makineler');
-  await tap(secondPage, 'Fabrika İkizi');
+  await tapControl(secondPage, 'Makineler');
+  await tapControl(secondPage, 'Fabrika İkizi');
   const tile = secondPage.getByRole('button', { name: /AB-02/ });
   await expect(tile).toContainText('Boşta');
 
   await openApp(page, api);
-  await tap(page, 'Makineler');
-  await tap(page, /Abkant Pres/);
-  await tap(page, 'Arıza bildir');
+  await tapControl(page, 'Makineler');
+  await tapControl(page, /Abkant Pres/);
+  await tapControl(page, 'Arıza bildir');
   await getField(page, 'Sorun nedir?').fill('Hidrolik yağ kaçağı');
-  await tap(page, 'Bildirimi gönder');
+  await tapControl(page, 'Bildirimi gönder');
   await expect(tile.getByText('Arızalı')).toHaveCSS('color', FAULT_COLOR);
   await expect(tile).toContainText('Hidrolik yağ kaçağı');
 
-  await tap(page, 'Tamam');
-  await tap(page, /Hidrolik yağ kaçağı/);
-  await tap(page, 'Giderildi');
-  await tap(page, 'Arızayı kapat');
+  await tapControl(page, 'Tamam');
+  await tapControl(page, /Hidrolik yağ kaçağı/);
+  await tapControl(page, 'Giderildi');
+  await tapControl(page, 'Arızayı kapat');
   await expect(tile).toContainText('Boşta');
 });
 
@@ -43,11 +43,11 @@ test('a scan and three taps report a fault, here with a photo', async ({
   const machine = await createMachine(api);
   await openApp(page, api);
 
-  await tap(page, 'QR okut');
+  await tapControl(page, 'QR okut');
   await scanValue(page, machine.qrValue);
-  await tap(page, 'Arıza bildir');
+  await tapControl(page, 'Arıza bildir');
   await choosePhoto(page);
-  await tap(page, 'Bildirimi gönder');
+  await tapControl(page, 'Bildirimi gönder');
 
   await expect(getText(page, 'Arıza bildirildi')).toBeVisible();
   const { items } = await api.get('/maintenance-records');

@@ -1,6 +1,6 @@
 import { readCode, waitForMail } from '../dev/signInByMail';
 import { createProduct, generateEmail } from './support/api';
-import { getField, getText, openApp, tap } from './support/app';
+import { getField, getText, openApp, tapControl } from './support/app';
 import { expect, test } from './support/fixtures';
 import { createMember } from './support/members';
 
@@ -11,22 +11,22 @@ test('acceptance 1: a member invited with only stock sees only Stock and Scan', 
 }) => {
   const email = generateEmail();
   await openApp(page, api);
-  await tap(page, 'Profil');
-  await tap(page, /^Kullanıcılar/);
-  await tap(page, 'Davet et');
+  await tapControl(page, 'Profil');
+  await tapControl(page, /^Kullanıcılar/);
+  await tapControl(page, 'Davet et');
   await getField(page, 'E-posta').fill(email);
-  await tap(page, 'Stok', 'checkbox');
-  await tap(page, 'Daveti gönder');
+  await tapControl(page, 'Stok', 'checkbox');
+  await tapControl(page, 'Daveti gönder');
   const inviteMail = await waitForMail(process.env.PREVIEW_URL, email);
   expect(inviteMail.text).toContain('Örnek Metal');
 
   await openApp(secondPage);
   await getField(secondPage, 'E-posta').fill(email);
-  await tap(secondPage, 'Kod gönder');
+  await tapControl(secondPage, 'Kod gönder');
   const codeMail = await waitForMail(process.env.PREVIEW_URL, email, 1);
   await getField(secondPage, 'Doğrulama kodu').fill(readCode(codeMail));
   await getField(secondPage, 'Adınız soyadınız').fill('Örnek Depocu');
-  await tap(secondPage, 'Katıl');
+  await tapControl(secondPage, 'Katıl');
 
   await expect(secondPage.getByRole('button')).toHaveText([
     '', // The bell.
@@ -43,14 +43,14 @@ test("switching company shows that company's records", async ({
   api,
 }) => {
   await openApp(page, api);
-  await tap(page, 'Firma: Örnek Metal');
-  await tap(page, 'Yeni firma kur');
+  await tapControl(page, 'Firma: Örnek Metal');
+  await tapControl(page, 'Yeni firma kur');
   await getField(page, 'Firma adı').fill('Örnek Plastik');
   await getField(page, 'İlk deponuz').fill('Kalıphane');
-  await tap(page, 'Firmayı oluştur');
-  await tap(page, 'Firma: Örnek Plastik');
-  await tap(page, /^Örnek Metal/, 'radio');
-  await tap(page, 'Depolar');
+  await tapControl(page, 'Firmayı oluştur');
+  await tapControl(page, 'Firma: Örnek Plastik');
+  await tapControl(page, /^Örnek Metal/, 'radio');
+  await tapControl(page, 'Depolar');
 
   await expect(getText(page, 'Ana Depo')).toBeVisible();
   await expect(getText(page, 'Kalıphane')).toBeHidden();
@@ -66,8 +66,8 @@ test('a notification arrives live and opens its record', async ({
     page.getByRole('button', { name: 'Kritik stok: 0' }),
   ).toBeVisible();
   await api.patch(`/products/${product.id}`, { criticalLevel: '30' });
-  await tap(page, 'Bildirimler: 1 okunmamış');
-  await tap(page, /DKP Sac/);
+  await tapControl(page, 'Bildirimler: 1 okunmamış');
+  await tapControl(page, /DKP Sac/);
 
   await expect(getText(page, 'Toplam stok')).toBeVisible();
 });
@@ -77,10 +77,10 @@ test('deleting the account leaves nothing on the phone', async ({
   api,
 }) => {
   await openApp(page, await createMember(api, { modules: ['stock'] }));
-  await tap(page, 'Profil');
-  await tap(page, 'Hesabımı sil');
-  await tap(page, 'Anladım, hesabım silinsin', 'switch');
-  await tap(page, 'Hesabımı sil');
+  await tapControl(page, 'Profil');
+  await tapControl(page, 'Hesabımı sil');
+  await tapControl(page, 'Anladım, hesabım silinsin', 'switch');
+  await tapControl(page, 'Hesabımı sil');
 
   await expect(getText(page, 'Giriş yapın')).toBeVisible();
   await expect
@@ -106,8 +106,8 @@ test('a pressed system notification opens its record in its own company', async 
     refType: 'product',
     refId: product.id,
   });
-  await tap(page, 'Firma: Örnek Metal');
-  await tap(page, /^Örnek Plastik/, 'radio');
+  await tapControl(page, 'Firma: Örnek Metal');
+  await tapControl(page, /^Örnek Plastik/, 'radio');
   await expect(getText(page, 'Örnek Plastik')).toBeVisible();
   await page.evaluate(() => window.lastNotification.onclick());
 

@@ -1,5 +1,5 @@
 import { openRoute } from './screenshots/capture';
-import { openApp, tap } from './support/app';
+import { openApp, tapControl } from './support/app';
 import { choosePhoto } from './support/device';
 import { expect, test } from './support/fixtures';
 
@@ -25,22 +25,22 @@ test('a photo whose upload failed is retried, saved and shown again', async ({
   await page.route('**/api/media', request => request.abort(), { times: 1 });
   await choosePhoto(page);
   const upload = page.waitForResponse('**/api/media');
-  await tap(page, 'Yeniden gönder: fotoğraf 1');
+  await tapControl(page, 'Yeniden gönder: fotoğraf 1');
   await (await upload).finished();
   await expect(page.getByLabel('Fotoğraf gönderiliyor')).toHaveCount(0);
-  await tap(page, 'Bildirimi gönder');
-  await tap(page, 'Tamam');
+  await tapControl(page, 'Bildirimi gönder');
+  await tapControl(page, 'Tamam');
 
   const { items } = await api.get('/maintenance-records');
   await openRoute(page, 'MaintenanceDetail', { id: items[0].id });
-  await tap(page, 'Fotoğraf 1');
+  await tapControl(page, 'Fotoğraf 1');
   await expect(getViewedImage(page)).toHaveJSProperty('naturalWidth', 600);
 });
 
 test('a pinch gesture zooms a photo', async ({ page, api }) => {
   await openFaultReport(page, api);
   await choosePhoto(page);
-  await tap(page, 'Fotoğraf 1');
+  await tapControl(page, 'Fotoğraf 1');
   const initialWidth = await getViewedWidth(page);
 
   const session = await page.context().newCDPSession(page);

@@ -1,5 +1,5 @@
 import { createProduct } from './support/api';
-import { getText, openApp, tap } from './support/app';
+import { getText, openApp, tapControl } from './support/app';
 import { expect, test } from './support/fixtures';
 
 async function arrangeOrder(api) {
@@ -36,20 +36,20 @@ test('the suggestions of a customer order disappear once confirmed', async ({
 }) => {
   await arrangeOrder(api);
   await openApp(page, api);
-  await tap(page, 'Üretim');
-  await tap(page, 'Öneriler');
-  await tap(page, 'İş emri hazırla');
-  await tap(page, 'İş emri aç');
+  await tapControl(page, 'Üretim');
+  await tapControl(page, 'Öneriler');
+  await tapControl(page, 'İş emri hazırla');
+  await tapControl(page, 'İş emri aç');
   await expect(page.getByRole('heading', { name: /^IE-/ })).toBeVisible();
-  await tap(page, 'Geri');
+  await tapControl(page, 'Geri');
   await expect(getText(page, 'Üretilmesi gereken ürün yok')).toBeVisible();
 
-  await tap(page, 'Satın Alma', 'tab');
+  await tapControl(page, 'Satın Alma', 'tab');
   await expect(getText(page, '₺2.845,00')).toBeVisible();
-  await tap(page, 'Sipariş hazırla');
-  await tap(page, 'Kaydet');
+  await tapControl(page, 'Sipariş hazırla');
+  await tapControl(page, 'Kaydet');
   await expect(page.getByRole('heading', { name: /^SA-/ })).toBeVisible();
-  await tap(page, 'Geri');
+  await tapControl(page, 'Geri');
 
   await expect(getText(page, 'Alınması gereken malzeme yok')).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { getStockQty } from './support/api';
-import { getField, getText, openApp, tap } from './support/app';
+import { getField, getText, openApp, tapControl } from './support/app';
 import { expect, test } from './support/fixtures';
 import { createMember } from './support/members';
 import {
@@ -10,14 +10,14 @@ import {
 
 async function openProductionTab(page, api, tabName) {
   await openApp(page, api);
-  await tap(page, 'Üretim');
-  await tap(page, tabName, 'tab');
+  await tapControl(page, 'Üretim');
+  await tapControl(page, tabName, 'tab');
 }
 
 async function enterOutput(page, goodQty, scrapQty = '') {
   await getField(page, 'Sağlam (adet)').fill(goodQty);
   await getField(page, 'Fire (adet)').fill(scrapQty);
-  await tap(page, 'Onaya gönder');
+  await tapControl(page, 'Onaya gönder');
   await expect(getText(page, 'Onaya gönderildi')).toBeVisible();
 }
 
@@ -34,21 +34,21 @@ test('approving 5 good and 1 scrap adds 5 units and consumes 12 kg', async ({
 }) => {
   const { sheet, body } = await createBodyRecipe(api);
   await openProductionTab(page, api, 'İş emirleri');
-  await tap(page, 'Yeni iş emri');
-  await tap(page, 'Ürün');
-  await tap(page, /Pano Gövdesi/);
+  await tapControl(page, 'Yeni iş emri');
+  await tapControl(page, 'Ürün');
+  await tapControl(page, /Pano Gövdesi/);
   await getField(page, 'Miktar').fill('10');
   await expect(getText(page, '20 kg gerekli · 100 mevcut')).toBeVisible();
-  await tap(page, 'İş emri aç');
-  await tap(page, 'Üretim gir');
+  await tapControl(page, 'İş emri aç');
+  await tapControl(page, 'Üretim gir');
   await enterOutput(page, '5', '1');
-  await tap(page, 'Tamam');
-  await tap(page, 'Geri');
-  await tap(page, 'Geri');
-  await tap(page, /Onaylar/, 'tab');
+  await tapControl(page, 'Tamam');
+  await tapControl(page, 'Geri');
+  await tapControl(page, 'Geri');
+  await tapControl(page, /Onaylar/, 'tab');
   await expect(getText(page, '−12 kg')).toBeVisible();
 
-  await tap(page, 'Onayla');
+  await tapControl(page, 'Onayla');
 
   await expect(getText(page, 'Üretim onaylandı')).toBeVisible();
   expect(await getStockQty(api, body)).toBe('5');
@@ -65,7 +65,7 @@ test('a rejection needs a reason and leaves stock unchanged', async ({
   const getStatus = async () =>
     (await api.get(`/production-entries/${entry.id}`)).status;
   await openProductionTab(page, api, /Onaylar/);
-  await tap(page, 'Reddet');
+  await tapControl(page, 'Reddet');
 
   await confirmRejection(page);
   await expect(getText(page, 'Bu alanı doldurun')).toBeVisible();
@@ -85,18 +85,18 @@ test('a three-step work order for 10 yields 10', async ({ page, api }) => {
   await createWorkOrder(api, body);
   await openProductionTab(page, api, 'Kartlar');
   for (const name of stepNames) {
-    await tap(page, new RegExp(name));
+    await tapControl(page, new RegExp(name));
     await enterOutput(page, '10');
-    await tap(page, 'Tamam');
-    await tap(page, 'Geri');
+    await tapControl(page, 'Tamam');
+    await tapControl(page, 'Geri');
   }
-  await tap(page, /Onaylar/, 'tab');
-  await tap(page, 'Toplu onay');
+  await tapControl(page, /Onaylar/, 'tab');
+  await tapControl(page, 'Toplu onay');
   await expect(page.getByRole('checkbox')).toHaveCount(3);
-  await tap(page, 'Tümünü seç');
-  await tap(page, 'Onayla (3)');
+  await tapControl(page, 'Tümünü seç');
+  await tapControl(page, 'Onayla (3)');
 
-  await tap(page, 'Onayla');
+  await tapControl(page, 'Onayla');
 
   await expect(getText(page, '3 kayıt stoka işlendi')).toBeVisible();
   expect(await getStockQty(api, body)).toBe('10');
@@ -119,16 +119,16 @@ test('an entry and its rejection reach the other phone without a refresh', async
     getText(supervisorPage, 'Onay bekleyen kayıt yok'),
   ).toBeVisible();
   await openProductionTab(operatorPage, operator, 'Kartlar');
-  await tap(operatorPage, /Pano Gövdesi/);
+  await tapControl(operatorPage, /Pano Gövdesi/);
 
   await enterOutput(operatorPage, '5');
   await expect(getText(supervisorPage, /Örnek Operatör$/)).toBeVisible();
 
-  await tap(operatorPage, 'Tamam');
-  await tap(operatorPage, 'Geri');
-  await tap(operatorPage, 'Kayıtlarım', 'tab');
+  await tapControl(operatorPage, 'Tamam');
+  await tapControl(operatorPage, 'Geri');
+  await tapControl(operatorPage, 'Kayıtlarım', 'tab');
   await expect(getText(operatorPage, '5 adet sağlam')).toBeVisible();
-  await tap(supervisorPage, 'Reddet');
+  await tapControl(supervisorPage, 'Reddet');
   await getField(supervisorPage, 'Neden').fill('Kasada 4 adet var');
   await confirmRejection(supervisorPage);
   await expect(getText(operatorPage, 'Kasada 4 adet var')).toBeVisible();

@@ -1,6 +1,6 @@
 // Request and row counts. Timings are in benchmarks/.
 import { createProduct } from './support/api';
-import { getText, openApp, tap } from './support/app';
+import { getText, openApp, tapControl } from './support/app';
 import { expect, test } from './support/fixtures';
 
 const STOCK_LIST = /\/api\/stock(\?|$)/;
@@ -26,11 +26,11 @@ test('a visited screen shows its data before any response', async ({
 }) => {
   await createProduct(api, { stock: '186.5' });
   await openApp(page, api);
-  await tap(page, 'Stok');
+  await tapControl(page, 'Stok');
   await getText(page, '186,5 kg').waitFor();
-  await tap(page, 'Geri');
+  await tapControl(page, 'Geri');
   await withholdResponses(page, '**/api/**');
-  await tap(page, 'Stok');
+  await tapControl(page, 'Stok');
 
   // The request's own timeout would bring the offline catalog.
   await expect(getText(page, '186,5 kg')).toBeVisible({ timeout: 5000 });
@@ -51,7 +51,7 @@ test('a list of 5,000 rows mounts only those near the screen', async ({
     route.fulfill({ json: { items, nextCursor: null } }),
   );
   await openApp(page, api);
-  await tap(page, 'Stok');
+  await tapControl(page, 'Stok');
   await getText(page, 'Sac 3').hover();
   await expect(async () => {
     await page.mouse.wheel(0, 1000000);

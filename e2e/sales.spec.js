@@ -1,23 +1,23 @@
 import { getStockQty } from './support/api';
-import { getField, getText, openApp, tap } from './support/app';
+import { getField, getText, openApp, tapControl } from './support/app';
 import { expect, test } from './support/fixtures';
 import { createMember } from './support/members';
 import { createCabinet, createCustomer } from './support/sales';
 
 /** Fills the customer and one line of an order or a receipt. */
 async function fillDocument(page, qty) {
-  await tap(page, 'Müşteri');
-  await tap(page, /Örnek Elektrik/);
-  await tap(page, 'Ürün ekle');
-  await tap(page, /Pano Kabini/);
+  await tapControl(page, 'Müşteri');
+  await tapControl(page, /Örnek Elektrik/);
+  await tapControl(page, 'Ürün ekle');
+  await tapControl(page, /Pano Kabini/);
   await getField(page, 'Miktar').fill(qty);
 }
 
 /** Taps the form's button, confirms the posting and dismisses its result. */
 async function postForm(page, buttonName = 'Kesinleştir') {
-  await tap(page, buttonName);
-  await tap(page.getByRole('dialog'), 'Kesinleştir');
-  await tap(page, 'Tamam');
+  await tapControl(page, buttonName);
+  await tapControl(page.getByRole('dialog'), 'Kesinleştir');
+  await tapControl(page, 'Tamam');
 }
 
 test('acceptance 6: a sale below the critical level alerts the stock members', async ({
@@ -30,19 +30,19 @@ test('acceptance 6: a sale below the critical level alerts the stock members', a
   await openApp(secondPage, await createMember(api, { modules: ['stock'] }));
   await openApp(page, api);
 
-  await tap(page, 'Satış Fişleri');
-  await tap(page, 'Yeni satış fişi');
+  await tapControl(page, 'Satış Fişleri');
+  await tapControl(page, 'Yeni satış fişi');
   await fillDocument(page, '6');
   await postForm(page);
 
-  await tap(secondPage, 'Bildirimler: 1 okunmamış');
+  await tapControl(secondPage, 'Bildirimler: 1 okunmamış');
   await expect(
     secondPage
       .getByRole('button', { name: /Kritik stok: Pano Kabini/ })
       .first(),
   ).toBeVisible();
-  await tap(secondPage, 'Geri');
-  await tap(secondPage, 'Stok');
+  await tapControl(secondPage, 'Geri');
+  await tapControl(secondPage, 'Stok');
   const stockRow = secondPage.getByRole('button', { name: /^Pano Kabini/ });
   await expect(getText(stockRow, '19 adet')).toBeVisible();
   await expect(getText(stockRow, 'Kritik')).toBeVisible();
@@ -56,23 +56,23 @@ test('acceptance 8: an inactive product leaves the picker but not Movements', as
   await createCabinet(api, { code: 'MM-002', name: 'Raf Konsolu' });
   await openApp(page, api);
 
-  await tap(page, 'Ürünler');
-  await tap(page, /Pano Kabini/);
-  await tap(page, 'Ürünü düzenle');
-  await tap(page, /^Aktif/, 'switch');
-  await tap(page, 'Kaydet');
+  await tapControl(page, 'Ürünler');
+  await tapControl(page, /Pano Kabini/);
+  await tapControl(page, 'Ürünü düzenle');
+  await tapControl(page, /^Aktif/, 'switch');
+  await tapControl(page, 'Kaydet');
   await expect(getText(page, 'Pasif')).toBeVisible();
 
   await openApp(page, api);
-  await tap(page, 'Satış Fişleri');
-  await tap(page, 'Yeni satış fişi');
-  await tap(page, 'Ürün ekle');
+  await tapControl(page, 'Satış Fişleri');
+  await tapControl(page, 'Yeni satış fişi');
+  await tapControl(page, 'Ürün ekle');
   await expect(getText(page, 'Raf Konsolu')).toBeVisible();
   await expect(getText(page, 'Pano Kabini')).toHaveCount(0);
 
   await openApp(page, api);
-  await tap(page, 'Stok');
-  await tap(page, 'Hareketler', 'tab');
+  await tapControl(page, 'Stok');
+  await tapControl(page, 'Hareketler', 'tab');
   await expect(
     page.getByRole('button', { name: /Pano Kabini.*\+25/ }),
   ).toBeVisible();
@@ -86,27 +86,27 @@ test('an order is shipped, partly returned and closed short', async ({
   const cabinet = await createCabinet(api, { stock: '196' });
   await openApp(page, api);
 
-  await tap(page, 'Siparişler');
-  await tap(page, 'Yeni sipariş');
+  await tapControl(page, 'Siparişler');
+  await tapControl(page, 'Yeni sipariş');
   await fillDocument(page, '200');
-  await tap(page, 'Kaydet');
-  await tap(page, 'Sevk et');
+  await tapControl(page, 'Kaydet');
+  await tapControl(page, 'Sevk et');
   await getField(page, 'Miktar').fill('120');
   await postForm(page);
   await expect(getText(page, 'Kısmi sevk')).toBeVisible();
 
-  await tap(page, /^SF-/);
-  await tap(page, 'İade / ters kayıt');
+  await tapControl(page, /^SF-/);
+  await tapControl(page, 'İade / ters kayıt');
   await getField(page, 'Pano Kabini').fill('20');
   await getField(page, 'Neden').fill('Nakliyede hasar gördü');
   await postForm(page, 'Ters kayıt yap');
   await expect(getText(page, 'Geri alınan: 20 adet')).toBeVisible();
 
-  await tap(page, 'Geri');
-  await tap(page, 'Diğer işlemler');
-  await tap(page, /^Eksik kapat/);
+  await tapControl(page, 'Geri');
+  await tapControl(page, 'Diğer işlemler');
+  await tapControl(page, /^Eksik kapat/);
   await getField(page, 'Neden').fill('Müşteri kalandan vazgeçti');
-  await tap(page, 'Eksik kapat');
+  await tapControl(page, 'Eksik kapat');
 
   await expect(getText(page, 'Tamamlandı')).toBeVisible();
   expect(await getStockQty(api, cabinet)).toBe('96');
@@ -126,11 +126,11 @@ test('a shipment starts from the current remainder, not the cached one', async (
     lines: [line],
   });
   await openApp(page, api);
-  await tap(page, 'Siparişler');
-  await tap(page, /SP-/);
-  await tap(page, 'Sevk et');
+  await tapControl(page, 'Siparişler');
+  await tapControl(page, /SP-/);
+  await tapControl(page, 'Sevk et');
   await expect(getField(page, 'Miktar')).toHaveValue('200');
-  await tap(page, 'Geri');
+  await tapControl(page, 'Geri');
 
   // Without a live update, only the form's own refetch can bring the change.
   await page.route(`**/orders/${order.id}`, route =>
@@ -138,7 +138,7 @@ test('a shipment starts from the current remainder, not the cached one', async (
       json: { ...order, lines: [{ ...order.lines[0], remainingQty: '80' }] },
     }),
   );
-  await tap(page, 'Sevk et');
+  await tapControl(page, 'Sevk et');
 
   await expect(getField(page, 'Miktar')).toHaveValue('80');
 });

@@ -1,5 +1,5 @@
 import { createProduct } from './support/api';
-import { getText, openApp, tap } from './support/app';
+import { getText, openApp, tapControl } from './support/app';
 import {
   FAKE_CAMERA,
   showImageToCamera,
@@ -20,14 +20,16 @@ test("acceptance 9: a product's shared QR image opens its detail", async ({
 }) => {
   await createProduct(api);
   await openApp(page, api);
-  await tap(page, /^Ürünler/);
-  await tap(page, /DKP Sac/);
-  await tap(page, 'QR kodu paylaş');
-  const image = await takeDownload(page, () => tap(page, 'Görseli paylaş'));
+  await tapControl(page, /^Ürünler/);
+  await tapControl(page, /DKP Sac/);
+  await tapControl(page, 'QR kodu paylaş');
+  const image = await takeDownload(page, () =>
+    tapControl(page, 'Görseli paylaş'),
+  );
 
   await showImageToCamera(page, image.content);
   await openApp(page, api);
-  await tap(page, 'QR okut');
+  await tapControl(page, 'QR okut');
 
   await expect(getProductHeading(page)).toBeVisible();
 });
@@ -35,7 +37,7 @@ test("acceptance 9: a product's shared QR image opens its detail", async ({
 test('acceptance 9: a foreign QR code is unknown', async ({ page, api }) => {
   await showQrCodeToCamera(page, 'https://example.com/menu');
   await openApp(page, api);
-  await tap(page, 'QR okut');
+  await tapControl(page, 'QR okut');
 
   await expect(getText(page, 'Bilinmeyen kod')).toBeVisible();
 });
@@ -46,10 +48,10 @@ test('a code held in view opens one screen, and scanning resumes on return', asy
 }) => {
   await showQrCodeToCamera(page, (await createProduct(api)).qrValue);
   await openApp(page, api);
-  await tap(page, 'QR okut');
+  await tapControl(page, 'QR okut');
   await expect(getProductHeading(page)).toBeVisible();
 
-  await tap(page, 'Geri');
+  await tapControl(page, 'Geri');
   await expect(getText(page, 'QR kodu çerçeveye getirin')).toBeVisible();
   await expect(getProductHeading(page)).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { getText, openApp, tap } from './support/app';
+import { getText, openApp, tapControl } from './support/app';
 import { expect, test } from './support/fixtures';
 
 const MONDAY_CELL = /^Örnek Kişi, .* Pazartesi/;
@@ -16,17 +16,17 @@ test.beforeEach(async ({ page, api }) => {
     end: '20:00',
   });
   await openApp(page, api);
-  await tap(page, 'Personel');
+  await tapControl(page, 'Personel');
 });
 
 test('acceptance 12: an overlapping shift shows an error', async ({
   page,
   api,
 }) => {
-  await tap(page, MONDAY_CELL);
-  await tap(page, /^Sabah/);
-  await tap(page, /^Örnek Kişi, .* Pazartesi: Sabah$/);
-  await tap(page, /^Öğle/);
+  await tapControl(page, MONDAY_CELL);
+  await tapControl(page, /^Sabah/);
+  await tapControl(page, /^Örnek Kişi, .* Pazartesi: Sabah$/);
+  await tapControl(page, /^Öğle/);
 
   await expect(
     getText(
@@ -38,13 +38,13 @@ test('acceptance 12: an overlapping shift shows an error', async ({
 });
 
 test('a week assigned to everyone is copied to the next', async ({ page }) => {
-  await tap(page, 'Vardiya ata');
-  await tap(page, 'Tümünü seç');
-  await tap(page, '10 vardiya ata');
+  await tapControl(page, 'Vardiya ata');
+  await tapControl(page, 'Tümünü seç');
+  await tapControl(page, '10 vardiya ata');
   await expect(getText(page, '40 sa')).toHaveCount(2);
-  await tap(page, 'Kopyala');
-  await tap(page.getByRole('dialog'), 'Kopyala');
-  await tap(page, 'Tamam');
+  await tapControl(page, 'Kopyala');
+  await tapControl(page.getByRole('dialog'), 'Kopyala');
+  await tapControl(page, 'Tamam');
 
   await expect(getText(page, 'Bu haftaya dön')).toBeVisible();
   await expect(getText(page, '40 sa')).toHaveCount(2);

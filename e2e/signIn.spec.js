@@ -1,13 +1,13 @@
 import { readCode, waitForMail } from '../dev/signInByMail';
 import { generateEmail } from './support/api';
-import { getField, getText, openApp, tap } from './support/app';
+import { getField, getText, openApp, tapControl } from './support/app';
 import { expect, test } from './support/fixtures';
 
 async function requestCode(page) {
   const email = generateEmail();
   await openApp(page);
   await getField(page, 'E-posta').fill(email);
-  await tap(page, 'Kod gönder');
+  await tapControl(page, 'Kod gönder');
   return readCode(await waitForMail(process.env.PREVIEW_URL, email));
 }
 
@@ -18,7 +18,7 @@ test('a first sign-in leads through company setup to Home', async ({
   await getField(page, 'Doğrulama kodu').fill(code);
   await getField(page, 'Adınız soyadınız').fill('Örnek Yönetici');
   await getField(page, 'Firma adı').fill('Örnek Atölye');
-  await tap(page, 'Firmayı oluştur');
+  await tapControl(page, 'Firmayı oluştur');
 
   await expect(getText(page, 'Örnek Atölye')).toBeVisible();
 });

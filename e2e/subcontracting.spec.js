@@ -1,13 +1,13 @@
 import { getStockQty } from './support/api';
-import { getField, getText, openApp, tap } from './support/app';
+import { getField, getText, openApp, tapControl } from './support/app';
 import { expect, test } from './support/fixtures';
 import { createSubcontract } from './support/supplyOrders';
 
 async function receiveQty(page, qty) {
-  await tap(page, 'Fasondan teslim al');
+  await tapControl(page, 'Fasondan teslim al');
   await getField(page, 'Gelen (adet)').fill(qty);
-  await tap(page, 'Teslim al');
-  await tap(page, 'Tamam');
+  await tapControl(page, 'Teslim al');
+  await tapControl(page, 'Tamam');
 }
 
 test('returns of 30 and 20 close an order that expects 50', async ({
@@ -16,11 +16,11 @@ test('returns of 30 and 20 close an order that expects 50', async ({
 }) => {
   const order = await createSubcontract(api);
   await openApp(page, api);
-  await tap(page, /^Fason/);
-  await tap(page, /Örnek Toz Boya/);
-  await tap(page, 'Fasona gönder');
-  await tap(page, 'Gönder');
-  await tap(page, 'Tamam');
+  await tapControl(page, /^Fason/);
+  await tapControl(page, /Örnek Toz Boya/);
+  await tapControl(page, 'Fasona gönder');
+  await tapControl(page, 'Gönder');
+  await tapControl(page, 'Tamam');
 
   await receiveQty(page, '30');
   await expect(getText(page, 'Kısmi dönüş')).toBeVisible();

@@ -1,6 +1,6 @@
 // Taps are counted from Home. Typing and scanning are not taps.
 import { createProduct } from './support/api';
-import { getField, getText, openApp, tap } from './support/app';
+import { getField, getText, openApp, tapControl } from './support/app';
 import { scanValue } from './support/device';
 import { expect, test } from './support/fixtures';
 import { createMemberInRole } from './support/members';
@@ -25,7 +25,7 @@ async function expectResult(page, text, tapCount) {
 }
 
 async function scanFromHome(page, record) {
-  await tap(page, 'QR okut');
+  await tapControl(page, 'QR okut');
   await scanValue(page, record.qrValue);
 }
 
@@ -43,7 +43,7 @@ test('recording output takes 2 taps and a scan', async ({ page, api }) => {
   await openHome(page, api, 'operator');
   await scanFromHome(page, cards[0]);
   await getField(page, 'Sağlam (adet)').fill('5');
-  await tap(page, 'Onaya gönder');
+  await tapControl(page, 'Onaya gönder');
 
   await expectResult(page, 'Onaya gönderildi', 2);
 });
@@ -53,8 +53,8 @@ test('approving an entry takes 2 taps', async ({ page, api }) => {
   const { cards } = await createWorkOrder(api, body);
   await submitEntry(api, cards[0], '5');
   await openHome(page, api, 'supervisor');
-  await tap(page, 'Onay bekleyen: 1');
-  await tap(page, 'Onayla');
+  await tapControl(page, 'Onay bekleyen: 1');
+  await tapControl(page, 'Onayla');
 
   await expectResult(page, 'Üretim onaylandı', 2);
 });
@@ -62,10 +62,10 @@ test('approving an entry takes 2 taps', async ({ page, api }) => {
 test('receiving a whole delivery takes 4 taps', async ({ page, api }) => {
   await createPurchase(api);
   await openHome(page, api, 'warehouse');
-  await tap(page, 'Satın Alma');
-  await tap(page, /Örnek Sac Ticaret/);
-  await tap(page, 'Tümünü al');
-  await tap(page, 'Teslim al');
+  await tapControl(page, 'Satın Alma');
+  await tapControl(page, /Örnek Sac Ticaret/);
+  await tapControl(page, 'Tümünü al');
+  await tapControl(page, 'Teslim al');
 
   await expectResult(page, 'Mal kabul kaydedildi', 4);
 });
@@ -77,8 +77,8 @@ test('receiving a whole delivery takes 3 taps and a scan', async ({
   const purchase = await createPurchase(api);
   await openHome(page, api, 'warehouse');
   await scanFromHome(page, purchase);
-  await tap(page, 'Kalanın tümünü al');
-  await tap(page, 'Teslim al');
+  await tapControl(page, 'Kalanın tümünü al');
+  await tapControl(page, 'Teslim al');
 
   await expectResult(page, 'Mal kabul kaydedildi', 3);
 });
@@ -90,9 +90,9 @@ test('reporting a fault takes 3 taps and a scan', async ({ page, api }) => {
   });
   await openHome(page, api, 'operator');
   await scanFromHome(page, machine);
-  await tap(page, 'Arıza bildir');
+  await tapControl(page, 'Arıza bildir');
   await getField(page, 'Sorun nedir?').fill('Hidrolik yağ kaçağı');
-  await tap(page, 'Bildirimi gönder');
+  await tapControl(page, 'Bildirimi gönder');
 
   await expectResult(page, 'Arıza bildirildi', 3);
 });

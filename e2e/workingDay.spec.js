@@ -1,6 +1,6 @@
 // Each role does its main jobs while holding only that role's modules.
 import { generateEmail, getStockQty } from './support/api';
-import { getField, getText, openApp, tap } from './support/app';
+import { getField, getText, openApp, tapControl } from './support/app';
 import { scanValue } from './support/device';
 import { test as baseTest, expect } from './support/fixtures';
 import { createMemberInRole } from './support/members';
@@ -31,7 +31,7 @@ const test = baseTest.extend({
 /** Taps each control in turn: a button's name, or [name, role]. */
 async function tapEach(page, ...controls) {
   for (const control of controls) {
-    await tap(page, ...[control].flat());
+    await tapControl(page, ...[control].flat());
   }
 }
 
@@ -39,14 +39,14 @@ async function tapEach(page, ...controls) {
 async function returnHome(page) {
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   while (!(await page.getByRole('button', { name: 'Profil' }).isVisible())) {
-    await tap(page, 'Geri');
+    await tapControl(page, 'Geri');
   }
 }
 
 async function confirmPosting(page) {
-  await tap(page, 'Kesinleştir');
-  await tap(page.getByRole('dialog'), 'Kesinleştir');
-  await tap(page, 'Tamam');
+  await tapControl(page, 'Kesinleştir');
+  await tapControl(page.getByRole('dialog'), 'Kesinleştir');
+  await tapControl(page, 'Tamam');
 }
 
 function createMachine(api) {
@@ -61,14 +61,14 @@ test('an admin sets up a warehouse and a product, and invites a member', async (
   await openAppInRole('admin');
   await tapEach(page, 'Depolar', 'Yeni depo');
   await getField(page, 'Depo adı').fill('Boyahane');
-  await tap(page, 'Kaydet');
+  await tapControl(page, 'Kaydet');
   await getText(page, 'Boyahane').waitFor();
   await returnHome(page);
 
   await tapEach(page, 'Ürünler', 'Yeni ürün');
   await getField(page, 'Ürün kodu').fill('HM-001');
   await getField(page, 'Ürün adı').fill('DKP Sac');
-  await tap(page, 'Kaydet');
+  await tapControl(page, 'Kaydet');
   await getText(page, 'Toplam stok').waitFor();
   await returnHome(page);
 
@@ -101,7 +101,7 @@ test('a supervisor approves output, opens a work order and reads the report', as
     /Pano Gövdesi/,
   );
   await getField(page, 'Miktar').fill('10');
-  await tap(page, 'İş emri aç');
+  await tapControl(page, 'İş emri aç');
   await getText(page, 'Üretim gir').waitFor();
   await tapEach(page, 'Geri', ['Fabrika', 'tab'], /AB-02/);
   await returnHome(page);
@@ -135,7 +135,7 @@ test('an operator records output on a card and reports a fault', async ({
   await tapEach(page, 'Üretim', ['Kayıtlarım', 'tab'], /5 adet sağlam/);
   await returnHome(page);
 
-  await tap(page, 'QR okut');
+  await tapControl(page, 'QR okut');
   await scanValue(page, machine.qrValue);
   await tapEach(
     page,
@@ -211,7 +211,7 @@ test('sales staff order goods, ship an order and collect its amount', async ({
   );
   await getField(page, 'Miktar').fill('20');
   await getField(page, 'Birim fiyat').fill('500');
-  await tap(page, 'Kaydet');
+  await tapControl(page, 'Kaydet');
   await getText(page, 'Mal kabul').waitFor();
   await returnHome(page);
 

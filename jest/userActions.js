@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-export async function press(name, role = 'button') {
+export async function pressControl(name, role = 'button') {
   await userEvent.press(await screen.findByRole(role, { name }));
 }
 

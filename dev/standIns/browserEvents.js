@@ -1,4 +1,4 @@
-function listen(eventNames, listener) {
+function addWindowListener(eventNames, listener) {
   const controller = new AbortController();
   for (const name of eventNames) {
     window.addEventListener(name, listener, { signal: controller.signal });
@@ -9,13 +9,18 @@ function listen(eventNames, listener) {
 export const network = {
   subscribe(onChange) {
     onChange(navigator.onLine);
-    return listen(['online', 'offline'], () => onChange(navigator.onLine));
+    return addWindowListener(['online', 'offline'], () =>
+      onChange(navigator.onLine),
+    );
   },
 };
 
 // As on Android, only the latest subscriber handles a press.
 const backHandlers = [];
-listen(['keyup'], event => event.key === 'Escape' && backHandlers.at(-1)?.());
+addWindowListener(
+  ['keyup'],
+  event => event.key === 'Escape' && backHandlers.at(-1)?.(),
+);
 
 export const backButton = {
   subscribe(onPress) {

@@ -1,7 +1,7 @@
-import { getField, openApp, tap } from '../support/app';
+import { getField, openApp, tapControl } from '../support/app';
 import { test } from '../support/fixtures';
 import {
-  capture,
+  captureScreen,
   captureRoute,
   captureStates,
   openDemo,
@@ -18,15 +18,15 @@ test('accounts', async ({ page }) => {
   await captureStates(page, 'accounts-detail', 'AccountDetail', {
     id: items[0].id,
   });
-  await tap(page, 'Tarih');
-  await capture(page, 'accounts-date-range');
-  await tap(page, 'Vazgeç');
-  await tap(page, 'Diğer işlemler');
-  await capture(page, 'accounts-menu');
+  await tapControl(page, 'Tarih');
+  await captureScreen(page, 'accounts-date-range');
+  await tapControl(page, 'Vazgeç');
+  await tapControl(page, 'Diğer işlemler');
+  await captureScreen(page, 'accounts-menu');
   await openRoute(page, 'AccountForm', { id: items[0].id });
   await getField(page, 'Vergi no veya TC kimlik no').fill('1234');
   await page.getByText('Numara hatalı görünüyor').waitFor();
-  await capture(page, 'accounts-form');
+  await captureScreen(page, 'accounts-form');
 });
 
 test('payments with long text', async ({ page, api }) => {
@@ -49,16 +49,16 @@ test('payments with long text', async ({ page, api }) => {
     type: 'manual',
   });
   await captureRoute(page, 'accounts-detail-long', 'AccountDetail', { id });
-  await tap(page, 'Tahsilat gir');
+  await tapControl(page, 'Tahsilat gir');
   await getField(page, 'Tutar').fill('7.500');
-  await capture(page, 'accounts-payment-ambiguous');
-  await tap(page, '7500');
-  await capture(page, 'accounts-payment-form');
-  await tap(page, 'Kaydet');
-  await capture(page, 'accounts-payment-result');
-  await tap(page, 'Tamam');
-  await tap(page, /TH-/);
-  await capture(page, 'accounts-payment-detail');
-  await tap(page, 'Ters kayıt yap');
-  await capture(page, 'accounts-payment-reversal');
+  await captureScreen(page, 'accounts-payment-ambiguous');
+  await tapControl(page, '7500');
+  await captureScreen(page, 'accounts-payment-form');
+  await tapControl(page, 'Kaydet');
+  await captureScreen(page, 'accounts-payment-result');
+  await tapControl(page, 'Tamam');
+  await tapControl(page, /TH-/);
+  await captureScreen(page, 'accounts-payment-detail');
+  await tapControl(page, 'Ters kayıt yap');
+  await captureScreen(page, 'accounts-payment-reversal');
 });

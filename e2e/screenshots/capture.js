@@ -40,7 +40,7 @@ export async function openRoute(page, name, params) {
 }
 
 /** Audits the screen, and saves <name>.png in screenshots/360, 360-large-text and 390. */
-export async function capture(page, name, { isLoading = false } = {}) {
+export async function captureScreen(page, name, { isLoading = false } = {}) {
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   if (!isLoading) {
     await expect(page.getByRole('progressbar')).toHaveCount(0);
@@ -64,7 +64,7 @@ async function saveScreenshot(page, relativePath) {
 
 export async function captureRoute(page, name, route, params) {
   await openRoute(page, route, params);
-  await capture(page, name);
+  await captureScreen(page, name);
 }
 
 /** Captures a route that is not cached yet: loading, failed, loaded and offline. */
@@ -78,14 +78,14 @@ export async function captureStates(page, name, route, params) {
     release.then(() => request.fulfill(failure)),
   );
   await openRoute(page, route, params);
-  await capture(page, `${name}-loading`, { isLoading: true });
+  await captureScreen(page, `${name}-loading`, { isLoading: true });
   await expect(page.getByRole('progressbar')).toBeVisible();
   releaseRequests();
-  await capture(page, `${name}-error`);
+  await captureScreen(page, `${name}-error`);
   await page.unrouteAll({ behavior: 'wait' });
 
   await captureRoute(page, name, route, params);
   await page.context().setOffline(true);
-  await capture(page, `${name}-offline`);
+  await captureScreen(page, `${name}-offline`);
   await page.context().setOffline(false);
 }

@@ -1,7 +1,12 @@
 import { createProduct } from '../support/api';
-import { getText, openApp, tap } from '../support/app';
+import { getText, openApp, tapControl } from '../support/app';
 import { test } from '../support/fixtures';
-import { capture, captureRoute, captureStates, openDemo } from './capture';
+import {
+  captureScreen,
+  captureRoute,
+  captureStates,
+  openDemo,
+} from './capture';
 
 const LONG_NAME =
   'Örnek Paslanmaz Çelik Endüstriyel Mutfak Ekipmanları Sanayi ve Ticaret Ltd. Şti.';
@@ -9,10 +14,10 @@ const LONG_NAME =
 test('home of the demo company', async ({ page }) => {
   await openDemo(page);
   await getText(page, 'Sizi bekleyenler').waitFor();
-  await capture(page, 'home-admin');
+  await captureScreen(page, 'home-admin');
   await page.mouse.move(180, 500);
   await page.mouse.wheel(0, 420);
-  await capture(page, 'home-due');
+  await captureScreen(page, 'home-due');
   await captureStates(page, 'home-inbox', 'Notifications');
   for (const loginKey of [
     'supervisor',
@@ -23,24 +28,24 @@ test('home of the demo company', async ({ page }) => {
   ]) {
     await openDemo(page, loginKey);
     await page.getByRole('heading').first().waitFor();
-    await capture(page, `home-${loginKey}`);
+    await captureScreen(page, `home-${loginKey}`);
   }
 });
 
 test('home of a new company', async ({ page, api }) => {
   await openApp(page, api);
   await getText(page, 'Başlarken').waitFor();
-  await capture(page, 'home-first-run');
-  await tap(page, 'Ürünlerinizi ekleyin');
-  await capture(page, 'home-first-run-products');
+  await captureScreen(page, 'home-first-run');
+  await tapControl(page, 'Ürünlerinizi ekleyin');
+  await captureScreen(page, 'home-first-run-products');
   await captureRoute(page, 'home-inbox-empty', 'Notifications');
 
   await api.patch('/company', { name: LONG_NAME });
   await createProduct(api, { name: LONG_NAME, stock: '5', criticalLevel: '9' });
   await captureRoute(page, 'home-inbox-long', 'Notifications');
-  await tap(page, 'Geri');
+  await tapControl(page, 'Geri');
   await page.context().setOffline(true);
-  await capture(page, 'home-offline');
+  await captureScreen(page, 'home-offline');
 });
 
 test('home without a response', async ({ page, api }) => {
@@ -49,5 +54,5 @@ test('home without a response', async ({ page, api }) => {
   );
   await openApp(page, api);
   await getText(page, 'Özet yüklenemedi').waitFor();
-  await capture(page, 'home-error');
+  await captureScreen(page, 'home-error');
 });

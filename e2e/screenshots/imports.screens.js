@@ -1,8 +1,8 @@
-import { getText, openApp, tap } from '../support/app';
+import { getText, openApp, tapControl } from '../support/app';
 import { chooseFile } from '../support/device';
 import { test } from '../support/fixtures';
 import { buildCsvFile } from '../support/imports';
-import { capture, captureRoute } from './capture';
+import { captureScreen, captureRoute } from './capture';
 
 const PRODUCTS = buildCsvFile('Stok listesi.csv', [
   'Stok Kodu;Stok Adı;Birim;Mevcut Stok;Raf',
@@ -33,32 +33,32 @@ test('product import', async ({ page, api }) => {
   await openApp(page, api);
   await captureRoute(page, 'imports-products', 'Import', { kind: 'products' });
   await chooseFile(page, 'Dosya seç', FAULTY_PRODUCTS);
-  await capture(page, 'imports-questions');
+  await captureScreen(page, 'imports-questions');
   await getText(page, 'Toplam satırı alınmayacak.').scrollIntoViewIfNeeded();
-  await capture(page, 'imports-errors');
-  await tap(page, /^Malzemenin/);
-  await capture(page, 'imports-column-sheet');
-  await tap(page, 'Kapat');
+  await captureScreen(page, 'imports-errors');
+  await tapControl(page, /^Malzemenin/);
+  await captureScreen(page, 'imports-column-sheet');
+  await tapControl(page, 'Kapat');
   await chooseFile(page, 'Başka dosya', PRODUCTS);
-  await tap(page, 'Ana Depo', 'radio');
-  await capture(page, 'imports-preview');
+  await tapControl(page, 'Ana Depo', 'radio');
+  await captureScreen(page, 'imports-preview');
 
   const request = new Promise(resolve =>
     page.route(/imports\/products$/, resolve, { times: 1 }),
   );
-  await tap(page, 'İçe aktar');
-  await capture(page, 'imports-progress', { isLoading: true });
+  await tapControl(page, 'İçe aktar');
+  await captureScreen(page, 'imports-progress', { isLoading: true });
   await (await request).continue();
-  await capture(page, 'imports-result');
+  await captureScreen(page, 'imports-result');
 });
 
 test('account and recipe import', async ({ page, api }) => {
   await openApp(page, api);
   await captureRoute(page, 'imports-accounts', 'Import', { kind: 'accounts' });
   await chooseFile(page, 'Dosya seç', ACCOUNTS);
-  await capture(page, 'imports-accounts-preview');
+  await captureScreen(page, 'imports-accounts-preview');
   await captureRoute(page, 'imports-recipes', 'Import', { kind: 'recipes' });
   await page.context().setOffline(true);
   await chooseFile(page, 'Dosya seç', ACCOUNTS);
-  await capture(page, 'imports-offline');
+  await captureScreen(page, 'imports-offline');
 });

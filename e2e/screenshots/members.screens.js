@@ -1,8 +1,13 @@
 import { createCompany, signIn } from '../support/api';
-import { getField, getText, openApp, tap } from '../support/app';
+import { getField, getText, openApp, tapControl } from '../support/app';
 import { test } from '../support/fixtures';
 import { createMember } from '../support/members';
-import { capture, captureRoute, captureStates, openDemo } from './capture';
+import {
+  captureScreen,
+  captureRoute,
+  captureStates,
+  openDemo,
+} from './capture';
 
 const LONG_NAME =
   'Örnek Kalite Kontrol ve Sevkiyat Bölümü Gece Vardiyası Sorumlu Yardımcısı Vekili';
@@ -10,10 +15,10 @@ const LONG_NAME =
 test('members of the demo company', async ({ page }) => {
   await openDemo(page);
   await captureStates(page, 'members-list', 'Members');
-  await tap(page, /Örnek Ustabaşı/);
-  await capture(page, 'members-form');
-  await tap(page, 'Pasife al');
-  await capture(page, 'members-deactivate');
+  await tapControl(page, /Örnek Ustabaşı/);
+  await captureScreen(page, 'members-form');
+  await tapControl(page, 'Pasife al');
+  await captureScreen(page, 'members-deactivate');
   await captureRoute(page, 'members-invites-empty', 'Members', {
     tab: 'invites',
   });
@@ -25,16 +30,16 @@ test('invites', async ({ page, api }) => {
   await api.patch(`/members/${member.memberId}`, { active: false });
   await openApp(page, api);
   await captureRoute(page, 'members-list-long', 'Members');
-  await tap(page, 'Davet et');
+  await tapControl(page, 'Davet et');
   await getField(page, 'E-posta').fill('depo.sorumlusu@example.com');
-  await tap(page, 'Depo Sorumlusu', 'radio');
-  await capture(page, 'members-invite');
-  await tap(page, 'Daveti gönder');
+  await tapControl(page, 'Depo Sorumlusu', 'radio');
+  await captureScreen(page, 'members-invite');
+  await tapControl(page, 'Daveti gönder');
   await getText(page, 'Bekliyor').waitFor();
-  await capture(page, 'members-invites');
+  await captureScreen(page, 'members-invites');
   await getText(page, 'Davet gönderildi').waitFor({ state: 'hidden' });
-  await tap(page, 'Daveti geri al');
-  await capture(page, 'members-revoke');
+  await tapControl(page, 'Daveti geri al');
+  await captureScreen(page, 'members-revoke');
 });
 
 test('profile', async ({ page, api }) => {
@@ -49,15 +54,15 @@ test('profile', async ({ page, api }) => {
     delete: 'Hesabımı sil',
   };
   for (const [name, button] of Object.entries(sheetButtons)) {
-    await tap(page, button);
-    await capture(page, `members-${name}`);
-    await tap(page, 'Kapat');
+    await tapControl(page, button);
+    await captureScreen(page, `members-${name}`);
+    await tapControl(page, 'Kapat');
   }
-  await tap(page, 'Geri');
-  await tap(page, 'Firma: Örnek Metal');
-  await capture(page, 'members-companies');
-  await tap(page, /^Örnek Plastik/);
-  await capture(page, 'members-join-another');
+  await tapControl(page, 'Geri');
+  await tapControl(page, 'Firma: Örnek Metal');
+  await captureScreen(page, 'members-companies');
+  await tapControl(page, /^Örnek Plastik/);
+  await captureScreen(page, 'members-join-another');
   await captureRoute(page, 'members-settings', 'CompanySettings');
   await captureRoute(page, 'members-new-company', 'CompanyForm');
 });
@@ -70,7 +75,7 @@ test('join', async ({ page, api }) => {
   });
   await openApp(page, invitee);
   await getText(page, 'Firmaya katılın').waitFor();
-  await capture(page, 'members-join');
-  await tap(page, 'Daveti reddet');
-  await capture(page, 'members-decline');
+  await captureScreen(page, 'members-join');
+  await tapControl(page, 'Daveti reddet');
+  await captureScreen(page, 'members-decline');
 });

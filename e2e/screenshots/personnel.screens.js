@@ -1,6 +1,11 @@
-import { openApp, tap } from '../support/app';
+import { openApp, tapControl } from '../support/app';
 import { test } from '../support/fixtures';
-import { capture, captureRoute, captureStates, openDemo } from './capture';
+import {
+  captureScreen,
+  captureRoute,
+  captureStates,
+  openDemo,
+} from './capture';
 
 const LONG_NAME =
   'Örnek Çok Uzun Adlı Kişi, ikinci hat lazer kesim ve abkant büküm baş operatörü 1';
@@ -8,37 +13,37 @@ const LONG_NAME =
 test('personnel of the demo company', async ({ page }) => {
   await openDemo(page, 'planner');
   await captureStates(page, 'personnel-plan', 'Personnel');
-  await tap(page, /^Örnek Kişi 1, .* Pazartesi/);
-  await capture(page, 'personnel-day');
-  await tap(page, 'Kapat');
-  await tap(page, /^Örnek Kişi 1 Lazer/);
-  await capture(page, 'personnel-person-menu');
-  await tap(page, 'Haftayı temizle');
-  await capture(page, 'personnel-clear');
-  await tap(page, 'Vazgeç');
-  await tap(page, 'Kopyala');
-  await capture(page, 'personnel-copy');
-  await tap(page, 'Vazgeç');
-  await tap(page, 'Vardiya ata');
-  await tap(page, /Örnek Kişi 4/, 'checkbox');
-  await tap(page, 'Sabah 08–16', 'radio');
-  await capture(page, 'personnel-assign');
-  await tap(page, '5 vardiya ata');
-  await capture(page, 'personnel-assign-overlap');
+  await tapControl(page, /^Örnek Kişi 1, .* Pazartesi/);
+  await captureScreen(page, 'personnel-day');
+  await tapControl(page, 'Kapat');
+  await tapControl(page, /^Örnek Kişi 1 Lazer/);
+  await captureScreen(page, 'personnel-person-menu');
+  await tapControl(page, 'Haftayı temizle');
+  await captureScreen(page, 'personnel-clear');
+  await tapControl(page, 'Vazgeç');
+  await tapControl(page, 'Kopyala');
+  await captureScreen(page, 'personnel-copy');
+  await tapControl(page, 'Vazgeç');
+  await tapControl(page, 'Vardiya ata');
+  await tapControl(page, /Örnek Kişi 4/, 'checkbox');
+  await tapControl(page, 'Sabah 08–16', 'radio');
+  await captureScreen(page, 'personnel-assign');
+  await tapControl(page, '5 vardiya ata');
+  await captureScreen(page, 'personnel-assign-overlap');
 });
 
 test('personnel lists and forms', async ({ page }) => {
   await openDemo(page, 'planner');
-  await tap(page, 'Personel');
-  await tap(page, 'Personel', 'tab');
-  await capture(page, 'personnel-persons');
-  await tap(page, /Örnek Kişi 1/);
-  await capture(page, 'personnel-person-form');
-  await tap(page, 'Geri');
-  await tap(page, 'Vardiyalar', 'tab');
-  await capture(page, 'personnel-templates');
-  await tap(page, /Akşam/);
-  await capture(page, 'personnel-template-form');
+  await tapControl(page, 'Personel');
+  await tapControl(page, 'Personel', 'tab');
+  await captureScreen(page, 'personnel-persons');
+  await tapControl(page, /Örnek Kişi 1/);
+  await captureScreen(page, 'personnel-person-form');
+  await tapControl(page, 'Geri');
+  await tapControl(page, 'Vardiyalar', 'tab');
+  await captureScreen(page, 'personnel-templates');
+  await tapControl(page, /Akşam/);
+  await captureScreen(page, 'personnel-template-form');
 });
 
 test('personnel of a new company', async ({ page, api }) => {
@@ -54,20 +59,20 @@ test('personnel of a new company', async ({ page, api }) => {
     await api.post('/shift-templates', { name, start, end });
   }
   await openApp(page, api);
-  await tap(page, 'Personel');
+  await tapControl(page, 'Personel');
   for (const name of [/^Gündüz/, /^Gece/, /^Fazla mesai/]) {
-    await tap(page, /^Örnek Çok .* Salı/);
-    await tap(page, name);
+    await tapControl(page, /^Örnek Çok .* Salı/);
+    await tapControl(page, name);
   }
-  await capture(page, 'personnel-day-overlap');
-  await tap(page, 'Kapat');
-  await tap(page, 'Sonraki hafta');
-  await tap(page, /^Örnek Çok .* Salı/);
-  await tap(page, /^Fazla mesai/);
-  await tap(page, 'Kopyala');
-  await tap(page, 'Önceki haftadan', 'radio');
-  await tap(page.getByRole('dialog'), 'Kopyala');
-  await capture(page, 'personnel-copy-result');
-  await tap(page, 'Tamam');
-  await capture(page, 'personnel-plan-long');
+  await captureScreen(page, 'personnel-day-overlap');
+  await tapControl(page, 'Kapat');
+  await tapControl(page, 'Sonraki hafta');
+  await tapControl(page, /^Örnek Çok .* Salı/);
+  await tapControl(page, /^Fazla mesai/);
+  await tapControl(page, 'Kopyala');
+  await tapControl(page, 'Önceki haftadan', 'radio');
+  await tapControl(page.getByRole('dialog'), 'Kopyala');
+  await captureScreen(page, 'personnel-copy-result');
+  await tapControl(page, 'Tamam');
+  await captureScreen(page, 'personnel-plan-long');
 });

@@ -1,7 +1,7 @@
-import { openApp, tap } from '../support/app';
+import { openApp, tapControl } from '../support/app';
 import { choosePhoto } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import { capture, captureRoute, openRoute } from './capture';
+import { captureScreen, captureRoute, openRoute } from './capture';
 
 test('photo field and viewer', async ({ page, api }) => {
   await openApp(page, api);
@@ -11,12 +11,12 @@ test('photo field and viewer', async ({ page, api }) => {
   await page.route('**/api/media', request => request.abort());
   await choosePhoto(page);
   await page.getByText(/fotoğrafa dokunun/).scrollIntoViewIfNeeded();
-  await capture(page, 'photos-failed-upload');
+  await captureScreen(page, 'photos-failed-upload');
 
-  await tap(page, 'Fotoğraf 1');
-  await capture(page, 'photos-viewer');
+  await tapControl(page, 'Fotoğraf 1');
+  await captureScreen(page, 'photos-viewer');
   await page.mouse.dblclick(120, 280, { delay: 40 });
-  await capture(page, 'photos-viewer-zoomed');
+  await captureScreen(page, 'photos-viewer-zoomed');
 });
 
 test('crash screen', async ({ browser, api }) => {

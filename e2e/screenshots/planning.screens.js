@@ -1,7 +1,7 @@
-import { openApp, tap } from '../support/app';
+import { openApp, tapControl } from '../support/app';
 import { test } from '../support/fixtures';
 import {
-  capture,
+  captureScreen,
   captureRoute,
   captureStates,
   openDemo,
@@ -11,23 +11,23 @@ import {
 test('suggestions', async ({ page }) => {
   const api = await openDemo(page);
   await captureStates(page, 'planning-work-orders', 'Planning');
-  await tap(page, 'Fason', 'tab');
-  await capture(page, 'planning-subcontracts');
+  await tapControl(page, 'Fason', 'tab');
+  await captureScreen(page, 'planning-subcontracts');
   await openRoute(page, 'Purchases');
-  await tap(page, 'Öneriler', 'tab');
-  await capture(page, 'planning-purchases');
+  await tapControl(page, 'Öneriler', 'tab');
+  await captureScreen(page, 'planning-purchases');
   await page
     .getByRole('button', { name: /Stokta/ })
     .first()
     .click();
-  await capture(page, 'planning-causes');
+  await captureScreen(page, 'planning-causes');
 
   const { items } = await api.get('/products?search=MM-001');
   await captureRoute(page, 'planning-projection', 'ProductDetail', {
     id: items[0].id,
   });
   await page.getByText('Brüt kâr').scrollIntoViewIfNeeded();
-  await capture(page, 'planning-recipe-cost');
+  await captureScreen(page, 'planning-recipe-cost');
 });
 
 test('no suggestions', async ({ page, api }) => {

@@ -1,21 +1,26 @@
-import { getField, openApp, tap } from '../support/app';
+import { getField, openApp, tapControl } from '../support/app';
 import { test } from '../support/fixtures';
 import {
   createBodyRecipe,
   createWorkOrder,
   submitEntry,
 } from '../support/production';
-import { capture, captureRoute, captureStates, openDemo } from './capture';
+import {
+  captureScreen,
+  captureRoute,
+  captureStates,
+  openDemo,
+} from './capture';
 
 const LONG_NAME =
   'Paslanmaz Çelik Dış Ortam Elektrik Panosu Gövdesi Çift Kapaklı Havalandırmalı 80';
 
 async function captureSheet(page, name, ...buttonNames) {
   for (const buttonName of buttonNames) {
-    await tap(page, buttonName);
+    await tapControl(page, buttonName);
   }
-  await capture(page, `production-${name}`);
-  await tap(page, 'Kapat');
+  await captureScreen(page, `production-${name}`);
+  await tapControl(page, 'Kapat');
 }
 
 test('production lists', async ({ page }) => {
@@ -30,9 +35,9 @@ test('production lists', async ({ page }) => {
   });
   await page.getByRole('button', { name: 'Reddet' }).first().click();
   await captureSheet(page, 'approvals-reject');
-  await tap(page, 'Toplu onay');
-  await tap(page, 'Tümünü seç');
-  await capture(page, 'production-approvals-selection');
+  await tapControl(page, 'Toplu onay');
+  await tapControl(page, 'Tümünü seç');
+  await captureScreen(page, 'production-approvals-selection');
   await captureSheet(page, 'approvals-joint', /^Onayla \(/);
   await openDemo(page, 'operator');
   await captureRoute(page, 'production-list-own-entries', 'Production', {
@@ -48,9 +53,9 @@ test('production work order and card', async ({ page }) => {
   await captureSheet(page, 'order-card-choice', 'Üretim gir');
   await captureSheet(page, 'order-menu', 'Diğer işlemler');
   await captureSheet(page, 'order-close', 'Diğer işlemler', /^Eksik kapat/);
-  await tap(page, 'Diğer işlemler');
-  await tap(page, 'Düzenle');
-  await capture(page, 'production-order-edit');
+  await tapControl(page, 'Diğer işlemler');
+  await tapControl(page, 'Düzenle');
+  await captureScreen(page, 'production-order-edit');
   await captureRoute(page, 'production-order-form', 'WorkOrderForm', {
     product,
     qty: '2000',
@@ -59,12 +64,12 @@ test('production work order and card', async ({ page }) => {
     id: cards[1].id,
   });
   await captureSheet(page, 'card-qr', 'QR kod');
-  await tap(page, '+50');
-  await tap(page, 'Artır: Fire (adet)');
-  await tap(page, 'Ölçü hatası', 'radio');
-  await capture(page, 'production-card-warning');
+  await tapControl(page, '+50');
+  await tapControl(page, 'Artır: Fire (adet)');
+  await tapControl(page, 'Ölçü hatası', 'radio');
+  await captureScreen(page, 'production-card-warning');
   await page.getByRole('button', { name: /^İş emri/ }).scrollIntoViewIfNeeded();
-  await capture(page, 'production-card-bottom');
+  await captureScreen(page, 'production-card-bottom');
 });
 
 test('production empty states and long text', async ({ page, api }) => {
@@ -101,22 +106,22 @@ test('production entry from submission to reversal', async ({ page, api }) => {
   await captureRoute(page, 'production-entry-card', 'OperationCard', {
     id: cards[0].id,
   });
-  await tap(page, '+5');
-  await tap(page, 'Onaya gönder');
-  await capture(page, 'production-entry-submitted');
+  await tapControl(page, '+5');
+  await tapControl(page, 'Onaya gönder');
+  await captureScreen(page, 'production-entry-submitted');
   await captureRoute(page, 'production-entry', 'ProductionEntry', { id });
   await captureSheet(page, 'entry-withdraw', 'Diğer işlemler', 'Geri çek');
-  await tap(page, 'Onayla');
-  await capture(page, 'production-entry-approved');
-  await tap(page, 'Tamam');
-  await tap(page, 'Ters kayıt yap');
+  await tapControl(page, 'Onayla');
+  await captureScreen(page, 'production-entry-approved');
+  await tapControl(page, 'Tamam');
+  await tapControl(page, 'Ters kayıt yap');
   await getField(page, 'Neden').fill('Yanlış karta girilmiş');
-  await capture(page, 'production-entry-reverse');
+  await captureScreen(page, 'production-entry-reverse');
   await page
     .getByRole('dialog')
     .getByRole('button', { name: 'Ters kayıt yap' })
     .click();
-  await capture(page, 'production-entry-reverse-result');
-  await tap(page, 'Tamam');
-  await capture(page, 'production-entry-reversed');
+  await captureScreen(page, 'production-entry-reverse-result');
+  await tapControl(page, 'Tamam');
+  await captureScreen(page, 'production-entry-reversed');
 });

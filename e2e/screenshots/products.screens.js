@@ -1,6 +1,11 @@
-import { openApp, tap } from '../support/app';
+import { openApp, tapControl } from '../support/app';
 import { test } from '../support/fixtures';
-import { capture, captureRoute, captureStates, openDemo } from './capture';
+import {
+  captureScreen,
+  captureRoute,
+  captureStates,
+  openDemo,
+} from './capture';
 
 async function captureFurtherDown(page, name, text) {
   await page
@@ -8,7 +13,7 @@ async function captureFurtherDown(page, name, text) {
     .filter({ visible: true })
     .last()
     .scrollIntoViewIfNeeded();
-  await capture(page, name);
+  await captureScreen(page, name);
 }
 
 test('products', async ({ page }) => {
@@ -16,16 +21,16 @@ test('products', async ({ page }) => {
   const { items } = await api.get('/products');
   const getParams = code => ({ id: items.find(item => item.code === code).id });
   await captureStates(page, 'products-list', 'Products');
-  await tap(page, 'Diğer işlemler');
-  await capture(page, 'products-menu');
+  await tapControl(page, 'Diğer işlemler');
+  await captureScreen(page, 'products-menu');
   await captureRoute(
     page,
     'products-detail',
     'ProductDetail',
     getParams('HM-001'),
   );
-  await tap(page, 'QR kodu paylaş');
-  await capture(page, 'products-qr');
+  await tapControl(page, 'QR kodu paylaş');
+  await captureScreen(page, 'products-qr');
   await captureRoute(
     page,
     'products-detail-semi',
@@ -47,7 +52,7 @@ test('products', async ({ page }) => {
 test('products of a new company', async ({ page, api }) => {
   await openApp(page, api);
   await captureRoute(page, 'products-empty', 'Products');
-  await tap(page, 'Yeni ürün');
-  await tap(page, 'Kaydet');
-  await capture(page, 'products-form-error');
+  await tapControl(page, 'Yeni ürün');
+  await tapControl(page, 'Kaydet');
+  await captureScreen(page, 'products-form-error');
 });

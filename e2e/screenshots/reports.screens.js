@@ -1,7 +1,12 @@
 import { addDaysToDate, getToday } from '../../src/utils/dates';
-import { openApp, tap } from '../support/app';
+import { openApp, tapControl } from '../support/app';
 import { test } from '../support/fixtures';
-import { capture, captureRoute, captureStates, openDemo } from './capture';
+import {
+  captureScreen,
+  captureRoute,
+  captureStates,
+  openDemo,
+} from './capture';
 
 function buildRange(dayCount) {
   return { from: addDaysToDate(getToday(), 1 - dayCount), to: getToday() };
@@ -10,9 +15,9 @@ function buildRange(dayCount) {
 test('reports', async ({ page }) => {
   await openDemo(page);
   await captureStates(page, 'reports-production', 'Reports');
-  await tap(page, 'Fire nedeni', 'radio');
+  await tapControl(page, 'Fire nedeni', 'radio');
   await page.mouse.wheel(0, 400);
-  await capture(page, 'reports-scrap');
+  await captureScreen(page, 'reports-scrap');
   for (const [subject, dayCount] of [
     ['production', 1],
     ['production', 365],
@@ -26,11 +31,11 @@ test('reports', async ({ page }) => {
       range: buildRange(dayCount),
     });
   }
-  await tap(page, 'Ürüne göre', 'radio');
+  await tapControl(page, 'Ürüne göre', 'radio');
   await page.mouse.wheel(0, 400);
-  await capture(page, 'reports-margin');
-  await tap(page, /Elektrik Panosu/);
-  await capture(page, 'reports-records');
+  await captureScreen(page, 'reports-margin');
+  await tapControl(page, /Elektrik Panosu/);
+  await captureScreen(page, 'reports-records');
 });
 
 test('a report without data', async ({ page, api }) => {

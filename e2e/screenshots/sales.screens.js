@@ -1,8 +1,8 @@
-import { getField, openApp, tap } from '../support/app';
+import { getField, openApp, tapControl } from '../support/app';
 import { test } from '../support/fixtures';
 import { createCabinet, createCustomer } from '../support/sales';
 import {
-  capture,
+  captureScreen,
   captureRoute,
   captureStates,
   openDemo,
@@ -13,7 +13,7 @@ const LONG_NAME =
   'Örnek Uluslararası Elektromekanik Pano ve Otomasyon Sistemleri Sanayi Ticaret AŞ';
 
 function tapInSheet(page, name) {
-  return tap(page.getByRole('dialog'), name);
+  return tapControl(page.getByRole('dialog'), name);
 }
 
 /** Creates an order whose first line has a work order, and returns it. */
@@ -48,21 +48,21 @@ async function createOrder(api, { customerName, productName, qty, unitPrice }) {
 async function captureEnd(page, name) {
   await page.mouse.move(8, 400);
   await page.mouse.wheel(0, 3000);
-  await capture(page, name);
+  await captureScreen(page, name);
 }
 
 test('demo lists', async ({ page }) => {
   await openDemo(page, 'sales');
   await captureStates(page, 'orders-list', 'Orders');
-  await tap(page, 'Tamamlanan', 'tab');
-  await capture(page, 'orders-list-completed');
-  await tap(page, 'İptal edilen', 'tab');
-  await capture(page, 'orders-list-cancelled');
+  await tapControl(page, 'Tamamlanan', 'tab');
+  await captureScreen(page, 'orders-list-completed');
+  await tapControl(page, 'İptal edilen', 'tab');
+  await captureScreen(page, 'orders-list-cancelled');
   await captureStates(page, 'sales-list', 'SalesReceipts');
-  await tap(page, 'Taslaklar', 'tab');
-  await capture(page, 'sales-list-drafts');
-  await tap(page, 'Ters kayıtlar', 'tab');
-  await capture(page, 'sales-list-reversals');
+  await tapControl(page, 'Taslaklar', 'tab');
+  await captureScreen(page, 'sales-list-drafts');
+  await tapControl(page, 'Ters kayıtlar', 'tab');
+  await captureScreen(page, 'sales-list-reversals');
 });
 
 test('empty company', async ({ page, api }) => {
@@ -71,8 +71,8 @@ test('empty company', async ({ page, api }) => {
   await captureRoute(page, 'sales-list-empty', 'SalesReceipts');
   await captureRoute(page, 'sales-form-empty', 'SalesReceiptForm');
   await captureRoute(page, 'orders-form-empty', 'OrderForm');
-  await tap(page, 'Kaydet');
-  await capture(page, 'orders-form-errors');
+  await tapControl(page, 'Kaydet');
+  await captureScreen(page, 'orders-form-errors');
 });
 
 test('order', async ({ page, api }) => {
@@ -93,19 +93,19 @@ test('order', async ({ page, api }) => {
   await captureStates(page, 'orders-detail', 'OrderDetail', { id });
   await captureRoute(page, 'orders-form-edit', 'OrderForm', { id });
   await openRoute(page, 'OrderDetail', { id });
-  await tap(page, 'Diğer işlemler');
-  await tap(page, /^Eksik kapat/);
-  await capture(page, 'orders-close');
+  await tapControl(page, 'Diğer işlemler');
+  await tapControl(page, /^Eksik kapat/);
+  await captureScreen(page, 'orders-close');
   await getField(page, 'Neden').fill('Müşteri kalandan vazgeçti');
   await tapInSheet(page, 'Eksik kapat');
-  await capture(page, 'orders-detail-closed');
+  await captureScreen(page, 'orders-detail-closed');
   await captureRoute(page, 'orders-detail-open', 'OrderDetail', {
     id: plainOrder.id,
   });
-  await tap(page, 'Diğer işlemler');
-  await capture(page, 'orders-menu');
-  await tap(page, 'Siparişi iptal et');
-  await capture(page, 'orders-cancel');
+  await tapControl(page, 'Diğer işlemler');
+  await captureScreen(page, 'orders-menu');
+  await tapControl(page, 'Siparişi iptal et');
+  await captureScreen(page, 'orders-cancel');
 });
 
 test('shipment and reversal', async ({ page, api }) => {
@@ -118,38 +118,38 @@ test('shipment and reversal', async ({ page, api }) => {
   await getField(page, 'Miktar').first().fill('120');
   await getField(page, 'KDV oranı').fill('20');
   await captureEnd(page, 'sales-shipment-end');
-  await tap(page, 'Taslak kaydet');
-  await capture(page, 'sales-draft');
-  await tap(page, 'Taslağı sil');
-  await capture(page, 'sales-draft-delete');
-  await tap(page, 'Vazgeç');
-  await tap(page, 'Kesinleştir');
+  await tapControl(page, 'Taslak kaydet');
+  await captureScreen(page, 'sales-draft');
+  await tapControl(page, 'Taslağı sil');
+  await captureScreen(page, 'sales-draft-delete');
+  await tapControl(page, 'Vazgeç');
+  await tapControl(page, 'Kesinleştir');
   await tapInSheet(page, 'Kesinleştir');
-  await tap(page, 'İletiyi gizle');
-  await capture(page, 'sales-shortfall');
-  await tap(page, 'Vazgeç');
-  await tap(page, 'Düzenle');
+  await tapControl(page, 'İletiyi gizle');
+  await captureScreen(page, 'sales-shortfall');
+  await tapControl(page, 'Vazgeç');
+  await tapControl(page, 'Düzenle');
   await getField(page, 'Miktar').last().fill('60');
-  await capture(page, 'sales-draft-edit');
-  await tap(page, 'Kaydet');
-  await tap(page, 'Kesinleştir');
-  await capture(page, 'sales-confirm');
+  await captureScreen(page, 'sales-draft-edit');
+  await tapControl(page, 'Kaydet');
+  await tapControl(page, 'Kesinleştir');
+  await captureScreen(page, 'sales-confirm');
   await tapInSheet(page, 'Kesinleştir');
-  await capture(page, 'sales-result');
-  await tap(page, 'Tamam');
-  await tap(page, 'İade / ters kayıt');
-  await tap(page, 'Sıfırla');
+  await captureScreen(page, 'sales-result');
+  await tapControl(page, 'Tamam');
+  await tapControl(page, 'İade / ters kayıt');
+  await tapControl(page, 'Sıfırla');
   await getField(page, 'Pano Kabini').fill('4');
   await getField(page, 'Neden').fill('Nakliyede hasar gördü');
-  await capture(page, 'sales-reversal');
-  await tap(page, 'Ters kayıt yap');
-  await capture(page, 'sales-reversal-confirm');
+  await captureScreen(page, 'sales-reversal');
+  await tapControl(page, 'Ters kayıt yap');
+  await captureScreen(page, 'sales-reversal-confirm');
   await tapInSheet(page, 'Kesinleştir');
-  await capture(page, 'sales-reversal-result');
-  await tap(page, 'Tamam');
+  await captureScreen(page, 'sales-reversal-result');
+  await tapControl(page, 'Tamam');
   await captureEnd(page, 'sales-detail');
-  await tap(page, /^SF-\d+-0002/);
-  await capture(page, 'sales-detail-reversal');
+  await tapControl(page, /^SF-\d+-0002/);
+  await captureScreen(page, 'sales-detail-reversal');
   await captureRoute(page, 'orders-detail-shipped', 'OrderDetail', { id });
   await captureEnd(page, 'orders-detail-end');
 });
@@ -164,13 +164,13 @@ test('long text', async ({ page, api }) => {
   await openApp(page, api);
   await captureRoute(page, 'orders-long-list', 'Orders');
   await captureRoute(page, 'orders-long-detail', 'OrderDetail', { id });
-  await tap(page, 'Sevk et');
-  await tap(page, 'Kaldır: Kablo Kanalı 100 mm');
-  await capture(page, 'sales-long-form');
-  await tap(page, 'Kesinleştir');
+  await tapControl(page, 'Sevk et');
+  await tapControl(page, 'Kaldır: Kablo Kanalı 100 mm');
+  await captureScreen(page, 'sales-long-form');
+  await tapControl(page, 'Kesinleştir');
   await tapInSheet(page, 'Kesinleştir');
-  await capture(page, 'sales-long-result');
+  await captureScreen(page, 'sales-long-result');
   await captureRoute(page, 'sales-long-list', 'SalesReceipts');
-  await tap(page, /SF-/);
-  await capture(page, 'sales-long-detail');
+  await tapControl(page, /SF-/);
+  await captureScreen(page, 'sales-long-detail');
 });

@@ -1,5 +1,5 @@
 import { createProduct } from '../support/api';
-import { getText, openApp, tap } from '../support/app';
+import { getText, openApp, tapControl } from '../support/app';
 import {
   FAKE_CAMERA,
   showImageToCamera,
@@ -7,7 +7,7 @@ import {
 } from '../support/camera';
 import { scanValue } from '../support/device';
 import { test } from '../support/fixtures';
-import { capture, captureRoute, openRoute } from './capture';
+import { captureScreen, captureRoute, openRoute } from './capture';
 
 test.use(FAKE_CAMERA);
 
@@ -15,18 +15,18 @@ test('scanner', async ({ page, api }) => {
   await showImageToCamera(page, null);
   await openApp(page, api);
   await captureRoute(page, 'scan-camera', 'Scan');
-  await tap(page, 'Feneri aç');
-  await tap(page, 'Kodu elle gir');
+  await tapControl(page, 'Feneri aç');
+  await tapControl(page, 'Kodu elle gir');
   await page.context().setOffline(true);
   await scanValue(page, 'HM-001');
-  await capture(page, 'scan-offline');
+  await captureScreen(page, 'scan-offline');
   await page.context().setOffline(false);
 
   await showQrCodeToCamera(page, 'https://example.com/menu');
   await openApp(page, api);
   await openRoute(page, 'Scan');
   await getText(page, 'Bilinmeyen kod').waitFor();
-  await capture(page, 'scan-unknown');
+  await captureScreen(page, 'scan-unknown');
 });
 
 test('scanner without camera permission', async ({ page, api }) => {
@@ -34,7 +34,7 @@ test('scanner without camera permission', async ({ page, api }) => {
   await openApp(page, api);
   await openRoute(page, 'Scan');
   await page.getByText(/^Kamera (izni kapalı|bulunamadı)$/).waitFor();
-  await capture(page, 'scan-no-camera');
+  await captureScreen(page, 'scan-no-camera');
 });
 
 test('scanning into a form, and the QR sheet', async ({ page, api }) => {
@@ -45,11 +45,11 @@ test('scanning into a form, and the QR sheet', async ({ page, api }) => {
   await showQrCodeToCamera(page, product.qrValue);
   await openApp(page, api);
   await captureRoute(page, 'scan-line-editor', 'StockAdjustment');
-  await tap(page, 'QR okutarak ekle');
+  await tapControl(page, 'QR okutarak ekle');
   await getText(page, 'Bu ürün pasif, seçilemez').waitFor();
-  await capture(page, 'scan-refused-product');
+  await captureScreen(page, 'scan-refused-product');
 
   await openRoute(page, 'ProductDetail', { id: product.id });
-  await tap(page, 'QR kodu paylaş');
-  await capture(page, 'scan-qr-sheet');
+  await tapControl(page, 'QR kodu paylaş');
+  await captureScreen(page, 'scan-qr-sheet');
 });

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { createProduct } from '../support/api';
-import { getField, openApp, tap } from '../support/app';
+import { getField, openApp, tapControl } from '../support/app';
 import { test } from '../support/fixtures';
-import { capture, captureRoute, openDemo, openRoute } from './capture';
+import { captureScreen, captureRoute, openDemo, openRoute } from './capture';
 
 async function capturePicker(page, name, buttonName) {
-  await tap(page, buttonName);
-  await capture(page, `picker-${name}`);
-  await tap(page, 'Kapat');
+  await tapControl(page, buttonName);
+  await captureScreen(page, `picker-${name}`);
+  await tapControl(page, 'Kapat');
 }
 
 test('pickers', async ({ page }) => {
@@ -15,8 +15,8 @@ test('pickers', async ({ page }) => {
   await openRoute(page, 'PurchaseForm');
   await capturePicker(page, 'account', 'Tedarikçi');
   await capturePicker(page, 'product', 'Ürün ekle');
-  await tap(page, /^Giriş deposu/);
-  await capture(page, 'picker-warehouse');
+  await tapControl(page, /^Giriş deposu/);
+  await captureScreen(page, 'picker-warehouse');
   const { items } = await api.get('/operation-cards');
   await openRoute(page, 'OperationCard', { id: items[0].id });
   await capturePicker(page, 'person', /^Operatör/);
@@ -38,7 +38,7 @@ test('states that every screen shares', async ({ page, api }) => {
   await openRoute(page, 'Products');
   await page.getByPlaceholder('Ürün adı veya kodu').fill('vida');
   await page.getByText('Aramayı veya filtreleri değiştirin.').waitFor();
-  await capture(page, 'state-no-results');
+  await captureScreen(page, 'state-no-results');
   await captureRoute(page, 'state-not-found', 'OrderDetail', {
     id: randomUUID(),
   });
@@ -46,8 +46,8 @@ test('states that every screen shares', async ({ page, api }) => {
   await openRoute(page, 'WarehouseForm');
   await getField(page, 'Depo adı').fill('Hurda Deposu');
   await page.context().setOffline(true);
-  await tap(page, 'Kaydet');
-  await capture(page, 'state-offline-save');
+  await tapControl(page, 'Kaydet');
+  await captureScreen(page, 'state-offline-save');
   await page.context().setOffline(false);
 
   await openDemo(page, 'planner');
@@ -58,7 +58,7 @@ test('a save whose response is lost', async ({ page, api }) => {
   async function saveWarehouse() {
     await openRoute(page, 'WarehouseForm');
     await getField(page, 'Depo adı').fill('Hurda Deposu');
-    await tap(page, 'Kaydet');
+    await tapControl(page, 'Kaydet');
   }
 
   await openApp(page, api);
@@ -69,9 +69,9 @@ test('a save whose response is lost', async ({ page, api }) => {
   );
   await saveWarehouse();
   await page.getByText('Tekrar dene').waitFor();
-  await capture(page, 'state-save-failed');
+  await captureScreen(page, 'state-save-failed');
   await page.reload();
   await saveWarehouse();
   await page.getByText('Bu farklı bir kayıt, kaydet').waitFor();
-  await capture(page, 'state-earlier-save');
+  await captureScreen(page, 'state-earlier-save');
 });

@@ -1,9 +1,9 @@
 import { createProduct } from '../support/api';
-import { getField, openApp, tap } from '../support/app';
+import { getField, openApp, tapControl } from '../support/app';
 import { scanValue } from '../support/device';
 import { test } from '../support/fixtures';
 import {
-  capture,
+  captureScreen,
   captureRoute,
   captureStates,
   openDemo,
@@ -16,15 +16,15 @@ const LONG_NAME =
 test('stock lists', async ({ page }) => {
   await openDemo(page);
   await captureRoute(page, 'stock-balances', 'Stock');
-  await tap(page, 'Tüm depolar');
-  await capture(page, 'stock-warehouse-filter');
+  await tapControl(page, 'Tüm depolar');
+  await captureScreen(page, 'stock-warehouse-filter');
   await captureStates(page, 'stock-movements', 'Stock', { tab: 'movements' });
   await captureRoute(page, 'stock-counts', 'Stock', { tab: 'counts' });
   await page
     .getByRole('button', { name: /Ana Depo.*fark/ })
     .first()
     .click();
-  await capture(page, 'stock-count-document');
+  await captureScreen(page, 'stock-count-document');
   await captureRoute(page, 'stock-count-warehouse', 'StockCount');
 });
 
@@ -55,28 +55,28 @@ test('stock postings', async ({ page, api }) => {
   await captureRoute(page, 'stock-long-product', 'ProductDetail', {
     id: longProduct.id,
   });
-  await tap(page, 'Düzelt');
-  await tap(page, 'Açılış stoku', 'radio');
-  await tap(page, 'Giriş', 'radio');
+  await tapControl(page, 'Düzelt');
+  await tapControl(page, 'Açılış stoku', 'radio');
+  await tapControl(page, 'Giriş', 'radio');
   await getField(page, /^Miktar/).fill('40');
-  await capture(page, 'stock-adjustment');
-  await tap(page, 'Stoku düzelt');
-  await capture(page, 'stock-adjustment-result');
+  await captureScreen(page, 'stock-adjustment');
+  await tapControl(page, 'Stoku düzelt');
+  await captureScreen(page, 'stock-adjustment-result');
 
   await openRoute(page, 'ProductDetail', { id: product.id });
-  await tap(page, 'Transfer');
+  await tapControl(page, 'Transfer');
   await getField(page, /^Miktar/).fill('200');
-  await tap(page, 'Transfer et');
+  await tapControl(page, 'Transfer et');
   await page.getByRole('alert').getByText('Stok yetersiz').waitFor();
-  await tap(page, 'İletiyi gizle');
-  await capture(page, 'stock-transfer-shortfall');
+  await tapControl(page, 'İletiyi gizle');
+  await captureScreen(page, 'stock-transfer-shortfall');
   await getField(page, /^Miktar/).fill('36,5');
-  await tap(page, 'Transfer et');
-  await capture(page, 'stock-transfer-result');
-  await tap(page, 'Belgeyi aç');
-  await capture(page, 'stock-document');
-  await tap(page, 'Ters kayıt yap');
-  await capture(page, 'stock-document-reversal');
+  await tapControl(page, 'Transfer et');
+  await captureScreen(page, 'stock-transfer-result');
+  await tapControl(page, 'Belgeyi aç');
+  await captureScreen(page, 'stock-document');
+  await tapControl(page, 'Ters kayıt yap');
+  await captureScreen(page, 'stock-document-reversal');
 });
 
 test('stock count', async ({ page, api }) => {
@@ -90,29 +90,29 @@ test('stock count', async ({ page, api }) => {
   await createProduct(api, { code: 'HM-003', name: LONG_NAME, stock: '12' });
   await openApp(page, api);
   await openRoute(page, 'StockCount');
-  await tap(page, 'Sayılanlar', 'tab');
-  await capture(page, 'stock-count-review-empty');
-  await tap(page, 'Saymaya başla');
-  await tap(page, /DKP Sac/);
+  await tapControl(page, 'Sayılanlar', 'tab');
+  await captureScreen(page, 'stock-count-review-empty');
+  await tapControl(page, 'Saymaya başla');
+  await tapControl(page, /DKP Sac/);
   await getField(page, 'Sayılan miktar').fill('921');
-  await capture(page, 'stock-count-entry');
-  await tap(page, 'Kaydet');
-  await capture(page, 'stock-count-products');
-  await tap(page, 'QR okut');
-  await capture(page, 'stock-count-scanner');
+  await captureScreen(page, 'stock-count-entry');
+  await tapControl(page, 'Kaydet');
+  await captureScreen(page, 'stock-count-products');
+  await tapControl(page, 'QR okut');
+  await captureScreen(page, 'stock-count-scanner');
   await scanValue(page, bolt.qrValue);
   await getField(page, 'Sayılan miktar').fill('216');
-  await capture(page, 'stock-count-scanner-entry');
-  await tap(page, 'Kaydet');
-  await tap(page, 'Tamam');
-  await tap(page, 'Gözden geçir');
-  await capture(page, 'stock-count-review');
+  await captureScreen(page, 'stock-count-scanner-entry');
+  await tapControl(page, 'Kaydet');
+  await tapControl(page, 'Tamam');
+  await tapControl(page, 'Gözden geçir');
+  await captureScreen(page, 'stock-count-review');
   await api.post('/stock/counts', {
     warehouseId: api.warehouseId,
     lines: [{ productId: sheet.id, basedOnQty: '927.5', countedQty: '900' }],
   });
-  await tap(page, 'Sayımı kesinleştir');
-  await tap(page, 'İletiyi gizle');
-  await capture(page, 'stock-count-recount');
+  await tapControl(page, 'Sayımı kesinleştir');
+  await tapControl(page, 'İletiyi gizle');
+  await captureScreen(page, 'stock-count-recount');
   await captureRoute(page, 'stock-count-draft', 'Stock', { tab: 'counts' });
 });

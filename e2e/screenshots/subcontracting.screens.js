@@ -1,8 +1,13 @@
-import { getField, openApp, tap } from '../support/app';
+import { getField, openApp, tapControl } from '../support/app';
 import { choosePhoto } from '../support/device';
 import { test } from '../support/fixtures';
 import { createSubcontract } from '../support/supplyOrders';
-import { capture, captureRoute, captureStates, openDemo } from './capture';
+import {
+  captureScreen,
+  captureRoute,
+  captureStates,
+  openDemo,
+} from './capture';
 
 const LONG_NAME =
   'Örnek Elektrostatik Toz Boya Kataforez ve Yüzey Kaplama Sanayi Ticaret Ltd. Şti.';
@@ -10,13 +15,13 @@ const LONG_NAME =
 test('subcontracting in the demo company', async ({ page }) => {
   await openDemo(page, 'warehouse');
   await captureStates(page, 'subcontracting-list', 'Subcontracts');
-  await tap(page, 'Kapanan', 'tab');
-  await capture(page, 'subcontracting-list-closed');
+  await tapControl(page, 'Kapanan', 'tab');
+  await captureScreen(page, 'subcontracting-list-closed');
   await captureRoute(page, 'subcontracting-form', 'SubcontractForm');
-  await tap(page, 'Giden ürün');
-  await tap(page, /YM-001/);
+  await tapControl(page, 'Giden ürün');
+  await tapControl(page, /YM-001/);
   await getField(page, 'Giden miktar').fill('120');
-  await capture(page, 'subcontracting-form-filled');
+  await captureScreen(page, 'subcontracting-form-filled');
 });
 
 test('subcontracting from draft to close', async ({ page, api }) => {
@@ -24,33 +29,33 @@ test('subcontracting from draft to close', async ({ page, api }) => {
   await captureRoute(page, 'subcontracting-list-empty', 'Subcontracts');
   const { id } = await createSubcontract(api);
   await captureRoute(page, 'subcontracting-draft', 'SubcontractDetail', { id });
-  await tap(page, 'Fasona gönder');
+  await tapControl(page, 'Fasona gönder');
   await choosePhoto(page);
-  await capture(page, 'subcontracting-send');
-  await tap(page, 'Gönder');
-  await capture(page, 'subcontracting-send-result');
-  await tap(page, 'Tamam');
+  await captureScreen(page, 'subcontracting-send');
+  await tapControl(page, 'Gönder');
+  await captureScreen(page, 'subcontracting-send-result');
+  await tapControl(page, 'Tamam');
 
-  await tap(page, 'Fasondan teslim al');
+  await tapControl(page, 'Fasondan teslim al');
   await getField(page, 'Gelen (adet)').fill('30');
   await choosePhoto(page);
-  await capture(page, 'subcontracting-receive');
-  await tap(page, 'Teslim al');
-  await capture(page, 'subcontracting-receive-result');
-  await tap(page, 'Tamam');
-  await capture(page, 'subcontracting-detail');
+  await captureScreen(page, 'subcontracting-receive');
+  await tapControl(page, 'Teslim al');
+  await captureScreen(page, 'subcontracting-receive-result');
+  await tapControl(page, 'Tamam');
+  await captureScreen(page, 'subcontracting-detail');
 
-  await tap(page, 'Diğer işlemler');
-  await tap(page, /^Eksik kapat/);
+  await tapControl(page, 'Diğer işlemler');
+  await tapControl(page, /^Eksik kapat/);
   await getField(page, 'İşlenmeden dönen').fill('16');
   await getField(page, 'Neden').fill('Fırın arızalandı');
-  await capture(page, 'subcontracting-close');
-  await tap(page, 'Eksik kapat');
-  await capture(page, 'subcontracting-close-result');
-  await tap(page, 'Tamam');
-  await capture(page, 'subcontracting-closed');
+  await captureScreen(page, 'subcontracting-close');
+  await tapControl(page, 'Eksik kapat');
+  await captureScreen(page, 'subcontracting-close-result');
+  await tapControl(page, 'Tamam');
+  await captureScreen(page, 'subcontracting-closed');
   await page.getByText(/^İşlenmeden dönüş/).scrollIntoViewIfNeeded();
-  await capture(page, 'subcontracting-history');
+  await captureScreen(page, 'subcontracting-history');
 });
 
 test('subcontracting with long text', async ({ page, api }) => {

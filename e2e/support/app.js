@@ -15,7 +15,7 @@ export async function openApp(page, api) {
 }
 
 /** Taps the visible control with this accessible name: a whole string, or a pattern. */
-export function tap(page, name, role = 'button') {
+export function tapControl(page, name, role = 'button') {
   return page.getByRole(role, { name, exact: true }).click();
 }
 

@@ -1,12 +1,12 @@
 // Drives the stand-ins for the phone's camera, pickers and share sheet.
 import { expect } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
-import { getField, tap } from './app';
+import { getField, tapControl } from './app';
 
 /** Taps the button buttonName, and answers its file chooser with { name, mimeType, buffer }. */
 export async function chooseFile(page, buttonName, file) {
   const chooser = page.waitForEvent('filechooser');
-  await tap(page, buttonName);
+  await tapControl(page, buttonName);
   await (await chooser).setFiles(file);
 }
 

@@ -4,12 +4,12 @@ import { HeaderButton } from './IconButton';
 
 /** A header action that downloads the API's path and opens the share sheet. */
 export function ShareFileButton({ icon, path, params, ...props }) {
-  const { share, isPending } = useShareFile();
+  const { shareDownload, isPending } = useShareFile();
   return (
     <HeaderButton
       icon={isPending ? Spinner : icon}
       aria-busy={isPending}
-      onPress={() => share(path, params)}
+      onPress={() => shareDownload(path, params)}
       {...props}
     />
   );

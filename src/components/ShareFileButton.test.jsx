@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import Printer from 'lucide-react-native/icons/printer';
 import { renderScreen, server } from '../../jest/renderScreen';
-import { expectText, press } from '../../jest/userActions';
+import { expectText, pressControl } from '../../jest/userActions';
 import { ShareFileButton } from './ShareFileButton';
 
 // Node has no FileReader, so a response's text stands in for its blob.
@@ -21,7 +21,7 @@ function renderButton() {
 test("the file is shared under the server's name", async () => {
   server.onGet('/documents/1').reply(200, '%PDF', PDF_HEADERS);
   const { shareFile } = renderButton();
-  await press('Yazdır');
+  await pressControl('Yazdır');
 
   await waitFor(() =>
     expect(shareFile).toHaveBeenCalledWith({
@@ -35,7 +35,7 @@ test("the file is shared under the server's name", async () => {
 test("a refusal shows the server's reason and shares nothing", async () => {
   server.onGet('/documents/1').reply(403, '{"code": "module_required"}');
   const { shareFile } = renderButton();
-  await press('Yazdır');
+  await pressControl('Yazdır');
 
   await expectText('Bu işlem için yetkiniz yok');
   expect(shareFile).not.toHaveBeenCalled();
@@ -45,8 +45,8 @@ test('a failed download can be retried', async () => {
   server.onGet('/documents/1').replyOnce(502, '<html>');
   server.onGet('/documents/1').reply(200, '%PDF', PDF_HEADERS);
   const { shareFile } = renderButton();
-  await press('Yazdır');
-  await press('Tekrar dene');
+  await pressControl('Yazdır');
+  await pressControl('Tekrar dene');
 
   await waitFor(() => expect(shareFile).toHaveBeenCalledTimes(1));
 });
@@ -54,7 +54,7 @@ test('a failed download can be retried', async () => {
 test('a failure of the share sheet is reported', async () => {
   server.onGet('/documents/1').reply(200, '%PDF', PDF_HEADERS);
   renderButton().shareFile.mockRejectedValue(new Error('ENOSPC'));
-  await press('Yazdır');
+  await pressControl('Yazdır');
 
   await expectText('Dosya paylaşılamadı');
 });

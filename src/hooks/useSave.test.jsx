@@ -1,21 +1,21 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { createFakeServices } from '../../jest/fakeServices';
 import { renderScreen, server } from '../../jest/renderScreen';
-import { expectText, press } from '../../jest/userActions';
+import { expectText, pressControl } from '../../jest/userActions';
 import { WarehouseFormScreen } from '../screens/Warehouses/WarehouseFormScreen';
 import { useConnectionStore } from '../store/connectionStore';
 
 async function submitForm(services) {
   renderScreen(WarehouseFormScreen, { services });
   await userEvent.paste(screen.getByLabelText('Depo adı'), 'Boyahane');
-  await press('Kaydet');
+  await pressControl('Kaydet');
 }
 
 test('a retry after a timeout sends the same idempotency key', async () => {
   server.onPost('/warehouses').timeoutOnce();
   server.onPost('/warehouses').reply(201, { id: 'warehouse-1' });
   await submitForm();
-  await press('Tekrar dene');
+  await pressControl('Tekrar dene');
   await screen.findByText('route: Home');
 
   const keys = server.history.post.map(
@@ -47,10 +47,10 @@ test('a field error of the server appears beside its field', async () => {
 test('a valid attempt removes the message of an invalid one', async () => {
   server.onPost('/warehouses').reply(() => new Promise(() => {}));
   renderScreen(WarehouseFormScreen);
-  await press('Kaydet');
+  await pressControl('Kaydet');
   await screen.findByText('İşaretli alanları kontrol edin');
   await userEvent.paste(screen.getByLabelText('Depo adı'), 'Boyahane');
-  await press('Kaydet');
+  await pressControl('Kaydet');
 
   expect(screen.queryByText('İşaretli alanları kontrol edin')).toBeNull();
 });
@@ -66,7 +66,7 @@ test('a save without a network is refused before any request', async () => {
 test('a form stays open while its save is pending', async () => {
   server.onPost('/warehouses').reply(() => new Promise(() => {}));
   await submitForm();
-  await press('Geri');
+  await pressControl('Geri');
 
   expect(screen.queryByText(/route: Home|Değişiklikler/)).toBeNull();
 });
@@ -104,7 +104,7 @@ describe('a form that is entered again', () => {
   test('is not sent by a second tap after that warning', async () => {
     await submitAfterTimeout({ isSaved: true, no: null });
     await screen.findByText(EARLIER_SAVE_TITLE);
-    await press('Kaydet');
+    await pressControl('Kaydet');
     await screen.findByText(EARLIER_SAVE_TITLE);
 
     expect(listPostedUrls()).toEqual(['/me/saves/resolve']);
@@ -112,7 +112,7 @@ describe('a form that is entered again', () => {
 
   test('is sent once the user says that it is another record', async () => {
     await submitAfterTimeout({ isSaved: true, no: null });
-    await press('Bu farklı bir kayıt, kaydet');
+    await pressControl('Bu farklı bir kayıt, kaydet');
 
     await expectText('route: Home');
   });

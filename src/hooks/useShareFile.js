@@ -6,7 +6,7 @@ import { describeError } from '../utils/errors';
 import { sanitizeFileName } from '../utils/fileNames';
 import { hideToast, showErrorToast } from '../utils/toast';
 
-/** Returns { share(path, params), isPending }: downloads an API path and opens the share sheet. */
+/** Returns { shareDownload(path, params), isPending }: downloads an API path and opens the share sheet. */
 export function useShareFile() {
   const shareContent = useShareContent();
   const download = useMutation({
@@ -27,12 +27,12 @@ export function useShareFile() {
     },
   });
 
-  function share(path, params) {
+  function shareDownload(path, params) {
     if (!download.isPending) {
       download.mutate({ path, params });
     }
   }
-  return { share, isPending: download.isPending };
+  return { shareDownload, isPending: download.isPending };
 }
 
 /** Returns a function that opens the share sheet for { name, type, blob or base64 }. */

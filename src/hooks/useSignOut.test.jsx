@@ -1,6 +1,6 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { renderScreen, server } from '../../jest/renderScreen';
-import { press } from '../../jest/userActions';
+import { pressControl } from '../../jest/userActions';
 import { Button } from '../components/Button';
 import { useConnectionStore } from '../store/connectionStore';
 import { useSessionStore } from '../store/sessionStore';
@@ -15,7 +15,7 @@ function SignOutButton() {
 async function signOutOffline() {
   server.onDelete('/auth/session').networkError();
   const { services } = renderScreen(SignOutButton);
-  await press('Çıkış yap');
+  await pressControl('Çıkış yap');
   await waitFor(() =>
     expect(useConnectionStore.getState().isServerReachable).toBe(false),
   );
@@ -23,7 +23,7 @@ async function signOutOffline() {
   return services.tokenStorage;
 }
 
-function reconnect() {
+function restoreConnection() {
   return act(async () =>
     useConnectionStore.setState({ isServerReachable: true }),
   );
@@ -39,7 +39,7 @@ test("reconnecting revokes the signed-out session, not the next user's", async (
   await signOutOffline();
   await act(async () => useSessionStore.setState({ token: 'next-token' }));
   server.onDelete('/auth/session').reply(204);
-  await reconnect();
+  await restoreConnection();
 
   expect(
     server.history.delete.map(({ headers }) => headers.Authorization),
@@ -55,7 +55,7 @@ test.each([
   async (status, body, expected) => {
     const tokenStorage = await signOutOffline();
     server.onDelete('/auth/session').reply(status, body);
-    await reconnect();
+    await restoreConnection();
 
     expect(await tokenStorage.getTokensToRevoke()).toEqual(expected);
   },

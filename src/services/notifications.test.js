@@ -17,12 +17,12 @@ beforeEach(() => {
   notifications = adapter.notifications;
 });
 
-async function display(message = MESSAGE) {
+async function displayMessage(message = MESSAGE) {
   await notifications.display(message);
   return notifee.displayNotification.mock.lastCall[0];
 }
 
-function emit(subscribe, typeName, notification) {
+function emitEvent(subscribe, typeName, notification) {
   const type = require('@notifee/react-native').EventType[typeName];
   return subscribe.mock.lastCall[0]({ type, detail: { notification } });
 }
@@ -48,7 +48,7 @@ test("a notification passes Notifee's own validation on Android", async () => {
   const validate =
     require('@notifee/react-native/dist/validators/validateNotification').default;
 
-  expect(validate(await display()).android).toMatchObject({
+  expect(validate(await displayMessage()).android).toMatchObject({
     channelId: 'default',
     pressAction: { id: 'default' },
   });
@@ -56,7 +56,7 @@ test("a notification passes Notifee's own validation on Android", async () => {
 
 test('Android shows markup in a name as text', async () => {
   require('react-native').Platform.OS = 'android';
-  const { body } = await display({ ...MESSAGE, body: 'Sac <b> & boru' });
+  const { body } = await displayMessage({ ...MESSAGE, body: 'Sac <b> & boru' });
 
   expect(body).toBe('Sac &lt;b> &amp; boru');
 });
@@ -65,7 +65,7 @@ test.each(['onForegroundEvent', 'onBackgroundEvent'])(
   'a press from %s reaches the handler',
   async source => {
     const handler = await subscribeHandler();
-    await emit(notifee[source], 'PRESS', await display());
+    await emitEvent(notifee[source], 'PRESS', await displayMessage());
 
     expect(handler.mock.calls).toEqual([[DATA]]);
   },
@@ -73,22 +73,22 @@ test.each(['onForegroundEvent', 'onBackgroundEvent'])(
 
 test('dismissing a notification opens nothing', async () => {
   const handler = await subscribeHandler();
-  emit(notifee.onForegroundEvent, 'DISMISSED', await display());
+  emitEvent(notifee.onForegroundEvent, 'DISMISSED', await displayMessage());
 
   expect(handler).not.toHaveBeenCalled();
 });
 
 test('the notification that started the app is opened', async () => {
-  const notification = await display();
+  const notification = await displayMessage();
   notifee.getInitialNotification.mockResolvedValue({ notification });
 
   expect((await subscribeHandler()).mock.calls).toEqual([[DATA]]);
 });
 
 test('a press reported as both event and initial notification opens once', async () => {
-  const notification = await display();
+  const notification = await displayMessage();
   notifee.getInitialNotification.mockResolvedValue({ notification });
-  await emit(notifee.onBackgroundEvent, 'PRESS', notification);
+  await emitEvent(notifee.onBackgroundEvent, 'PRESS', notification);
 
   expect((await subscribeHandler()).mock.calls).toEqual([[DATA]]);
 });

@@ -5,7 +5,7 @@ export const UNZOOMED = { scale: 1, x: 0, y: 0 };
 
 /** Scales by factor, keeping the content under point (measured from the top left of frame) in place. */
 export function zoomAt(zoom, factor, point, frame) {
-  const scale = clamp(zoom.scale * factor, 1, MAX_SCALE);
+  const scale = clampValue(zoom.scale * factor, 1, MAX_SCALE);
   const growth = scale / zoom.scale - 1;
   const offset = {
     x: (zoom.x + frame.width / 2 - point.x) * growth,
@@ -20,11 +20,11 @@ export function panBy({ scale, x, y }, offset, frame) {
   const maxY = (frame.height * (scale - 1)) / 2;
   return {
     scale,
-    x: clamp(x + offset.x, 0 - maxX, maxX),
-    y: clamp(y + offset.y, 0 - maxY, maxY),
+    x: clampValue(x + offset.x, 0 - maxX, maxX),
+    y: clampValue(y + offset.y, 0 - maxY, maxY),
   };
 }
 
-function clamp(value, min, max) {
+function clampValue(value, min, max) {
   return Math.max(min, Math.min(value, max));
 }

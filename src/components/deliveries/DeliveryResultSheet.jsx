@@ -11,7 +11,7 @@ import { listCreditEffects, listStockEffects } from './deliveryEffects';
 /** The result of the last delivery of order. Goods that arrived can be labelled from it. */
 export function DeliveryResultSheet({ order, onClose }) {
   const { t } = useTranslation();
-  const { share, isPending } = useShareFile();
+  const { shareDownload, isPending } = useShareFile();
   const delivery = order.deliveries[order.deliveries.length - 1];
   const isInbound = delivery.parentType !== 'sub_out';
   const productIds = new Set(delivery.lines.map(line => line.productId));
@@ -32,7 +32,9 @@ export function DeliveryResultSheet({ order, onClose }) {
             label={t('common.printLabel')}
             isLoading={isPending}
             onPress={() =>
-              share('/documents/product-labels', { productId: [...productIds] })
+              shareDownload('/documents/product-labels', {
+                productId: [...productIds],
+              })
             }
           />
         )

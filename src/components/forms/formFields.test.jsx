@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
-import { expectText, press } from '../../../jest/userActions';
+import { expectText, pressControl } from '../../../jest/userActions';
 import { validateForm } from '../../utils/forms';
 import { Button } from '../Button';
 import { WarehouseField } from '../pickers/WarehouseField';
@@ -55,8 +55,8 @@ function renderForm(lines) {
 test('an ambiguous quantity takes the reading that the user taps', async () => {
   const onSubmit = renderForm([{ product: SHEET, qty: null }]);
   await userEvent.type(screen.getByLabelText('Miktar'), '1.250');
-  await press('1,25');
-  await press('Kaydet');
+  await pressControl('1,25');
+  await pressControl('Kaydet');
 
   expect(onSubmit.mock.calls[0][0].lines[0].qty).toBe('1.25');
 });
@@ -64,7 +64,7 @@ test('an ambiguous quantity takes the reading that the user taps', async () => {
 test('a quantity with four decimals is refused, not rounded', async () => {
   renderForm([{ product: SHEET, qty: null }]);
   await userEvent.type(screen.getByLabelText('Miktar'), '0,1234');
-  await press('Kaydet');
+  await pressControl('Kaydet');
 
   await expectText(/en fazla 3 basamak/);
 });
@@ -72,9 +72,9 @@ test('a quantity with four decimals is refused, not rounded', async () => {
 test('a picked product becomes a line', async () => {
   server.onGet('/lookups/products').reply(200, buildPage([SHEET]));
   const onSubmit = renderForm([]);
-  await press('Ürün ekle');
-  await press(/Sac/);
-  await press('Kaydet');
+  await pressControl('Ürün ekle');
+  await pressControl(/Sac/);
+  await pressControl('Kaydet');
 
   expect(onSubmit.mock.calls[0][0].lines).toEqual([
     { product: SHEET, qty: '1' },
@@ -83,16 +83,16 @@ test('a picked product becomes a line', async () => {
 
 test('a form without lines asks for a product', async () => {
   renderForm([]);
-  await press('Kaydet');
+  await pressControl('Kaydet');
 
   await expectText('En az bir ürün ekleyin');
 });
 
 test('the warehouse dropdown sets the chosen id', async () => {
   const onSubmit = renderForm([{ product: SHEET, qty: '1' }]);
-  await press('Depo: Ana Depo');
-  await press('Boyahane');
-  await press('Kaydet');
+  await pressControl('Depo: Ana Depo');
+  await pressControl('Boyahane');
+  await pressControl('Kaydet');
 
   expect(onSubmit.mock.calls[0][0].warehouseId).toBe('warehouse-2');
 });

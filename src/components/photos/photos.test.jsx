@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { FAKE_PHOTO } from '../../../jest/fakeServices';
 import { renderScreen, server } from '../../../jest/renderScreen';
-import { expectText, press } from '../../../jest/userActions';
+import { expectText, pressControl } from '../../../jest/userActions';
 import { getPhotoKeys } from '../../utils/photos';
 import { Button } from '../Button';
 import { PhotoField } from './PhotoField';
@@ -42,13 +42,13 @@ describe('PhotoField', () => {
     const uploads = deferUploads();
     const { onSubmit, services } = renderForm();
     services.photos.choosePhotos.mockResolvedValue([FAKE_PHOTO, FAKE_PHOTO]);
-    await press('Galeriden seç');
+    await pressControl('Galeriden seç');
     await waitFor(() => expect(uploads).toHaveLength(2));
     await act(async () => {
       uploads[1]('key-2');
       uploads[0]('key-1');
     });
-    await press('Kaydet');
+    await pressControl('Kaydet');
 
     expect(onSubmit).toHaveBeenCalledWith(['key-1', 'key-2']);
   });
@@ -56,8 +56,8 @@ describe('PhotoField', () => {
   test('the form is not submitted during an upload', async () => {
     deferUploads();
     const { onSubmit } = renderForm();
-    await press('Kamera ile çek');
-    await press('Kaydet');
+    await pressControl('Kamera ile çek');
+    await pressControl('Kaydet');
 
     await expectText(/bitince tekrar deneyin/);
     expect(onSubmit).not.toHaveBeenCalled();
@@ -67,9 +67,9 @@ describe('PhotoField', () => {
     server.onPost('/media').networkErrorOnce();
     server.onPost('/media').reply(201, { key: 'key-1' });
     const { onSubmit } = renderForm();
-    await press('Kamera ile çek');
-    await press('Yeniden gönder: fotoğraf 1');
-    await press('Kaydet');
+    await pressControl('Kamera ile çek');
+    await pressControl('Yeniden gönder: fotoğraf 1');
+    await pressControl('Kaydet');
 
     expect(onSubmit).toHaveBeenCalledWith(['key-1']);
   });
@@ -77,9 +77,9 @@ describe('PhotoField', () => {
   test('a refused file blocks the form with its error', async () => {
     server.onPost('/media').reply(422, { code: 'invalid_image' });
     const { onSubmit } = renderForm();
-    await press('Galeriden seç');
+    await pressControl('Galeriden seç');
     await screen.findByText(/fotoğraf olarak okunamadı/);
-    await press('Kaydet');
+    await pressControl('Kaydet');
 
     expect(onSubmit).not.toHaveBeenCalled();
   });
@@ -87,10 +87,10 @@ describe('PhotoField', () => {
   test('a photo removed during its upload stays removed', async () => {
     const uploads = deferUploads();
     const { onSubmit } = renderForm();
-    await press('Kamera ile çek');
-    await press('Kaldır: fotoğraf 1');
+    await pressControl('Kamera ile çek');
+    await pressControl('Kaldır: fotoğraf 1');
     await act(async () => uploads[0]('key-1'));
-    await press('Kaydet');
+    await pressControl('Kaydet');
 
     expect(onSubmit).toHaveBeenCalledWith([]);
   });
@@ -99,7 +99,7 @@ describe('PhotoField', () => {
     deferUploads();
     const { services } = renderForm();
     services.photos.choosePhotos.mockResolvedValue(Array(12).fill(FAKE_PHOTO));
-    await press('Galeriden seç');
+    await pressControl('Galeriden seç');
 
     await expectText('Fotoğraflar · 10 / 10');
     expect(screen.queryByRole('button', { name: 'Galeriden seç' })).toBeNull();
@@ -108,7 +108,7 @@ describe('PhotoField', () => {
   test('a denied camera permission shows the settings hint', async () => {
     const { services } = renderForm();
     services.photos.takePhoto.mockRejectedValue({ code: 'camera_denied' });
-    await press('Kamera ile çek');
+    await pressControl('Kamera ile çek');
 
     await expectText(/ayarlarından açın/);
   });
@@ -132,15 +132,15 @@ describe('PhotoGallery', () => {
 
   test('the viewer steps to the next photo', async () => {
     renderGallery();
-    await press('Fotoğraf 1');
-    await press('Sonraki fotoğraf');
+    await pressControl('Fotoğraf 1');
+    await pressControl('Sonraki fotoğraf');
 
     expect(screen.getByText('Dönüş')).toBeOnTheScreen();
   });
 
   test('the viewer shows an error for a photo that fails to load', async () => {
     renderGallery();
-    await press('Fotoğraf 1');
+    await pressControl('Fotoğraf 1');
 
     await expectText('Fotoğraf yüklenemedi');
   });

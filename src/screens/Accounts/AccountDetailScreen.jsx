@@ -68,7 +68,10 @@ export function AccountDetailScreen({ navigation, route }) {
                 label={t('accounts.statement')}
                 isLoading={statement.isPending}
                 onPress={() =>
-                  statement.share(`/documents/accounts/${id}/statement`, range)
+                  statement.shareDownload(
+                    `/documents/accounts/${id}/statement`,
+                    range,
+                  )
                 }
               />
               <Button

@@ -24,7 +24,7 @@ const ENTRY_ICONS = {
 export function AccountMenu({ account, range }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { share } = useShareFile();
+  const { shareDownload } = useShareFile();
   const entryTypes = Object.keys(ENTRY_ICONS).filter(
     type => type !== 'opening_balance' || !account.hasOpeningBalance,
   );
@@ -67,7 +67,7 @@ export function AccountMenu({ account, range }) {
             label: t('accounts.exportLedger'),
             icon: FileSpreadsheet,
             onPress: () =>
-              share(`/exports/accounts/${account.id}/ledger`, range),
+              shareDownload(`/exports/accounts/${account.id}/ledger`, range),
           },
         ]}
       />

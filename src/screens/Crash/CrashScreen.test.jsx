@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { App } from '../../../App';
 import { createFakeServices } from '../../../jest/fakeServices';
-import { press } from '../../../jest/userActions';
+import { pressControl } from '../../../jest/userActions';
 import { SessionRoot } from '../../navigation/SessionRoot';
 
 jest.mock('../../navigation/SessionRoot', () => ({ SessionRoot: jest.fn() }));
@@ -28,7 +28,7 @@ test('an error during rendering is reported', () => {
 test('the app restarts from the crash screen', async () => {
   renderFailingApp();
   SessionRoot.mockImplementation(() => null);
-  await press('Ana sayfaya dön');
+  await pressControl('Ana sayfaya dön');
 
   expect(screen.queryByText('Bu ekran açılamadı')).toBeNull();
 });

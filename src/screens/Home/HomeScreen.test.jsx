@@ -1,6 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
-import { expectText, press } from '../../../jest/userActions';
+import { expectText, pressControl } from '../../../jest/userActions';
 import { usePushNotifications } from '../../hooks/usePushNotifications';
 import { getToday } from '../../utils/dates';
 import { NotificationsScreen } from '../Notifications/NotificationsScreen';
@@ -32,7 +32,7 @@ describe('Home', () => {
   test('a count opens its list', async () => {
     replyWithHome();
     renderScreen(HomeScreen, { otherRoutes: ['Production'] });
-    await press('Onay bekleyen: 4');
+    await pressControl('Onay bekleyen: 4');
 
     await expectText('route: Production');
   });
@@ -50,7 +50,7 @@ describe('Home', () => {
     server.onGet('/home').networkError();
     renderScreen(HomeScreen, { otherRoutes: ['Stock'] });
     await screen.findByText('Özet yüklenemedi');
-    await press('Stok');
+    await pressControl('Stok');
 
     await expectText('route: Stock');
   });
@@ -69,7 +69,7 @@ describe('Home', () => {
       ],
     });
     renderScreen(HomeScreen, { otherRoutes: ['PurchaseDetail'] });
-    await press(/SA-1 bugün bekleniyor/);
+    await pressControl(/SA-1 bugün bekleniyor/);
 
     await expectText('route: PurchaseDetail');
   });
@@ -87,7 +87,7 @@ describe('Home', () => {
     };
     replyWithHome({ openCards: [card] });
     renderScreen(HomeScreen, { otherRoutes: ['OperationCard'] });
-    await press(/Büküm/);
+    await pressControl(/Büküm/);
 
     await expectText('route: OperationCard');
   });
@@ -111,8 +111,8 @@ describe('Home', () => {
       setupSteps: { products: false, stock: false, recipe: false, team: true },
     });
     renderScreen(HomeScreen, { otherRoutes: ['Import'] });
-    await press('Ürünlerinizi ekleyin');
-    await press(/Excel'den aktar/);
+    await pressControl('Ürünlerinizi ekleyin');
+    await pressControl(/Excel'den aktar/);
 
     await expectText('route: Import');
   });
@@ -160,7 +160,7 @@ describe('the inbox', () => {
   });
 
   test('marks all notifications read', async () => {
-    await press('Tümünü okundu say');
+    await pressControl('Tümünü okundu say');
 
     expect(listPostedUrls()).toEqual(['/notifications/read-all']);
   });

@@ -80,7 +80,7 @@ function ImportButtons({ kind, flow }) {
           icon={Download}
           label={t('imports.template')}
           isLoading={template.isPending}
-          onPress={() => template.share(`/imports/${kind}/template`)}
+          onPress={() => template.shareDownload(`/imports/${kind}/template`)}
         />
         <Button
           fill

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
-import { expectText, press } from '../../../jest/userActions';
+import { expectText, pressControl } from '../../../jest/userActions';
 import { ImportScreen } from './ImportScreen';
 
 const FILE = { uri: 'file:///stok.csv', name: 'stok.csv', size: 100 };
@@ -31,7 +31,7 @@ async function pickFile(file = FILE) {
   const options = { params: { kind: 'products' }, otherRoutes: ['Stock'] };
   const { services } = renderScreen(ImportScreen, options);
   services.files.pickFile.mockResolvedValue(file);
-  await press('Dosya seç');
+  await pressControl('Dosya seç');
 }
 
 function getLastFormValue(name) {
@@ -75,8 +75,8 @@ test('mapping a field to another column unmaps the first', async () => {
   server.onPost('/imports/products').reply(200, REPORT);
   await pickFile();
 
-  await press('No: Alınmayacak');
-  await press('Ürün kodu', 'radio');
+  await pressControl('No: Alınmayacak');
+  await pressControl('Ürün kodu', 'radio');
 
   expect(getLastFormValue('mapping')).toBe(',,code,name');
 });
@@ -87,7 +87,7 @@ test('an ambiguous number asks for the decimal separator', async () => {
   server.onPost('/imports/products').reply(200, report);
   await pickFile();
 
-  await press('Ondalık virgül: 1.234,5', 'radio');
+  await pressControl('Ondalık virgül: 1.234,5', 'radio');
 
   expect(getLastFormValue('decimalSeparator')).toBe('comma');
 });
@@ -98,9 +98,9 @@ test('the import is saved with the chosen warehouse', async () => {
   server.onPost('/imports/products').reply(200, REPORT);
   await pickFile();
 
-  await press('Boyahane', 'radio');
+  await pressControl('Boyahane', 'radio');
   await screen.findByText('Açılış stoku · Ana Depo');
-  await press('İçe aktar');
+  await pressControl('İçe aktar');
 
   await expectText('Ürünler aktarıldı');
   expect(getLastFormValue('warehouseId')).toBe('warehouse-2');
@@ -118,7 +118,7 @@ test('a failed upload is retried without picking the file again', async () => {
   server.onPost('/imports/products').reply(200, REPORT);
   await pickFile();
 
-  await press('Tekrar dene');
+  await pressControl('Tekrar dene');
 
   await expectText('Sütunlar');
 });

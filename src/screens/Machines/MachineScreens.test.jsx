@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
 import { getSentBody } from '../../../jest/sentRequests';
-import { enterText, expectText, press } from '../../../jest/userActions';
+import { enterText, expectText, pressControl } from '../../../jest/userActions';
 import { addDaysToDate, formatDate, getToday } from '../../utils/dates';
 import { FactoryTwinScreen } from './FactoryTwinScreen';
 import { FaultReportScreen } from './FaultReportScreen';
@@ -91,7 +91,7 @@ test('the twin names the quantity that awaits approval', async () => {
 
 test('a tile of the twin opens its machine', async () => {
   renderTwin(MACHINE);
-  await press(/Abkant Pres/);
+  await pressControl(/Abkant Pres/);
 
   await expectText('route: MachineDetail');
 });
@@ -127,7 +127,7 @@ test('an operator can only report a fault on a machine', async () => {
 
 test('the machine form does not send an unchanged status', async () => {
   renderMachineForm({ ...MACHINE, status: 'running' });
-  await press('Kaydet');
+  await pressControl('Kaydet');
   await screen.findByText('route: Home');
 
   expect(await getSentBody('patch')).not.toHaveProperty('status');
@@ -135,7 +135,7 @@ test('the machine form does not send an unchanged status', async () => {
 
 test('the machine form warns before it resolves a fault', async () => {
   renderMachineForm(FAULTED_MACHINE);
-  await press('Hazır', 'radio');
+  await pressControl('Hazır', 'radio');
 
   expect(
     screen.getByText('Açık arızalar giderildi olarak kapatılır.'),
@@ -145,8 +145,8 @@ test('the machine form warns before it resolves a fault', async () => {
 test('a suggestion becomes the description of a fault', async () => {
   server.onPost('/maintenance-records').reply(201, FAULT);
   renderScreen(FaultReportScreen, { params: { machine: MACHINE } });
-  await press('Yağ kaçağı', 'radio');
-  await press('Bildirimi gönder');
+  await pressControl('Yağ kaçağı', 'radio');
+  await pressControl('Bildirimi gönder');
   await screen.findByText('Arıza bildirildi');
 
   expect(await getSentBody()).toEqual({
@@ -166,7 +166,7 @@ test('an operator cannot resolve a fault', async () => {
 
 test('completing repeated maintenance shows the next date first', async () => {
   renderRecord(PLANNED);
-  await press('Tamamla');
+  await pressControl('Tamamla');
 
   expect(
     screen.getByText(formatDate(addDaysToDate(getToday(), 30))),
@@ -175,10 +175,10 @@ test('completing repeated maintenance shows the next date first', async () => {
 
 test('cancelling maintenance sends its reason', async () => {
   renderRecord(PLANNED);
-  await press('Diğer işlemler');
-  await press('Bakımı iptal et');
+  await pressControl('Diğer işlemler');
+  await pressControl('Bakımı iptal et');
   await enterText('Neden', 'Satıldı');
-  await press('İptal et');
+  await pressControl('İptal et');
   await screen.findByText('Bakım iptal edildi');
 
   expect(await getSentBody()).toEqual({ reason: 'Satıldı' });
@@ -189,7 +189,7 @@ test('the repeat interval is sent as a number', async () => {
   server.onGet(`/maintenance-records/${PLANNED.id}`).reply(200, PLANNED);
   renderScreen(MaintenanceFormScreen, { params: { id: PLANNED.id } });
   await enterText('Tekrar aralığı', '45');
-  await press('Kaydet');
+  await pressControl('Kaydet');
   await screen.findByText('route: Home');
 
   expect((await getSentBody('patch')).repeatDays).toBe(45);

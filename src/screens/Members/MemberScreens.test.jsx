@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
 import { getSentBody } from '../../../jest/sentRequests';
-import { enterText, expectText, press } from '../../../jest/userActions';
+import { enterText, expectText, pressControl } from '../../../jest/userActions';
 import { useSessionStore } from '../../store/sessionStore';
 import { CodeEntryScreen } from '../Auth/CodeEntryScreen';
 import { OnboardingScreen } from '../Auth/OnboardingScreen';
@@ -33,8 +33,8 @@ const INVITE = {
 describe('the invite form', () => {
   async function sendInvite(choiceName, choiceRole) {
     await enterText('E-posta', OPERATOR.email);
-    await press(choiceName, choiceRole);
-    await press('Daveti gönder');
+    await pressControl(choiceName, choiceRole);
+    await pressControl('Daveti gönder');
   }
 
   beforeEach(() => {
@@ -55,7 +55,7 @@ describe('the invite form', () => {
 
   test('requires a module', async () => {
     await enterText('E-posta', OPERATOR.email);
-    await press('Daveti gönder');
+    await pressControl('Daveti gönder');
 
     await expectText('Bir görev ya da en az bir bölüm seçin');
   });
@@ -74,9 +74,9 @@ describe('the members screen', () => {
 
   test('revokes an invite after a confirmation', async () => {
     server.onPost('/invites/invite-1/revoke').reply(200, INVITE);
-    await press(/Davetler/, 'tab');
-    await press('Daveti geri al');
-    await press('Daveti geri al');
+    await pressControl(/Davetler/, 'tab');
+    await pressControl('Daveti geri al');
+    await pressControl('Daveti geri al');
 
     await expectText('Davet geri alındı');
   });
@@ -90,8 +90,8 @@ describe('the member form', () => {
 
   async function saveChoice(name, role) {
     server.onPatch('/members/member-2').reply(200, OPERATOR);
-    await press(name, role);
-    await press('Kaydet');
+    await pressControl(name, role);
+    await pressControl('Kaydet');
     await screen.findByText('route: Home');
     return getSentBody('patch');
   }
@@ -118,8 +118,8 @@ describe('the member form', () => {
   test('deactivates the member after a confirmation', async () => {
     renderForm();
     server.onPatch('/members/member-2').reply(200, OPERATOR);
-    await press('Pasife al');
-    await press('Pasife al');
+    await pressControl('Pasife al');
+    await pressControl('Pasife al');
     await screen.findByText('route: Home');
 
     expect(await getSentBody('patch')).toEqual({ active: false });
@@ -131,7 +131,7 @@ describe('the member form', () => {
       code: 'last_admin',
       details: { companyName: 'Örnek Metal' },
     });
-    await press('Kaydet');
+    await pressControl('Kaydet');
 
     await expectText(/^Firma yöneticisiz kalamaz: Örnek Metal/);
   });
@@ -147,9 +147,9 @@ describe('the profile', () => {
   test('renames the member', async () => {
     server.onPatch('/me').reply(200, OPERATOR);
     renderScreen(ProfileScreen);
-    await press('Adınızı düzenleyin');
+    await pressControl('Adınızı düzenleyin');
     await enterText('Adınız soyadınız', 'Örnek Müdür');
-    await press('Kaydet');
+    await pressControl('Kaydet');
     await screen.findByText('Kaydedildi');
 
     expect(await getSentBody('patch')).toEqual({ name: 'Örnek Müdür' });
@@ -157,8 +157,8 @@ describe('the profile', () => {
 
   test('deletes nothing until the warning is confirmed', async () => {
     renderScreen(ProfileScreen);
-    await press('Hesabımı sil');
-    await press('Hesabımı sil');
+    await pressControl('Hesabımı sil');
+    await pressControl('Hesabımı sil');
 
     await expectText('Silmek için önce onaylayın');
     expect(server.history.delete).toEqual([]);
@@ -168,8 +168,8 @@ describe('the profile', () => {
 test('company settings send the negative stock switch', async () => {
   server.onPatch('/company').reply(200, {});
   renderScreen(CompanySettingsScreen);
-  await press('Eksi stoka izin ver', 'switch');
-  await press('Kaydet');
+  await pressControl('Eksi stoka izin ver', 'switch');
+  await pressControl('Kaydet');
   await screen.findByText('route: Home');
 
   expect((await getSentBody('patch')).allowNegativeStock).toBe(true);
@@ -180,7 +180,7 @@ test('a new company becomes the current one', async () => {
   renderScreen(CompanyFormScreen);
   server.onGet('/me').reply(200, useSessionStore.getState().profile);
   await enterText('Firma adı', 'Örnek Plastik');
-  await press('Firmayı oluştur');
+  await pressControl('Firmayı oluştur');
 
   await waitFor(() =>
     expect(useSessionStore.getState().companyId).toBe('company-2'),
@@ -190,7 +190,7 @@ test('a new company becomes the current one', async () => {
 test('joining with a revoked invite shows an error', async () => {
   server.onPost().reply(409, { code: 'invite_not_pending' });
   renderScreen(JoinScreen, { params: { invite: INVITE } });
-  await press('Katıl');
+  await pressControl('Katıl');
 
   await expectText('Bu davet artık geçerli değil');
 });
@@ -198,7 +198,7 @@ test('joining with a revoked invite shows an error', async () => {
 test('company setup turns into Join when the check finds an invite', async () => {
   server.onGet('/me').reply(200, { members: [], invites: [INVITE] });
   renderScreen(OnboardingScreen);
-  await press('Davetimi kontrol et');
+  await pressControl('Davetimi kontrol et');
 
   await expectText('Örnek Plastik');
 });
@@ -206,7 +206,7 @@ test('company setup turns into Join when the check finds an invite', async () =>
 test('sign-in refuses a malformed address', async () => {
   renderScreen(SignInScreen);
   await enterText('E-posta', 'usta');
-  await press('Kod gönder');
+  await pressControl('Kod gönder');
 
   await expectText('Geçerli bir e-posta adresi girin');
 });

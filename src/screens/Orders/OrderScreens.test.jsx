@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
 import { buildOrder } from '../../../jest/fixtures/sales';
 import { getSentBody } from '../../../jest/sentRequests';
-import { expectText, press } from '../../../jest/userActions';
+import { expectText, pressControl } from '../../../jest/userActions';
 import { addDaysToDate, getToday } from '../../utils/dates';
 import { OrderDetailScreen } from './OrderDetailScreen';
 import { OrderFormScreen } from './OrderFormScreen';
@@ -27,7 +27,7 @@ describe('list', () => {
   test('requests the status of the selected tab', async () => {
     server.onGet('/orders').reply(200, buildPage([]));
     renderScreen(OrderListScreen);
-    await press('Tamamlanan', 'tab');
+    await pressControl('Tamamlanan', 'tab');
 
     await screen.findByText('Tamamlanan sipariş yok');
     expect(server.history.get.at(-1).params.status).toBe('completed');
@@ -39,7 +39,7 @@ describe('detail', () => {
     await renderOrder(OrderDetailScreen, buildOrder(), {
       otherRoutes: ['WorkOrderForm'],
     });
-    await press('İş emri aç · 4 adet');
+    await pressControl('İş emri aç · 4 adet');
 
     await expectText('route: WorkOrderForm');
   });
@@ -61,7 +61,7 @@ describe('detail', () => {
 
   test('does not offer to cancel a partly shipped order', async () => {
     await renderOrder(OrderDetailScreen, buildOrder());
-    await press('Diğer işlemler');
+    await pressControl('Diğer işlemler');
 
     expect(screen.getByText('Eksik kapat')).toBeOnTheScreen();
     expect(screen.queryByText('Siparişi iptal et')).toBeNull();
@@ -74,10 +74,10 @@ describe('detail', () => {
     const path = `/orders/order-1/${action}`;
     server.onPost(path, { reason: 'Vazgeçildi' }).reply(200, buildOrder());
     await renderOrder(OrderDetailScreen, buildOrder({ status: 'open' }));
-    await press('Diğer işlemler');
-    await press(menuLabel);
+    await pressControl('Diğer işlemler');
+    await pressControl(menuLabel);
     fireEvent.changeText(screen.getByLabelText('Neden'), 'Vazgeçildi');
-    await press(confirmLabel);
+    await pressControl(confirmLabel);
 
     expect(
       await screen.findByText(/^Sipariş (eksik kapatıldı|iptal edildi)$/),
@@ -88,7 +88,7 @@ describe('detail', () => {
 describe('form', () => {
   test('requires a line', async () => {
     renderScreen(OrderFormScreen);
-    await press('Kaydet');
+    await pressControl('Kaydet');
 
     await expectText('En az bir ürün ekleyin');
   });
@@ -113,7 +113,7 @@ describe('form', () => {
   test('refuses a quantity below what was shipped', async () => {
     await renderOrder(OrderFormScreen, buildOrder());
     fireEvent.changeText(screen.getByLabelText('Miktar'), '119');
-    await press('Kaydet');
+    await pressControl('Kaydet');
 
     await expectText('Sevk edilenden az olamaz');
   });
@@ -122,7 +122,7 @@ describe('form', () => {
     const order = buildOrder({}, { qty: '1234.5' });
     server.onPatch('/orders/order-1').reply(200, order);
     await renderOrder(OrderFormScreen, order);
-    await press('Kaydet');
+    await pressControl('Kaydet');
 
     expect((await getSentBody('patch')).lines).toEqual([
       {

@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
 import { getSentBody } from '../../../jest/sentRequests';
-import { expectText, press } from '../../../jest/userActions';
+import { expectText, pressControl } from '../../../jest/userActions';
 import { PersonFormScreen } from './PersonFormScreen';
 import { PersonnelScreen } from './PersonnelScreen';
 import { ShiftAssignScreen } from './ShiftAssignScreen';
@@ -57,8 +57,8 @@ test('the plan asks for a template before it shows the grid', async () => {
 
 test('a shift is removed from its day', async () => {
   renderPlan([SHIFT]);
-  await press(/Pazartesi: Gece/);
-  await press('Kaldır: Gece');
+  await pressControl(/Pazartesi: Gece/);
+  await pressControl('Kaldır: Gece');
 
   await waitFor(() =>
     expect(server.history.delete[0].url).toBe('/shift-assignments/shift-1'),
@@ -67,9 +67,9 @@ test('a shift is removed from its day', async () => {
 
 test('clearing a week from a row names only that person', async () => {
   renderPlan([SHIFT]);
-  await press(/4 sa/);
-  await press('Haftayı temizle');
-  await press('Temizle');
+  await pressControl(/4 sa/);
+  await pressControl('Haftayı temizle');
+  await pressControl('Temizle');
   await screen.findByText('Hafta temizlendi');
 
   expect(server.history.delete[0].params).toEqual({
@@ -81,7 +81,7 @@ test('clearing a week from a row names only that person', async () => {
 test('an empty week offers to copy the previous one', async () => {
   renderPlan([]);
   await screen.findByText('0 sa');
-  await press('Kopyala');
+  await pressControl('Kopyala');
 
   expect(
     screen.getByText(formatWeek(addWeeks(WEEK_START, -1))),
@@ -93,7 +93,7 @@ test('a copy lists the shifts that it skipped', async () => {
     .onPost('/shift-plan/copy')
     .reply(200, { createdIds: ['shift-2'], conflicts: [CONFLICT] });
   renderPlan([SHIFT]);
-  await press('Kopyala');
+  await pressControl('Kopyala');
   await userEvent.press(screen.getAllByText('Kopyala').pop());
 
   await expectText('Çakışıyor');
@@ -102,7 +102,7 @@ test('a copy lists the shifts that it skipped', async () => {
 test('assigning needs a person', async () => {
   renderAssignForm([]);
   await screen.findByText(PERSON.name);
-  await press('Vardiya ata');
+  await pressControl('Vardiya ata');
 
   await expectText('En az bir kişi seçin');
 });
@@ -117,8 +117,8 @@ test('after an overlap the other shifts can be assigned', async () => {
     );
   renderAssignForm([PERSON.id]);
   await screen.findByText(PERSON.name);
-  await press('5 vardiya ata');
-  await press('Diğerlerini ata');
+  await pressControl('5 vardiya ata');
+  await pressControl('Diğerlerini ata');
 
   await expectText('4 vardiya atandı');
 });
@@ -132,8 +132,8 @@ test('the template form says that a night shift ends the next day', async () => 
 test('deactivating a person sends no other field', async () => {
   server.onPatch('/persons/person-1').reply(200, PERSON);
   renderScreen(PersonFormScreen, { params: { person: PERSON } });
-  await press('Aktif', 'switch');
-  await press('Kaydet');
+  await pressControl('Aktif', 'switch');
+  await pressControl('Kaydet');
   await screen.findByText('route: Home');
 
   expect(await getSentBody('patch')).toEqual({ active: false });

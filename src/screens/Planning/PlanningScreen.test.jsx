@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
-import { expectText, press } from '../../../jest/userActions';
+import { expectText, pressControl } from '../../../jest/userActions';
 import { PlanningScreen } from './PlanningScreen';
 
 const BUYER = { isAdmin: false, canApprove: false, modules: ['purchasing'] };
@@ -45,7 +45,7 @@ test('purchases from one supplier form one suggestion at the last prices', async
 
 test('a shortage opens the documents that cause it', async () => {
   renderPlanning([buildRequirement('DKP Sac')]);
-  await press(/DKP Sac/);
+  await pressControl(/DKP Sac/);
 
   await expectText('IE-2027-0031');
 });

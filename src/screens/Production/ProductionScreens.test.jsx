@@ -7,7 +7,7 @@ import {
 } from '../../../jest/fixtures/production';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
 import { getSentBody } from '../../../jest/sentRequests';
-import { enterText, expectText, press } from '../../../jest/userActions';
+import { enterText, expectText, pressControl } from '../../../jest/userActions';
 import { OperationCardScreen } from './OperationCardScreen';
 import { ProductionEntriesScreen } from './ProductionEntriesScreen';
 import { ProductionEntryScreen } from './ProductionEntryScreen';
@@ -42,7 +42,7 @@ describe('approvals', () => {
   test('an empty list leads to the operation cards', async () => {
     server.onGet('/production-entries').reply(200, buildPage([]));
     renderScreen(ProductionEntriesScreen, { otherRoutes: ['Production'] });
-    await press('Operasyon kartlarını aç');
+    await pressControl('Operasyon kartlarını aç');
 
     await expectText('route: Production');
   });
@@ -82,11 +82,11 @@ describe('approvals', () => {
       .reply(200, { effects: [] });
     server.onPost('/production-entries/approve').reply(200, { effects: [] });
     renderApprovals(buildEntry(), buildEntry({ id: 'entry-2', goodQty: '9' }));
-    await press('Toplu onay');
-    await press(/9 adet sağlam/, 'checkbox');
-    await press('Onayla (1)');
+    await pressControl('Toplu onay');
+    await pressControl(/9 adet sağlam/, 'checkbox');
+    await pressControl('Onayla (1)');
     await screen.findByText('Stok değişmez.');
-    await press('Onayla');
+    await pressControl('Onayla');
 
     await expectText('1 kayıt stoka işlendi');
     expect(await getSentBody()).toEqual({ entryIds: ['entry-2'] });
@@ -108,10 +108,10 @@ describe('operation card', () => {
   test('an entry carries the default operator and the scrap reason', async () => {
     server.onPost('/production-entries').reply(201, buildEntry());
     renderCard();
-    await press('+5');
+    await pressControl('+5');
     await enterText('Fire (adet)', '1');
-    await press('Ölçü hatası', 'radio');
-    await press('Onaya gönder');
+    await pressControl('Ölçü hatası', 'radio');
+    await pressControl('Onaya gönder');
 
     await expectText('Onaya gönderildi');
     expect(await getSentBody()).toEqual({
@@ -125,7 +125,7 @@ describe('operation card', () => {
 
   test('an empty entry is not sent', async () => {
     renderCard();
-    await press('Onaya gönder');
+    await pressControl('Onaya gönder');
 
     await expectText('Sağlam veya fire miktarı girin');
     expect(server.history.post).toEqual([]);
@@ -133,7 +133,7 @@ describe('operation card', () => {
 
   test('the remaining quantity excludes pending entries', async () => {
     renderCard({ goodQty: '3', pendingQty: '4' });
-    await press('Kalanın tümü');
+    await pressControl('Kalanın tümü');
 
     expect(screen.getByLabelText('Sağlam (adet)')).toHaveDisplayValue('3');
   });
@@ -184,8 +184,8 @@ describe('entry', () => {
       .onPost('/production-entries/entry-1/withdraw')
       .reply(200, buildEntry({ status: 'withdrawn' }));
     renderEntry({ memberId: 'member-1' }, { member: OPERATOR });
-    await press('Geri çek');
-    await press('Geri çek');
+    await pressControl('Geri çek');
+    await pressControl('Geri çek');
 
     await expectText('Kayıt geri çekildi');
   });
@@ -195,9 +195,9 @@ describe('entry', () => {
       .onPost('/production-entries/entry-1/withdraw')
       .reply(200, buildEntry({ status: 'withdrawn' }));
     renderEntry({ memberId: 'member-1' });
-    await press('Diğer işlemler');
-    await press('Geri çek');
-    await press('Geri çek');
+    await pressControl('Diğer işlemler');
+    await pressControl('Geri çek');
+    await pressControl('Geri çek');
 
     await expectText('Kayıt geri çekildi');
   });
@@ -207,9 +207,9 @@ describe('entry', () => {
       .onPost('/production-entries/entry-1/reverse')
       .reply(200, buildEntry({ status: 'reversed' }));
     renderEntry({ status: 'approved' });
-    await press('Ters kayıt yap');
+    await pressControl('Ters kayıt yap');
     await enterText('Neden', 'Yanlış kart');
-    await press('Ters kayıt yap');
+    await pressControl('Ters kayıt yap');
 
     await expectText('Ters kayıt yapıldı');
     expect(await getSentBody()).toEqual({ reason: 'Yanlış kart' });
@@ -237,7 +237,7 @@ describe('work order', () => {
 
   test('an approved entry removes cancellation from the menu', async () => {
     renderDetail({ hasApprovedEntries: true });
-    await press('Diğer işlemler');
+    await pressControl('Diğer işlemler');
 
     await expectText('Eksik kapat');
     expect(screen.queryByText('İptal et')).toBeNull();
@@ -245,9 +245,9 @@ describe('work order', () => {
 
   test('closing short needs a reason', async () => {
     renderDetail();
-    await press('Diğer işlemler');
-    await press(/Eksik kapat/);
-    await press('Eksik kapat');
+    await pressControl('Diğer işlemler');
+    await pressControl(/Eksik kapat/);
+    await pressControl('Eksik kapat');
 
     await expectText('Bu alanı doldurun');
     expect(server.history.post).toEqual([]);
@@ -266,7 +266,7 @@ describe('work order', () => {
       otherRoutes: ['WorkOrderDetail'],
     });
     await screen.findByText('Mamul Deposu');
-    await press('İş emri aç');
+    await pressControl('İş emri aç');
 
     await expectText('route: WorkOrderDetail');
     expect(await getSentBody()).toMatchObject({

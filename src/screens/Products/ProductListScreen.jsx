@@ -84,7 +84,7 @@ export function ProductListScreen({ navigation }) {
 function ListActions({ filters, hasLabels }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { share } = useShareFile();
+  const { shareDownload } = useShareFile();
   return (
     <>
       <ExportButton path="/exports/products" params={filters} />
@@ -104,7 +104,7 @@ function ListActions({ filters, hasLabels }) {
             label: t('common.printLabels'),
             description: t('products.printLabelsHint'),
             icon: Printer,
-            onPress: () => share('/documents/product-labels'),
+            onPress: () => shareDownload('/documents/product-labels'),
           },
         ]}
       />

@@ -23,7 +23,7 @@ export function ProductQrSheet({ product, onClose }) {
 /** The product's QR code, to share as an image or print as a label. */
 export function ProductQrCard({ product }) {
   const { t } = useTranslation();
-  const { share, isPending } = useShareFile();
+  const { shareDownload, isPending } = useShareFile();
   const [isSharing, setIsSharing] = useState(false);
   return (
     <Card>
@@ -42,7 +42,9 @@ export function ProductQrCard({ product }) {
             label={t('common.printLabel')}
             isLoading={isPending}
             onPress={() =>
-              share('/documents/product-labels', { productId: product.id })
+              shareDownload('/documents/product-labels', {
+                productId: product.id,
+              })
             }
           />
         </Column>

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
 import { getSentBody } from '../../../jest/sentRequests';
-import { enterText, expectText, press } from '../../../jest/userActions';
+import { enterText, expectText, pressControl } from '../../../jest/userActions';
 import { ProductDetailScreen } from './ProductDetailScreen';
 import { ProductFormScreen } from './ProductFormScreen';
 import { ProductListScreen } from './ProductListScreen';
@@ -51,7 +51,7 @@ function renderRecipe() {
 
 /** Saves the form, and returns the body of its request with method. */
 async function saveForm(method) {
-  await press('Kaydet');
+  await pressControl('Kaydet');
   await screen.findByText('route: Home');
   return getSentBody(method);
 }
@@ -61,7 +61,7 @@ test('a new product opens its detail, which has its QR code', async () => {
   renderScreen(ProductFormScreen, { otherRoutes: ['ProductDetail'] });
   await enterText('Ürün kodu', SHEET.code);
   await enterText('Ürün adı', SHEET.name);
-  await press('Kaydet');
+  await pressControl('Kaydet');
 
   await expectText('route: ProductDetail');
 });
@@ -70,7 +70,7 @@ test('a company without products is offered no labels', async () => {
   server.onGet('/products').reply(200, buildPage([]));
   renderScreen(ProductListScreen);
   await screen.findByText('Henüz ürün yok');
-  await press('Diğer işlemler');
+  await pressControl('Diğer işlemler');
   await screen.findByText("Ürünleri Excel'den aktar");
 
   expect(screen.queryByText('QR etiketlerini yazdır')).toBeNull();
@@ -85,7 +85,7 @@ test('the inactive filter lists inactive products', async () => {
     ]);
   renderScreen(ProductListScreen);
 
-  await press('Pasif', 'radio');
+  await pressControl('Pasif', 'radio');
 
   await expectText('DKP Sac');
 });
@@ -109,9 +109,9 @@ test.each([
 test('an ambiguous price is not sent until a reading is chosen', async () => {
   renderForm(SHEET);
   await enterText('Satış fiyatı', '1.250');
-  await press('Kaydet');
+  await pressControl('Kaydet');
 
-  await press('1250');
+  await pressControl('1250');
 
   expect((await saveForm('patch')).salesPrice).toBe('1250');
 });
@@ -154,7 +154,7 @@ test('a component quantity takes six decimals', async () => {
 test('a component follows its step when the order changes', async () => {
   renderRecipe();
 
-  await press('Aşağı taşı: 1. operasyon');
+  await pressControl('Aşağı taşı: 1. operasyon');
 
   const { lines, steps } = await saveForm('put');
   expect(steps[lines[0].stepSeq - 1].name).toBe('Kesim');

@@ -62,7 +62,7 @@ export function CompanySettingsScreen({ navigation }) {
               icon={FileSpreadsheet}
               label={t('profile.exportAll')}
               isLoading={companyExport.isPending}
-              onPress={() => companyExport.share('/exports/company')}
+              onPress={() => companyExport.shareDownload('/exports/company')}
             />
           </Card>
         </Section>

@@ -3,7 +3,7 @@ import { readCode } from '../../../jest/fakeServices';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
 import { getSentBody } from '../../../jest/sentRequests';
 import { DELIVERY, PURCHASE } from '../../../jest/fixtures/supplyOrders';
-import { enterText, expectText, press } from '../../../jest/userActions';
+import { enterText, expectText, pressControl } from '../../../jest/userActions';
 import { getToday } from '../../utils/dates';
 import { PurchaseDetailScreen } from './PurchaseDetailScreen';
 import { PurchaseFormScreen } from './PurchaseFormScreen';
@@ -32,7 +32,7 @@ describe('list', () => {
 
   test('a tab requests its own statuses', async () => {
     renderScreen(PurchaseListScreen);
-    await press('Teslim alınan', 'tab');
+    await pressControl('Teslim alınan', 'tab');
 
     await waitFor(() =>
       expect(server.history.get[1].params.status).toEqual(['received']),
@@ -58,8 +58,8 @@ describe('form', () => {
       .onGet('/lookups/last-purchase-price')
       .reply(200, { unitPrice: '28.45' });
     renderScreen(PurchaseFormScreen);
-    await press('Ürün ekle');
-    await press(/DKP Sac/);
+    await pressControl('Ürün ekle');
+    await pressControl(/DKP Sac/);
 
     expect(await screen.findByDisplayValue('28,45')).toBeOnTheScreen();
   });
@@ -68,7 +68,7 @@ describe('form', () => {
     server.onPatch(PATH).reply(200, PURCHASE);
     renderPurchase(PurchaseFormScreen);
     await enterText('Miktar', '1.234,5');
-    await press('Kaydet');
+    await pressControl('Kaydet');
 
     expect((await getSentBody('patch')).lines).toEqual([
       { id: 'line-1', productId: 'sheet', qty: '1234.5', unitPrice: '10.00' },
@@ -78,7 +78,7 @@ describe('form', () => {
   test('a line cannot go below what was received', async () => {
     renderPurchase(PurchaseFormScreen);
     await enterText('Miktar', '39');
-    await press('Kaydet');
+    await pressControl('Kaydet');
 
     await expectText('Teslim alınan miktardan az olamaz');
   });
@@ -87,14 +87,14 @@ describe('form', () => {
 describe('receipt', () => {
   test('the credit with VAT shows before posting', async () => {
     renderPurchase(PurchaseReceiveScreen);
-    await press('Kalanın tümünü al');
+    await pressControl('Kalanın tümünü al');
 
     await expectText('₺720,00');
   });
 
   test('nothing is sent without a quantity', async () => {
     renderPurchase(PurchaseReceiveScreen);
-    await press('Teslim al');
+    await pressControl('Teslim al');
 
     await expectText('En az bir kalem için miktar girin');
     expect(server.history.post).toEqual([]);
@@ -103,8 +103,8 @@ describe('receipt', () => {
   test('an accepted raise is sent with the receipt', async () => {
     renderPurchase(PurchaseReceiveScreen);
     await enterText(QTY_FIELD, '63,5');
-    await press('Siparişi artır: 103,5 kg');
-    await press('Teslim al');
+    await pressControl('Siparişi artır: 103,5 kg');
+    await pressControl('Teslim al');
 
     expect((await getSentBody()).lines).toEqual([
       { lineId: 'line-1', qty: '63.5', orderedQty: '103.5' },
@@ -114,9 +114,9 @@ describe('receipt', () => {
   test('an accepted raise is discarded when the quantity is corrected', async () => {
     renderPurchase(PurchaseReceiveScreen);
     await enterText(QTY_FIELD, '635');
-    await press('Siparişi artır: 675 kg');
+    await pressControl('Siparişi artır: 675 kg');
     await enterText(QTY_FIELD, '53,5');
-    await press('Teslim al');
+    await pressControl('Teslim al');
 
     expect((await getSentBody()).lines).toEqual([
       { lineId: 'line-1', qty: '53.5' },
@@ -126,7 +126,7 @@ describe('receipt', () => {
   test('a scanned product that was not ordered is refused', async () => {
     server.onGet('/scan').reply(200, { refType: 'product', refId: 'bolt' });
     renderPurchase(PurchaseReceiveScreen);
-    await press('QR okut');
+    await pressControl('QR okut');
     await readCode('HM-002');
 
     await expectText(/bekleyen kalemleri arasında yok/);
@@ -142,7 +142,7 @@ describe('receipt', () => {
 describe('detail', () => {
   test('a partial reversal shows its debit before posting', async () => {
     renderPurchase(PurchaseDetailScreen);
-    await press('Ters kayıt: MK-2027-0001');
+    await pressControl('Ters kayıt: MK-2027-0001');
     await enterText('DKP Sac (kg)', '15');
 
     await expectText('−₺180,00');
@@ -150,9 +150,9 @@ describe('detail', () => {
 
   test('a reversal cannot exceed the delivery', async () => {
     renderPurchase(PurchaseDetailScreen);
-    await press('Ters kayıt: MK-2027-0001');
+    await pressControl('Ters kayıt: MK-2027-0001');
     await enterText('DKP Sac (kg)', '41');
-    await press('Geri al');
+    await pressControl('Geri al');
 
     await expectText('En fazla 40 kg geri alınabilir');
   });
@@ -163,9 +163,9 @@ describe('detail', () => {
       .onPost('/deliveries/delivery-1/photos', { photoKeys: ['photo-1'] })
       .reply(200, DELIVERY);
     renderPurchase(PurchaseDetailScreen);
-    await press('Fotoğraf ekle: MK-2027-0001');
-    await press('Kamera ile çek');
-    await press('Kaydet');
+    await pressControl('Fotoğraf ekle: MK-2027-0001');
+    await pressControl('Kamera ile çek');
+    await pressControl('Kaydet');
 
     await expectText('Fotoğraflar eklendi');
   });
@@ -175,10 +175,10 @@ describe('detail', () => {
     ['open', 'İptal et', 'cancel'],
   ])('status %s offers "%s", with a reason', async (status, label, action) => {
     renderPurchase(PurchaseDetailScreen, { status });
-    await press('Diğer işlemler');
-    await press(label);
+    await pressControl('Diğer işlemler');
+    await pressControl(label);
     await enterText('Neden', 'Gelmeyecek');
-    await press(label);
+    await pressControl(label);
 
     expect(await getSentBody()).toEqual({ reason: 'Gelmeyecek' });
     expect(server.history.post[0].url).toBe(`${PATH}/${action}`);

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
-import { expectText, press } from '../../../jest/userActions';
+import { expectText, pressControl } from '../../../jest/userActions';
 import { buildChartBuckets } from './chartBuckets';
 import { RankedTable } from './RankedTable';
 import { ReportRecordsScreen } from './ReportRecordsScreen';
@@ -32,8 +32,8 @@ test('production shows one unit at a time', async () => {
     buildOutput('pcs', '1284'),
   ]);
   await screen.findByText('1.284 adet');
-  await press('Birim: adet');
-  await press('Birim: m', 'radio');
+  await pressControl('Birim: adet');
+  await pressControl('Birim: m', 'radio');
 
   await expectText('320 m');
 });

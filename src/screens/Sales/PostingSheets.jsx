@@ -23,7 +23,7 @@ export function PostingSheet({ warehouseName, ...props }) {
 /** The outcome of a posted or reversing receipt. */
 export function ReceiptResultSheet({ receipt, onClose }) {
   const { t } = useTranslation();
-  const { share, isPending } = useShareFile();
+  const { shareDownload, isPending } = useShareFile();
   return (
     <ResultSheet
       icon={ReceiptText}
@@ -37,7 +37,9 @@ export function ReceiptResultSheet({ receipt, onClose }) {
           icon={Printer}
           label={t('common.print')}
           isLoading={isPending}
-          onPress={() => share(`/documents/sales-receipts/${receipt.id}`)}
+          onPress={() =>
+            shareDownload(`/documents/sales-receipts/${receipt.id}`)
+          }
         />
       }
       onClose={onClose}

@@ -2,7 +2,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
 import { buildOrder, buildReceipt } from '../../../jest/fixtures/sales';
 import { getSentBody } from '../../../jest/sentRequests';
-import { expectText, press } from '../../../jest/userActions';
+import { expectText, pressControl } from '../../../jest/userActions';
 import { DraftEditScreen } from './DraftEditScreen';
 import { NewReceiptScreen, ShipmentScreen } from './NewReceiptScreen';
 import { ReceiptDetailScreen } from './ReceiptDetailScreen';
@@ -44,10 +44,10 @@ test('a product without a sales price needs a typed price', async () => {
   };
   server.onGet('/lookups/products').reply(200, buildPage([product]));
   renderScreen(NewReceiptScreen);
-  await press('Ürün ekle');
+  await pressControl('Ürün ekle');
   await userEvent.press(await screen.findByText('Pano Kabini'));
   fireEvent.changeText(await screen.findByLabelText('Miktar'), '1');
-  await press('Kesinleştir');
+  await pressControl('Kesinleştir');
 
   await expectText('Bu alanı doldurun');
 });
@@ -69,7 +69,7 @@ describe('shipment', () => {
   });
 
   test('shows the effect before anything is sent', async () => {
-    await press('Kesinleştir');
+    await pressControl('Kesinleştir');
 
     await expectText('−80 adet');
     expect(screen.getByText('+₺60.000,00')).toBeOnTheScreen();
@@ -78,8 +78,8 @@ describe('shipment', () => {
 
   test('posts the remainder at the order price from the latest warehouse', async () => {
     server.onPost('/sales-receipts').reply(201, buildReceipt());
-    await press('Kesinleştir');
-    await press('Kesinleştir');
+    await pressControl('Kesinleştir');
+    await pressControl('Kesinleştir');
 
     await screen.findByText('Satış fişi kesinleşti');
     expect(await getSentBody()).toMatchObject({
@@ -91,7 +91,7 @@ describe('shipment', () => {
 
   test('saves a draft without posting it', async () => {
     server.onPost('/sales-receipts').reply(201, DRAFT);
-    await press('Taslak kaydet');
+    await pressControl('Taslak kaydet');
 
     await screen.findByText('route: SalesReceiptDetail');
     expect((await getSentBody()).postNow).toBe(false);
@@ -99,7 +99,7 @@ describe('shipment', () => {
 
   test('refuses more than the remainder', async () => {
     fireEvent.changeText(screen.getByLabelText('Miktar'), '81');
-    await press('Kesinleştir');
+    await pressControl('Kesinleştir');
 
     await expectText('Siparişte kalandan fazla olamaz');
   });
@@ -109,8 +109,8 @@ describe('draft', () => {
   test('shows the result of its posting', async () => {
     server.onPost('/sales-receipts/receipt-1/post').reply(200, buildReceipt());
     await renderReceipt(ReceiptDetailScreen, DRAFT);
-    await press('Kesinleştir');
-    await press('Kesinleştir');
+    await pressControl('Kesinleştir');
+    await pressControl('Kesinleştir');
 
     await expectText('SF-2027-0001 · Mamul Deposu');
   });
@@ -118,8 +118,8 @@ describe('draft', () => {
   test('is deleted after a confirmation', async () => {
     server.onDelete('/sales-receipts/receipt-1').reply(204);
     await renderReceipt(ReceiptDetailScreen, DRAFT);
-    await press('Taslağı sil');
-    await press('Sil');
+    await pressControl('Taslağı sil');
+    await pressControl('Sil');
 
     await expectText('Taslak silindi');
   });
@@ -128,7 +128,7 @@ describe('draft', () => {
     server.onPatch('/sales-receipts/receipt-1').reply(200, DRAFT);
     await renderReceipt(DraftEditScreen, DRAFT);
     fireEvent.changeText(screen.getByLabelText('Miktar'), '2,5');
-    await press('Kaydet');
+    await pressControl('Kaydet');
 
     expect((await getSentBody('patch')).lines[0].qty).toBe('2.5');
   });
@@ -159,8 +159,8 @@ describe('reversal', () => {
 
   test('needs a quantity', async () => {
     await renderReceipt(ReceiptReversalScreen, buildReceipt());
-    await press('Sıfırla');
-    await press('Ters kayıt yap');
+    await pressControl('Sıfırla');
+    await pressControl('Ters kayıt yap');
 
     await expectText('En az bir kalem için miktar girin');
   });
@@ -173,8 +173,8 @@ describe('reversal', () => {
     await renderReceipt(ReceiptReversalScreen, buildReceipt());
     fireEvent.changeText(screen.getByLabelText('Pano Kabini'), '1');
     fireEvent.changeText(screen.getByLabelText('Neden'), 'Hasarlı');
-    await press('Ters kayıt yap');
-    await press('Kesinleştir');
+    await pressControl('Ters kayıt yap');
+    await pressControl('Kesinleştir');
 
     await screen.findByText('Ters kayıt kesinleşti');
     expect(await getSentBody()).toEqual({

@@ -1,6 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { createFakeServices, readCode } from '../../../jest/fakeServices';
 import { renderScreen, server } from '../../../jest/renderScreen';
+import { pressControl } from '../../../jest/userActions';
 import { ScanScreen } from './ScanScreen';
 
 const PRODUCT_ID = '00000000-0000-4000-8000-000000000001';
@@ -43,10 +44,6 @@ async function openProductAndReturn() {
 
 function advanceClock(milliseconds) {
   jest.spyOn(Date, 'now').mockReturnValue(Date.now() + milliseconds);
-}
-
-function press(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 afterEach(() => Date.now.mockRestore?.());
@@ -135,7 +132,7 @@ test('a failed lookup can be retried', async () => {
   renderScan();
   await readCode('HM-001');
   await screen.findByText('Sunucuya ulaşılamıyor');
-  await press('Tekrar dene');
+  await pressControl('Tekrar dene');
 
   expect(await screen.findByText('route: ProductDetail')).toBeOnTheScreen();
 });
@@ -149,7 +146,7 @@ test('several codes in one frame show the ambiguity hint', () => {
 
 test('the torch button lights the torch', async () => {
   renderScan();
-  await press('Feneri aç');
+  await pressControl('Feneri aç');
 
   expect(getCamera().props.isTorchOn).toBe(true);
 });
@@ -162,7 +159,7 @@ test.each([
   renderScan({ cameraStatus });
   expect(screen.getByText(title)).toBeOnTheScreen();
   await userEvent.paste(screen.getByLabelText('Kod veya belge no'), 'HM-001 ');
-  await press('Bul');
+  await pressControl('Bul');
 
   expect(await screen.findByText('route: ProductDetail')).toBeOnTheScreen();
   expect(server.history.get[0].params.value).toBe('HM-001');

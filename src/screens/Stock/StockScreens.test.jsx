@@ -10,7 +10,7 @@ import {
   SHEET,
 } from '../../../jest/fixtures/stock';
 import { getSentBody } from '../../../jest/sentRequests';
-import { enterText, expectText, press } from '../../../jest/userActions';
+import { enterText, expectText, pressControl } from '../../../jest/userActions';
 import { prefetchStock } from '../../hooks/useStock';
 import { useConnectionStore } from '../../store/connectionStore';
 import { AdjustmentScreen } from './AdjustmentScreen';
@@ -64,8 +64,8 @@ describe('Stock', () => {
     server.onGet('/stock/movements').reply(200, buildPage([]));
     renderScreen(StockScreen, { params: { tab: 'movements' } });
 
-    await press('Tüm türler');
-    await press('Üretim sarfı', 'radio');
+    await pressControl('Tüm türler');
+    await pressControl('Üretim sarfı', 'radio');
 
     await expectText('Sonuç bulunamadı');
     expect(server.history.get.at(-1).params.type).toBe('consumption_out');
@@ -102,12 +102,12 @@ describe('postings', () => {
     server.onPost('/stock/movements').reply(201, DOCUMENT);
     renderScreen(AdjustmentScreen, FORM_OPTIONS);
 
-    await press('Hasar', 'radio');
-    await press('Giriş', 'radio');
+    await pressControl('Hasar', 'radio');
+    await pressControl('Giriş', 'radio');
     await enterText('Birim maliyet', '20');
-    await press('Çıkış', 'radio');
+    await pressControl('Çıkış', 'radio');
     await enterText('Miktar: DKP Sac', '6,5');
-    await press('Stoku düzelt');
+    await pressControl('Stoku düzelt');
 
     await expectText('Stok düzeltildi');
     expect((await getSentBody()).lines).toEqual([
@@ -119,9 +119,9 @@ describe('postings', () => {
     serveStock();
     renderScreen(AdjustmentScreen, FORM_OPTIONS);
 
-    await press('Hasar', 'radio');
+    await pressControl('Hasar', 'radio');
     await enterText('Miktar: DKP Sac', '6,5');
-    await press('Stoku düzelt');
+    await pressControl('Stoku düzelt');
 
     await expectText('Bir seçim yapın');
     expect(server.history.post).toEqual([]);
@@ -132,7 +132,7 @@ describe('postings', () => {
     const member = { isAdmin: false, modules: ['stock'] };
     renderScreen(AdjustmentScreen, { ...FORM_OPTIONS, member });
 
-    await press('Giriş', 'radio');
+    await pressControl('Giriş', 'radio');
 
     expect(screen.queryByLabelText('Birim maliyet')).toBeNull();
   });
@@ -141,7 +141,7 @@ describe('postings', () => {
     server.onGet('/stock/documents/document-1').reply(200, DOCUMENT);
     renderScreen(StockDocumentScreen, { params: { id: 'document-1' } });
 
-    await press('Ters kayıt yap');
+    await pressControl('Ters kayıt yap');
 
     await expectText('+6,5 kg');
   });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
 import { getSentBody } from '../../../jest/sentRequests';
 import { DELIVERY, SUBCONTRACT } from '../../../jest/fixtures/supplyOrders';
-import { enterText, expectText, press } from '../../../jest/userActions';
+import { enterText, expectText, pressControl } from '../../../jest/userActions';
 import { addDaysToDate, getToday } from '../../utils/dates';
 import { SubcontractDetailScreen } from './SubcontractDetailScreen';
 import { SubcontractFormScreen } from './SubcontractFormScreen';
@@ -25,8 +25,8 @@ async function renderFormAfter(lastOrder) {
   server.onGet('/lookups/products').reply(200, buildPage([product]));
   server.onGet('/subcontracts').reply(200, buildPage([lastOrder]));
   renderScreen(SubcontractFormScreen, { otherRoutes: ['SubcontractDetail'] });
-  await press('Giden ürün');
-  await press(/DKP Sac/);
+  await pressControl('Giden ürün');
+  await pressControl(/DKP Sac/);
   await screen.findByDisplayValue('35');
 }
 
@@ -42,7 +42,7 @@ test('a new order repeats the last one of the sent product', async () => {
   await renderFormAfter(SUBCONTRACT);
   await enterText('Giden miktar', '80');
   await enterText('Beklenen miktar', '40');
-  await press('Kaydet');
+  await pressControl('Kaydet');
 
   expect(await getSentBody()).toMatchObject({
     accountId: 'account-1',
@@ -82,7 +82,7 @@ test('a refused dispatch names the shortfall', async () => {
     details: { shortfalls: [shortfall] },
   });
   renderSubcontract(SubcontractSendScreen, { status: 'draft', isSent: false });
-  await press('Gönder');
+  await pressControl('Gönder');
 
   expect(
     await screen.findAllByText(/gereken 100 kg, mevcut 70 kg/),
@@ -91,7 +91,7 @@ test('a refused dispatch names the shortfall', async () => {
 
 test('a return shows its fee with VAT before posting', async () => {
   renderSubcontract(SubcontractReceiveScreen);
-  await press('Kalanın tümünü al');
+  await pressControl('Kalanın tümünü al');
 
   await expectText('₺840,00');
 });
@@ -123,7 +123,7 @@ describe('reversing a dispatch', () => {
 
   test('starts from what is still at the subcontractor', async () => {
     renderSubcontract(SubcontractDetailScreen, { deliveries });
-    await press(/^Ters kayıt/);
+    await pressControl(/^Ters kayıt/);
 
     expect(await screen.findByLabelText('DKP Sac (kg)')).toHaveDisplayValue(
       '40',
@@ -144,8 +144,8 @@ describe('reversing a dispatch', () => {
 
 test('closing shows what is not returned unprocessed as loss', async () => {
   renderSubcontract(SubcontractDetailScreen);
-  await press('Diğer işlemler');
-  await press(/Eksik kapat/);
+  await pressControl('Diğer işlemler');
+  await pressControl(/Eksik kapat/);
   await enterText('İşlenmeden dönen', '25');
 
   await expectText('15 kg');

@@ -1,5 +1,5 @@
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
-import { expectText, press } from '../../../jest/userActions';
+import { expectText, pressControl } from '../../../jest/userActions';
 import { WarehouseFormScreen } from './WarehouseFormScreen';
 import { WarehouseListScreen } from './WarehouseListScreen';
 
@@ -20,7 +20,7 @@ test('the list shows the no-permission state on 403', async () => {
 
 test('a blank name shows a message and sends nothing', async () => {
   renderScreen(WarehouseFormScreen);
-  await press('Kaydet');
+  await pressControl('Kaydet');
 
   await expectText('Bu alanı doldurun');
   expect(server.history.post).toEqual([]);

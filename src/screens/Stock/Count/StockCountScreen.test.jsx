@@ -8,20 +8,24 @@ import {
   serveStock,
   SHEET,
 } from '../../../../jest/fixtures/stock';
-import { enterText, expectText, press } from '../../../../jest/userActions';
+import {
+  enterText,
+  expectText,
+  pressControl,
+} from '../../../../jest/userActions';
 import { StockCountScreen } from './StockCountScreen';
 
 const DRAFT_KEY = 'draft:member-1:stockCount';
 
 async function enterCount(qty) {
   await enterText('Sayılan miktar', qty);
-  await press('Kaydet');
+  await pressControl('Kaydet');
 }
 
 async function countSheet(qty) {
   serveStock();
   const { services } = renderScreen(StockCountScreen);
-  await press(/DKP Sac/);
+  await pressControl(/DKP Sac/);
   await enterCount(qty);
   return async () => JSON.parse(await services.cacheStorage.getItem(DRAFT_KEY));
 }
@@ -30,7 +34,7 @@ test('a correction keeps the balance of the first entry', async () => {
   const readDraft = await countSheet('9');
   serveStock([{ ...ITEM, warehouses: [{ ...BALANCES[0], qty: '70' }] }]);
 
-  await press(/DKP Sac/);
+  await pressControl(/DKP Sac/);
   await enterCount('90');
 
   expect((await readDraft()).lines).toEqual([
@@ -42,7 +46,7 @@ test('the scanner stays open after a product is counted', async () => {
   serveStock();
   server.onGet('/scan').reply(200, { refType: 'product', product: SHEET });
   renderScreen(StockCountScreen);
-  await press('QR okut');
+  await pressControl('QR okut');
 
   await readCode('tezgah:product:sheet');
   await enterCount('0');
@@ -60,7 +64,7 @@ test('another label does not replace the open entry', async () => {
       .replyOnce(200, { refType: 'product', refId: product.id, product });
   }
   renderScreen(StockCountScreen);
-  await press('QR okut');
+  await pressControl('QR okut');
   await readCode('tezgah:product:sheet');
   await enterText('Sayılan miktar', '90');
 
@@ -79,8 +83,8 @@ test('a changed balance blocks the posting until it is recounted', async () => {
     .onPost('/stock/counts')
     .reply(409, { code: 'balance_changed', details });
 
-  await press('Gözden geçir');
-  await press('Sayımı kesinleştir');
+  await pressControl('Gözden geçir');
+  await pressControl('Sayımı kesinleştir');
 
   await expectText('Yeniden sayın');
   expect(
@@ -92,8 +96,8 @@ test('posting removes the stored draft', async () => {
   const readDraft = await countSheet('93,5');
   server.onPost('/stock/counts').reply(201, { ...DOCUMENT, type: 'count' });
 
-  await press('Gözden geçir');
-  await press('Sayımı kesinleştir');
+  await pressControl('Gözden geçir');
+  await pressControl('Sayımı kesinleştir');
 
   await expectText('Sayım kaydedildi');
   expect(await readDraft()).toBeNull();
