@@ -7,6 +7,7 @@ from tests.support.production import (
     create_work_order,
     produce_output,
     reverse_entry,
+    submit_entry,
 )
 
 
@@ -30,6 +31,19 @@ def test_output_enters_at_the_component_cost_without_scrap(api, priced_sheet):
     produce_output(api, create_work_order(api, product), "5", "1")
 
     assert get_average_cost(api, product) == 44
+
+
+def test_joint_approval_passes_a_components_new_cost_to_its_assembly(api, priced_sheet):
+    component = create_assembly(api, (priced_sheet, "2"))
+    assembly = create_assembly(api, (component, "3"))
+    entries = [
+        submit_entry(api, create_work_order(api, assembly), "1"),
+        submit_entry(api, create_work_order(api, component), "3"),
+    ]
+
+    api.post("/production-entries/approve", {"entryIds": [entry["id"] for entry in entries]})
+
+    assert get_average_cost(api, assembly) == 132
 
 
 def test_scrap_costs_only_the_components_up_to_its_step(api, priced_sheet):
