@@ -21,7 +21,9 @@ _parse_id = lru_cache(maxsize=1024)(UUID)
 
 def register_id_parser(connection: Any, connection_record: Any) -> None:
     """Listens to a pool's connect event, and replaces psycopg2's parser of uuid values."""
-    id_type = extensions.new_type(
-        (UUID_TYPE_OID,), "UUID", lambda text, _: text and _parse_id(text)
-    )
+    id_type = extensions.new_type((UUID_TYPE_OID,), "UUID", _cast_id)
     extensions.register_type(id_type, connection)
+
+
+def _cast_id(text: str | None, cursor: Any) -> UUID | None:
+    return None if text is None else _parse_id(text)
