@@ -1,8 +1,12 @@
 import { notifyManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import '../src/i18n';
 
 configure({ asyncUtilTimeout: 10000 });
+
+// Animations end at once, so a sheet takes touches as soon as it is rendered.
+Object.defineProperty(Platform, 'isDisableAnimations', { value: true });
 
 // Query results arrive outside any test action, so React needs them inside act.
 notifyManager.setNotifyFunction(notify => act(notify));

@@ -18,7 +18,8 @@ import { Overlay } from './Overlay';
 const SLIDE_DISTANCE = 48;
 
 /**
- * A bottom sheet, open while it is mounted.
+ * A bottom sheet, open while it is mounted. It ignores touches while it slides in,
+ * so neither a moving control nor the second tap of a double tap triggers an action.
  *
  * @param props.layout "padded" and "rows" scroll; "list" is full height, for a PagedList.
  * @param props.footer Buttons with fill, fixed under the content.
@@ -33,14 +34,18 @@ export function Sheet({
 }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const transform = useSlideIn();
+  const { isSliding, transform } = useSlideIn();
   const isList = layout === 'list';
   const bottomInset = isList && !footer ? 0 : insets.bottom + spacing.md;
   return (
     <Overlay
       label={title}
       onClose={onClose}
-      style={[styles.overlay, { paddingTop: insets.top + spacing.xl }]}
+      style={[
+        styles.overlay,
+        isSliding && styles.touchesBlocked,
+        { paddingTop: insets.top + spacing.xl },
+      ]}
     >
       <Pressable
         aria-hidden
@@ -82,13 +87,14 @@ export function Sheet({
 
 function useSlideIn() {
   const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
+  const [isSliding, setIsSliding] = useState(true);
   useEffect(() => {
     const options = { toValue: 0, duration: 160, useNativeDriver: true };
     const animation = Animated.timing(translateY, options);
-    animation.start();
+    animation.start(() => setIsSliding(false));
     return () => animation.stop();
   }, [translateY]);
-  return [{ translateY }];
+  return { isSliding, transform: [{ translateY }] };
 }
 
 const styles = StyleSheet.create({
@@ -97,6 +103,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.scrim,
   },
+  touchesBlocked: { pointerEvents: 'box-only' },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radii.sheet,
