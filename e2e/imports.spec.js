@@ -5,7 +5,7 @@ import { buildCsvFile } from './support/imports';
 
 test.beforeEach(async ({ page, api }) => {
   await openApp(page, api);
-  await tapControl(page, /^Ürünler/);
+  await tapControl(page, 'Ürünler');
   await tapControl(page, 'Diğer işlemler');
   await tapControl(page, "Ürünleri Excel'den aktar");
 });

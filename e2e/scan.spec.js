@@ -20,7 +20,7 @@ test("acceptance 9: a product's shared QR image opens its detail", async ({
 }) => {
   await createProduct(api);
   await openApp(page, api);
-  await tapControl(page, /^Ürünler/);
+  await tapControl(page, 'Ürünler');
   await tapControl(page, /DKP Sac/);
   await tapControl(page, 'QR kodu paylaş');
   const image = await takeDownload(page, () =>

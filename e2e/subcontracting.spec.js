@@ -16,7 +16,7 @@ test('returns of 30 and 20 close an order that expects 50', async ({
 }) => {
   const order = await createSubcontract(api);
   await openApp(page, api);
-  await tapControl(page, /^Fason/);
+  await tapControl(page, 'Fason');
   await tapControl(page, /Örnek Toz Boya/);
   await tapControl(page, 'Fasona gönder');
   await tapControl(page, 'Gönder');

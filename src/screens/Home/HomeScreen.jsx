@@ -6,6 +6,8 @@ import { Footer } from '../../components/Footer';
 import { Notice } from '../../components/Notice';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { ScrollContent } from '../../components/ScrollContent';
+import { Skeleton } from '../../components/Skeleton';
+import { useAccess } from '../../hooks/useAccess';
 import { useHome } from '../../hooks/useHome';
 import { usePressedNotification } from '../../hooks/usePushNotifications';
 import { colors } from '../../theme';
@@ -17,10 +19,13 @@ import { OpenCards } from './OpenCards';
 import { SetupChecklist } from './SetupChecklist';
 import { ShiftCrews } from './ShiftCrews';
 
-/** The tiles and the scanner need no response, so they work while Home loads or fails. */
+/** The tiles and the scanner need no response, so they also work when Home fails to load. */
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
-  const { data: home, error, refetch } = useHome();
+  const { data: home, error, isPending, refetch } = useHome();
+  const { isAdmin } = useAccess();
+  // An admin's checklist stands above the tiles, and would move them under a finger.
+  const isLayoutPending = isAdmin && isPending;
   usePressedNotification();
   return (
     <View style={styles.screen}>
@@ -35,7 +40,11 @@ export function HomeScreen({ navigation }) {
           />
         )}
         {home?.setupSteps && <SetupChecklist steps={home.setupSteps} />}
-        <ModuleGrid />
+        {isLayoutPending ? (
+          <Skeleton style={styles.skeleton} />
+        ) : (
+          <ModuleGrid />
+        )}
         {home && <DueDocuments groups={home.dueGroups} />}
         {home?.openCards && <OpenCards cards={home.openCards} />}
         {home?.shiftCrews && <ShiftCrews crews={home.shiftCrews} />}
@@ -55,4 +64,5 @@ export function HomeScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
+  skeleton: { padding: 0 },
 });

@@ -55,6 +55,23 @@ describe('Home', () => {
     await expectText('route: Stock');
   });
 
+  test("an admin's tiles wait for the checklist that would move them", async () => {
+    server.onGet('/home').reply(() => new Promise(() => {}));
+    renderScreen(HomeScreen);
+    await screen.findByRole('progressbar');
+
+    expect(screen.queryByRole('button', { name: 'Stok' })).toBeNull();
+  });
+
+  test("another member's tiles work while Home loads", async () => {
+    server.onGet('/home').reply(() => new Promise(() => {}));
+    const member = { isAdmin: false, modules: ['stock'] };
+    renderScreen(HomeScreen, { member, otherRoutes: ['Stock'] });
+    await pressControl('Stok');
+
+    await expectText('route: Stock');
+  });
+
   test('a delivery due today opens its purchase', async () => {
     const document = {
       id: 'purchase-1',

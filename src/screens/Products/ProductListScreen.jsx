@@ -90,6 +90,13 @@ function ListActions({ filters, hasLabels }) {
       <ExportButton path="/exports/products" params={filters} />
       <HeaderMenu
         actions={[
+          // First, so that the other rows of the open menu stay put when the list loads.
+          hasLabels && {
+            label: t('common.printLabels'),
+            description: t('products.printLabelsHint'),
+            icon: Printer,
+            onPress: () => shareDownload('/documents/product-labels'),
+          },
           {
             label: t('products.import'),
             icon: FileUp,
@@ -99,12 +106,6 @@ function ListActions({ filters, hasLabels }) {
             label: t('products.importRecipes'),
             icon: ListTree,
             onPress: () => navigation.navigate('Import', { kind: 'recipes' }),
-          },
-          hasLabels && {
-            label: t('common.printLabels'),
-            description: t('products.printLabelsHint'),
-            icon: Printer,
-            onPress: () => shareDownload('/documents/product-labels'),
           },
         ]}
       />
