@@ -48,6 +48,13 @@ test('home of a new company', async ({ page, api }) => {
   await captureScreen(page, 'home-offline');
 });
 
+test('home before its response', async ({ page, api }) => {
+  await page.route('**/api/home', () => {});
+  await openApp(page, api);
+  await page.getByRole('progressbar').waitFor();
+  await captureScreen(page, 'home-loading', { isLoading: true });
+});
+
 test('home without a response', async ({ page, api }) => {
   await page.route('**/api/home', route =>
     route.fulfill({ status: 500, json: { code: 'internal_error' } }),

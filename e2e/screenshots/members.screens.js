@@ -30,6 +30,9 @@ test('invites', async ({ page, api }) => {
   await api.patch(`/members/${member.memberId}`, { active: false });
   await openApp(page, api);
   await captureRoute(page, 'members-list-long', 'Members');
+  await tapControl(page, /Örnek Yönetici/);
+  await captureScreen(page, 'members-last-admin');
+  await tapControl(page, 'Geri');
   await tapControl(page, 'Davet et');
   await getField(page, 'E-posta').fill('depo.sorumlusu@example.com');
   await tapControl(page, 'Depo Sorumlusu', 'radio');

@@ -47,6 +47,8 @@ test('products', async ({ page }) => {
     getParams('YM-001'),
   );
   await captureFurtherDown(page, 'products-recipe-steps', 'Operasyon ekle');
+  await tapControl(page, 'Bileşen ekle');
+  await captureScreen(page, 'products-recipe-picker');
 });
 
 test('products of a new company', async ({ page, api }) => {

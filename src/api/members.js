@@ -7,7 +7,7 @@ export function listMembers(params) {
   return client.get('/members', { params });
 }
 
-/** @returns {Promise<Schemas['Member']>} */
+/** @returns {Promise<Schemas['MemberDetail']>} */
 export function getMember(id) {
   return client.get(`/members/${id}`);
 }

@@ -7,6 +7,11 @@ export function listWarehouses(params) {
   return client.get('/warehouses', { params });
 }
 
+/** @returns {Promise<Schemas['WarehouseDetail']>} */
+export function getWarehouse(id) {
+  return client.get(`/warehouses/${id}`);
+}
+
 /** @returns {Promise<Schemas['Warehouse']>} */
 export function createWarehouse(values, config) {
   return client.post('/warehouses', values, config);

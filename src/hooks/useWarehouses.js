@@ -1,9 +1,10 @@
 import {
   createWarehouse,
+  getWarehouse,
   listWarehouses,
   updateWarehouse,
 } from '../api/warehouses';
-import { usePagedQuery } from './useApiQuery';
+import { useApiQuery, usePagedQuery } from './useApiQuery';
 import { useSave } from './useSave';
 
 export function useWarehouses(params) {
@@ -11,6 +12,14 @@ export function useWarehouses(params) {
     queryKey: ['warehouses', 'list'],
     fetchPage: listWarehouses,
     params,
+  });
+}
+
+export function useWarehouse(id) {
+  return useApiQuery({
+    queryKey: ['warehouses', 'detail', id],
+    queryFn: () => getWarehouse(id),
+    dependsOn: ['stock'],
   });
 }
 

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 
-/** Returns the scan props that select a product, under the filters of its lookup. */
-export function buildProductScanProps(params, onSelect) {
+/** Returns the scan props that select a product, under the rules of its ProductPicker. */
+export function buildProductScanProps(params, onSelect, validateProduct) {
   return {
     refTypes: ['product'],
     onScan: ({ product }) => onSelect(product),
@@ -13,7 +13,7 @@ export function buildProductScanProps(params, onSelect) {
         ? t('scan.wrongProductType', {
             type: t(`productTypes.${product.type}`),
           })
-        : undefined;
+        : validateProduct?.(product);
     },
   };
 }

@@ -75,6 +75,18 @@ def test_last_admin_keeps_the_role(api, change):
     assert api.patch(f"/members/{api.member_id}", change, status=409)["code"] == "last_admin"
 
 
+def test_detail_marks_the_only_admin(api):
+    create_member(api, "stock")
+
+    assert api.get(f"/members/{api.member_id}")["isLastAdmin"] is True
+
+
+def test_detail_does_not_mark_one_of_two_admins(api):
+    api.patch(f"/members/{create_member(api).member_id}", {"isAdmin": True})
+
+    assert api.get(f"/members/{api.member_id}")["isLastAdmin"] is False
+
+
 def test_one_of_two_concurrent_admin_demotions_is_refused(api):
     second_admin = create_member(api)
     api.patch(f"/members/{second_admin.member_id}", {"isAdmin": True})

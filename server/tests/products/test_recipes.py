@@ -23,6 +23,24 @@ def test_indirect_cycle_is_refused(api):
     assert put_recipe(api, panel, cabinet, status=422)["code"] == "recipe_cycle"
 
 
+def test_recipe_names_the_products_that_would_form_a_cycle(api):
+    cabinet, body, panel = (create_product(api, type="semi") for _ in range(3))
+    put_recipe(api, cabinet, body)
+    put_recipe(api, body, panel)
+
+    recipe = api.get(f"/products/{body['id']}/recipe")
+
+    assert set(recipe["cycleProductIds"]) == {cabinet["id"], body["id"]}
+
+
+def test_product_detail_says_whether_it_has_a_recipe(api):
+    product, sheet = create_product(api, type="finished"), create_product(api)
+    put_recipe(api, product, sheet)
+
+    assert api.get(f"/products/{product['id']}")["hasRecipe"] is True
+    assert api.get(f"/products/{sheet['id']}")["hasRecipe"] is False
+
+
 def test_duplicate_component_is_refused(api):
     product, sheet = create_product(api, type="finished"), create_product(api)
 

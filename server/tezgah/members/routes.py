@@ -16,6 +16,7 @@ from tezgah.members.schemas import (
     InviteCreationSchema,
     InvitePageSchema,
     InviteQuerySchema,
+    MemberDetailSchema,
     MemberNameSchema,
     MemberPageSchema,
     MemberQuerySchema,
@@ -39,7 +40,7 @@ def list_members(query: dict[str, Any]) -> Page[Member]:
 
 @blueprint.get("/members/<uuid:member_id>")
 @require_admin
-@blueprint.response(200, MemberSchema)
+@blueprint.response(200, MemberDetailSchema)
 def get_member(member_id: UUID) -> Member:
     return get_record(Member, member_id)
 

@@ -6,6 +6,11 @@ from tezgah.core.idempotency import MAX_KEY_LENGTH
 from tezgah.core.identity import InviteStatus
 from tezgah.core.modules import Module
 from tezgah.core.schemas import ApiSchema, PageQuerySchema, SearchQuerySchema, build_page_schema
+from tezgah.members.services import is_last_admin
+
+
+class MemberDetailSchema(MemberSchema):
+    is_last_admin = fields.Function(is_last_admin, metadata={"type": "boolean"})
 
 
 class PermissionsSchema(ApiSchema):

@@ -3,7 +3,7 @@ from functools import partial
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import exists, func, select, update
+from sqlalchemy import func, select, update
 
 from tezgah.companies.services import lock_company
 from tezgah.core.context import get_member
@@ -75,12 +75,20 @@ def normalize_permissions(
     return defaults | values | {"modules": modules}
 
 
+def is_last_admin(member: Member) -> bool:
+    return _list_admin_ids(member.company_id) == [member.id]
+
+
 def check_has_admin(company: Company) -> None:
     """Refuse a change that left the locked company without an active admin."""
-    is_active_admin = (Member.company_id == company.id) & Member.active & Member.is_admin
-    if not db.session.scalar(select(exists().where(is_active_admin))):
+    if not _list_admin_ids(company.id):
         raise ConflictError(
             "last_admin",
             f"company {company.id} would have no active admin",
             companyName=company.name,
         )
+
+
+def _list_admin_ids(company_id: UUID) -> list[UUID]:
+    is_active_admin = (Member.company_id == company_id) & Member.active & Member.is_admin
+    return list(db.session.scalars(select(Member.id).where(is_active_admin)))

@@ -26,6 +26,11 @@ class Recipe:
     lines: Sequence[RecipeLine]
     steps: Sequence[RecipeStep]
 
+    @property
+    def cycle_product_ids(self) -> set[UUID]:
+        """The products that cannot be components: this one, and those that contain it."""
+        return _list_ancestor_ids(self.product.id) | {self.product.id}
+
 
 def get_recipe(product_id: UUID) -> Recipe:
     product = get_record(Product, product_id)
@@ -45,7 +50,7 @@ def replace_recipe(
     current_component_ids = {line.component_id for line in current_recipe.lines}
     get_active_products(component_ids, "lines.{index}.componentId", current_component_ids)
     _check_machines(steps, {step.machine_id for step in current_recipe.steps})
-    _check_lines(product_id, lines, len(steps))
+    _check_lines(current_recipe, lines, len(steps))
 
     db.session.execute(delete(RecipeLine).filter_by(product_id=product_id))
     db.session.execute(delete(RecipeStep).filter_by(product_id=product_id))
@@ -67,12 +72,12 @@ def _check_machines(steps: list[dict[str, Any]], already_selected_ids: set[UUID 
             check_machine_active(machine)
 
 
-def _check_lines(product_id: UUID, lines: list[dict[str, Any]], step_count: int) -> None:
-    ancestor_ids = _list_ancestor_ids(product_id) | {product_id}
+def _check_lines(recipe: Recipe, lines: list[dict[str, Any]], step_count: int) -> None:
+    product_id, cycle_product_ids = recipe.product.id, recipe.cycle_product_ids
     seen_ids = set()
     for index, line in enumerate(lines):
         component_id, field = line["component_id"], f"lines.{index}.componentId"
-        if component_id in ancestor_ids:
+        if component_id in cycle_product_ids:
             raise InvalidInputError(
                 "recipe_cycle", f"component {component_id} contains {product_id}", field=field
             )

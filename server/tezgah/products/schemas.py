@@ -15,7 +15,7 @@ from tezgah.core.modules import Module
 from tezgah.core.schemas import ApiSchema, SearchQuerySchema, build_page_schema
 from tezgah.machines.schemas import MachineLookupSchema
 from tezgah.products.models import ProductType, Unit
-from tezgah.products.services import is_product_in_use
+from tezgah.products.services import has_recipe, is_product_in_use
 
 SALES_PRICE_MODULES = (Module.PRODUCTS, Module.SALES, Module.ORDERS)
 
@@ -55,6 +55,9 @@ class ProductDetailSchema(ProductSchema):
     is_in_use = fields.Function(
         lambda product: is_product_in_use(product.id), metadata={"type": "boolean"}
     )
+    has_recipe = fields.Function(
+        lambda product: has_recipe(product.id), metadata={"type": "boolean"}
+    )
 
 
 class ProductQuerySchema(SearchQuerySchema):
@@ -87,6 +90,11 @@ class RecipeSchema(ApiSchema):
     product = fields.Nested(ProductSummarySchema, dump_only=True)
     lines = Lines(RecipeLineSchema, min_count=0, required=True)
     steps = Lines(RecipeStepSchema, min_count=0, load_default=list)
+    cycle_product_ids = fields.List(
+        fields.UUID(),
+        dump_only=True,
+        metadata={"description": "The products that would form a cycle as a component."},
+    )
 
 
 ProductPageSchema = build_page_schema(ProductSchema)

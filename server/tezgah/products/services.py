@@ -108,7 +108,7 @@ def update_product(product_id: UUID, **values: Any) -> Product:
     db.session.refresh(product, with_for_update=True)
     if values.get("unit", product.unit) != product.unit and is_product_in_use(product_id):
         raise ConflictError("unit_locked", f"product {product_id} is in use", field="unit")
-    if values.get("type") == ProductType.RAW and list_product_ids_with_recipe([product_id]):
+    if values.get("type") == ProductType.RAW and has_recipe(product_id):
         raise ConflictError(
             "raw_product_recipe", f"product {product_id} has a recipe", field="type"
         )
@@ -137,6 +137,10 @@ def list_product_ids_in_use(product_ids: Collection[UUID]) -> set[UUID]:
     """Return those that any row references; a product's own recipe is deleted with it."""
     statement = select(Product.id).where(Product.id.in_(product_ids), match_referenced(Product))
     return set(db.session.scalars(statement))
+
+
+def has_recipe(product_id: UUID) -> bool:
+    return bool(list_product_ids_with_recipe([product_id]))
 
 
 def list_product_ids_with_recipe(product_ids: Collection[UUID]) -> set[UUID]:

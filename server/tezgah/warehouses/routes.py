@@ -9,7 +9,12 @@ from tezgah.core.pagination import Page
 from tezgah.core.records import get_record
 from tezgah.warehouses import services
 from tezgah.warehouses.models import Warehouse
-from tezgah.warehouses.schemas import WarehousePageSchema, WarehouseQuerySchema, WarehouseSchema
+from tezgah.warehouses.schemas import (
+    WarehouseDetailSchema,
+    WarehousePageSchema,
+    WarehouseQuerySchema,
+    WarehouseSchema,
+)
 
 blueprint = Blueprint("warehouses", __name__)
 
@@ -40,7 +45,7 @@ def create_warehouse(values: dict[str, Any]) -> Warehouse:
 
 @blueprint.get("/warehouses/<uuid:warehouse_id>")
 @require_module(Module.WAREHOUSES)
-@blueprint.response(200, WarehouseSchema)
+@blueprint.response(200, WarehouseDetailSchema)
 def get_warehouse(warehouse_id: UUID) -> Warehouse:
     return get_record(Warehouse, warehouse_id)
 

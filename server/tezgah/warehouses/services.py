@@ -50,13 +50,16 @@ def update_warehouse(warehouse_id: UUID, **values: Any) -> Warehouse:
         return update_record(warehouse, values)
 
 
+def has_stock(warehouse: Warehouse) -> bool:
+    balances = _STOCK_BALANCES.c
+    has_balance = exists().where(balances.warehouse_id == warehouse.id, balances.qty != 0)
+    return bool(db.session.scalar(select(has_balance)))
+
+
 def _check_empty(warehouse: Warehouse) -> None:
     # FOR UPDATE waits for every posting whose movements reference the warehouse.
     db.session.refresh(warehouse, with_for_update=True)
-    balances = _STOCK_BALANCES.c
-    if db.session.scalar(
-        select(exists().where(balances.warehouse_id == warehouse.id, balances.qty != 0))
-    ):
+    if has_stock(warehouse):
         raise ConflictError(
             "warehouse_not_empty", f"warehouse {warehouse.id} holds stock", field="active"
         )

@@ -2,7 +2,7 @@ import { Chip, ChipGroup } from '../Chip';
 import { Field } from './Field';
 import { useChoiceField } from './useChoiceField';
 
-/** One of a few { value, label } options, as chips. An optional choice can be unset. */
+/** One of a few { value, label, disabled } options, as chips. An optional choice can be unset. */
 export function ChoiceField({
   control,
   name,
@@ -31,7 +31,7 @@ export function ChoiceField({
             key={option.value}
             label={option.label}
             isSelected={option.value === field.value}
-            disabled={disabled}
+            disabled={disabled || option.disabled}
             onPress={() => selectValue(option.value)}
           />
         ))}

@@ -7,7 +7,7 @@ const UNITS = ['pcs', 'kg', 'm', 'l'];
 const PRODUCT_TYPES = ['raw', 'semi', 'finished'];
 
 /** The required fields of a product: code, name, unit and type. */
-export function ProductIdentityFields({ form, isUnitLocked }) {
+export function ProductIdentityFields({ form, isUnitLocked, hasRecipe }) {
   const { t } = useTranslation();
   return (
     <>
@@ -40,9 +40,11 @@ export function ProductIdentityFields({ form, isUnitLocked }) {
         control={form.control}
         name="type"
         label={t('pickers.productType')}
+        hint={hasRecipe && t('products.hasRecipeHint')}
         options={PRODUCT_TYPES.map(value => ({
           value,
           label: t(`productTypes.${value}`),
+          disabled: hasRecipe && value === 'raw',
         }))}
       />
     </>

@@ -24,6 +24,7 @@ import { FieldError } from './Field';
  * @param props.renderFields (path, line) => the fields, named `${path}.qty` and so on.
  * @param props.canRemove (line) => false for a line that is partly fulfilled.
  * @param props.pickerParams Filters of the product lookup.
+ * @param props.validateProduct (product) => the reason why it cannot be added, if any.
  */
 export function ProductLines({
   control,
@@ -37,6 +38,7 @@ export function ProductLines({
   createLine,
   renderFields,
   pickerParams,
+  validateProduct,
 }) {
   const { t } = useTranslation();
   const [isPicking, setIsPicking] = useState(false);
@@ -77,13 +79,14 @@ export function ProductLines({
           <ScanButton
             label={t('scan.addLine')}
             style={styles.scanButton}
-            {...buildProductScanProps(pickerParams, addLine)}
+            {...buildProductScanProps(pickerParams, addLine, validateProduct)}
           />
         </Row>
       )}
       {isPicking && (
         <ProductPicker
           params={pickerParams}
+          validateProduct={validateProduct}
           onSelect={addLine}
           onClose={() => setIsPicking(false)}
         />

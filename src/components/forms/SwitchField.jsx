@@ -6,22 +6,29 @@ import { Column } from '../Layout';
 import { Touchable } from '../Touchable';
 import { Field } from './Field';
 
-/** An on/off field whose whole row is the touch target. */
-export function SwitchField({ control, name, label, hint, disabled }) {
+/**
+ * An on/off field whose whole row is the touch target.
+ *
+ * @param props.lockReason If given, the field cannot be turned off, and says why.
+ */
+export function SwitchField({ control, name, label, hint, lockReason }) {
   const { field, fieldState } = useController({ control, name });
+  const isLocked = Boolean(field.value && lockReason);
   return (
-    <Field error={fieldState.error}>
+    <Field hint={isLocked && lockReason} error={fieldState.error}>
       <Touchable
         role="switch"
         aria-label={label}
         aria-checked={Boolean(field.value)}
-        disabled={disabled}
+        disabled={isLocked}
         onPress={() => field.onChange(!field.value)}
         style={styles.row}
       >
         <Column fill gap="none">
           <AppText variant="title">{label}</AppText>
-          {Boolean(hint) && <AppText variant="caption">{hint}</AppText>}
+          {Boolean(hint) && !isLocked && (
+            <AppText variant="caption">{hint}</AppText>
+          )}
         </Column>
         <View style={[styles.track, field.value && styles.checkedTrack]}>
           <View style={styles.thumb} />

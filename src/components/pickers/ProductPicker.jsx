@@ -24,7 +24,14 @@ export function ProductField({ params, ...props }) {
   );
 }
 
-export function ProductPicker({ title, params, onSelect, onClose }) {
+/** validateProduct(product) returns the reason why a listed product cannot be selected, if any. */
+export function ProductPicker({
+  title,
+  params,
+  validateProduct,
+  onSelect,
+  onClose,
+}) {
   const { t } = useTranslation();
   const { hasModule } = useAccess();
   const [newName, setNewName] = useState(null);
@@ -45,7 +52,7 @@ export function ProductPicker({ title, params, onSelect, onClose }) {
       placeholder={t('pickers.productSearch')}
       useLookup={useProductLookup}
       params={params}
-      scanProps={buildProductScanProps(params, onSelect)}
+      scanProps={buildProductScanProps(params, onSelect, validateProduct)}
       emptyState={{
         icon: Package,
         title: t('pickers.noProducts'),
@@ -59,13 +66,30 @@ export function ProductPicker({ title, params, onSelect, onClose }) {
       }
       onClose={onClose}
       renderItem={product => (
-        <ListRow
-          title={product.name}
-          subtitle={joinParts(product.code, t(`productTypes.${product.type}`))}
-          trailing={<QuantityText qty={product.totalQty} unit={product.unit} />}
+        <ProductRow
+          product={product}
+          error={validateProduct?.(product)}
           onPress={() => onSelect(product)}
         />
       )}
+    />
+  );
+}
+
+function ProductRow({ product, error, onPress }) {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      title={product.name}
+      titleColor={error ? 'textSecondary' : 'text'}
+      subtitle={joinParts(
+        product.code,
+        error ?? t(`productTypes.${product.type}`),
+      )}
+      trailing={
+        !error && <QuantityText qty={product.totalQty} unit={product.unit} />
+      }
+      onPress={error ? undefined : onPress}
     />
   );
 }

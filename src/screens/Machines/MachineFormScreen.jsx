@@ -49,6 +49,8 @@ function MachineForm({ machine }) {
     },
   });
   const { control } = form;
+  const status = useWatch({ control, name: 'status' });
+  const isBusy = status !== 'idle' || machine?.activeCards.length > 0;
   const locations = useMachineLocations().data?.locations ?? [];
   const save = useSaveMachine(machine, initialStatus, {
     form,
@@ -100,6 +102,7 @@ function MachineForm({ machine }) {
             name="active"
             label={t('common.active')}
             hint={t('machines.form.activeHint')}
+            lockReason={isBusy && t('errors.machine_not_idle')}
           />
         )}
       </Card>
@@ -109,7 +112,7 @@ function MachineForm({ machine }) {
 
 function StatusControl({ control, initialStatus, records }) {
   const { t } = useTranslation();
-  const status = useWatch({ control, name: 'status' });
+  const [status, isActive] = useWatch({ control, name: ['status', 'active'] });
   const isChanged = status !== initialStatus;
   return (
     <>
@@ -120,8 +123,16 @@ function StatusControl({ control, initialStatus, records }) {
         hint={!isChanged && t('machines.form.statusHint')}
         options={[
           { value: 'idle', label: t('machines.form.inService') },
-          { value: 'maintenance', label: t('machines.statuses.maintenance') },
-          { value: 'fault', label: t('machines.statuses.fault') },
+          {
+            value: 'maintenance',
+            label: t('machines.statuses.maintenance'),
+            disabled: !isActive,
+          },
+          {
+            value: 'fault',
+            label: t('machines.statuses.fault'),
+            disabled: !isActive,
+          },
         ]}
       />
       {isChanged && (

@@ -210,3 +210,23 @@ test.each([
     );
   },
 );
+
+test('a running machine cannot be deactivated', async () => {
+  renderMachineForm({ ...MACHINE, status: 'running', activeCards: [{}] });
+
+  expect(await screen.findByRole('switch')).toBeDisabled();
+});
+
+test('a faulted machine can be deactivated once it is set to ready', async () => {
+  renderMachineForm(FAULTED_MACHINE);
+
+  await pressControl('Hazır', 'radio');
+
+  expect(screen.getByRole('switch')).toBeEnabled();
+});
+
+test('an inactive machine cannot be set to faulted', async () => {
+  renderMachineForm({ ...MACHINE, active: false });
+
+  expect(await screen.findByRole('radio', { name: 'Arızalı' })).toBeDisabled();
+});

@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { FormContent } from '../../components/forms/FormContent';
 import { FreshQueryContent } from '../../components/FreshQueryContent';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useAccess } from '../../hooks/useAccess';
 import {
@@ -22,9 +24,29 @@ export function MemberFormScreen({ route }) {
   return (
     <Screen title={t('members.permissions')}>
       <FreshQueryContent query={query}>
-        {member => <MemberForm member={member} />}
+        {member =>
+          member.isLastAdmin ? (
+            <LastAdminDetail member={member} />
+          ) : (
+            <MemberForm member={member} />
+          )
+        }
       </FreshQueryContent>
     </Screen>
+  );
+}
+
+/** The company's only admin has no permission that could be changed. */
+function LastAdminDetail({ member }) {
+  const { t } = useTranslation();
+  return (
+    <ScrollContent>
+      <MemberCard member={member} />
+      <Notice
+        title={t('members.lastAdminTitle')}
+        description={t('members.lastAdminHint')}
+      />
+    </ScrollContent>
   );
 }
 

@@ -125,6 +125,13 @@ describe('the member form', () => {
     expect(await getSentBody('patch')).toEqual({ active: false });
   });
 
+  test('offers the only admin no other role', async () => {
+    renderForm({ ...OPERATOR, isAdmin: true, isLastAdmin: true });
+    await screen.findByText('Firmanın tek yöneticisisiniz');
+
+    expect(screen.queryByRole('radio')).toBeNull();
+  });
+
   test('explains the last-admin rule', async () => {
     renderForm();
     server.onPatch().reply(409, {

@@ -66,7 +66,11 @@ function ProductForm({ product }) {
   return (
     <FormContent form={form} save={save}>
       <Card>
-        <ProductIdentityFields form={form} isUnitLocked={product?.isInUse} />
+        <ProductIdentityFields
+          form={form}
+          isUnitLocked={product?.isInUse}
+          hasRecipe={product?.hasRecipe}
+        />
       </Card>
       <Card>
         <TextField

@@ -20,6 +20,7 @@ const SHEET = {
 };
 const RECIPE = {
   product: { id: 'body', name: 'Pano Gövdesi', unit: 'pcs' },
+  cycleProductIds: ['body', 'cabinet'],
   lines: [{ id: 'line-1', component: SHEET, qtyPerUnit: '2', stepSeq: 1 }],
   steps: [
     { id: 'step-1', seq: 1, name: 'Kesim', machine: null },
@@ -123,6 +124,12 @@ test('a product in use has no delete button', async () => {
   expect(screen.queryByText('Ürünü sil')).toBeNull();
 });
 
+test('a product with a recipe cannot be made a raw material', async () => {
+  renderForm({ ...SHEET, type: 'semi', hasRecipe: true });
+
+  expect(await screen.findByRole('radio', { name: 'Hammadde' })).toBeDisabled();
+});
+
 test.each([
   ['stock', ['Düzelt', 'Transfer']],
   ['products', ['Ürünü düzenle']],
@@ -141,6 +148,20 @@ test('an unknown cost is not shown as zero', async () => {
   renderDetail(['stock', 'reports'], { averageCost: null });
 
   await expectText('Bilinmiyor');
+});
+
+test.each([
+  ['would form a cycle', 'cabinet', /Bu ürünün bileşeni olamaz/],
+  ['is already listed', 'sheet', /Bu ürün listede zaten var/],
+])('a component that %s cannot be picked', async (_, id, expectedReason) => {
+  const candidate = { ...SHEET, id, name: 'Aday' };
+  server.onGet('/lookups/products').reply(200, buildPage([candidate]));
+  renderRecipe();
+
+  await pressControl('Bileşen ekle');
+
+  await expectText(expectedReason);
+  expect(screen.queryByRole('button', { name: /Aday/ })).toBeNull();
 });
 
 test('a component quantity takes six decimals', async () => {

@@ -58,6 +58,17 @@ function RecipeForm({ recipe }) {
     successMessage: t('common.saved'),
     onSuccess: () => navigation.goBack(),
   });
+
+  function validateComponent({ id }) {
+    if (recipe.cycleProductIds.includes(id)) {
+      return t('products.recipe.containsProduct');
+    }
+    const isListed = form
+      .getValues('lines')
+      .some(line => line.component.id === id);
+    return isListed ? t('errors.duplicate_product') : undefined;
+  }
+
   return (
     <FormContent form={form} save={save}>
       <ProductLines
@@ -66,6 +77,7 @@ function RecipeForm({ recipe }) {
         title={t('products.recipe.components')}
         addLabel={t('products.recipe.addComponent')}
         isRequired={false}
+        validateProduct={validateComponent}
         createLine={component => ({
           component,
           qtyPerUnit: null,

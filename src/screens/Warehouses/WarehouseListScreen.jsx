@@ -37,7 +37,9 @@ export function WarehouseListScreen({ navigation }) {
               !warehouse.active && <StatusChip label={t('common.inactive')} />
             }
             hasChevron
-            onPress={() => navigation.navigate('WarehouseForm', { warehouse })}
+            onPress={() =>
+              navigation.navigate('WarehouseForm', { id: warehouse.id })
+            }
           />
         )}
       />

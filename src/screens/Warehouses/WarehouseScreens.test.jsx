@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { buildPage, renderScreen, server } from '../../../jest/renderScreen';
 import { expectText, pressControl } from '../../../jest/userActions';
 import { WarehouseFormScreen } from './WarehouseFormScreen';
@@ -24,4 +25,19 @@ test('a blank name shows a message and sends nothing', async () => {
 
   await expectText('Bu alanı doldurun');
   expect(server.history.post).toEqual([]);
+});
+
+test.each([
+  ['with stock', true],
+  ['without stock', false],
+])('the switch of a warehouse %s has disabled: %s', async (_, hasStock) => {
+  const warehouse = { id: 'warehouse-1', name: 'Ana Depo', active: true };
+  server
+    .onGet('/warehouses/warehouse-1')
+    .reply(200, { ...warehouse, hasStock });
+  renderScreen(WarehouseFormScreen, { params: { id: warehouse.id } });
+
+  expect(
+    await screen.findByRole('switch', { disabled: hasStock }),
+  ).toBeChecked();
 });
