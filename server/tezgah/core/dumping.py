@@ -5,6 +5,7 @@ from functools import partial
 from typing import Any
 
 from marshmallow import Schema, fields, missing
+from sqlalchemy import Row
 
 from tezgah.core.fields import Choice, DecimalString, Text
 
@@ -32,6 +33,9 @@ class RecordDumper:
                 )
 
     def dump(self, record: Any) -> dict[str, Any]:
+        if isinstance(record, Row):
+            # A Row finds each attribute only after a failed lookup.
+            record = dict(zip(record._fields, record, strict=True))
         get_value = record.get if isinstance(record, dict) else partial(getattr, record)
         values = {
             key: value

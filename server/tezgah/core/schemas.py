@@ -4,8 +4,6 @@ from functools import cached_property
 from typing import Any, Self
 
 from marshmallow import Schema, ValidationError, fields, post_load, validate, validates_schema
-from marshmallow.utils import get_value
-from sqlalchemy import Row
 
 from tezgah.core.dumping import RecordDumper
 from tezgah.core.fields import MAX_DATE, MAX_NOTE_LENGTH, MIN_DATE, Date, Text
@@ -38,12 +36,6 @@ class ApiSchema(Schema):
     @cached_property
     def _dumper(self) -> RecordDumper:
         return RecordDumper(self)
-
-    def get_attribute(self, obj: Any, attr: str, default: Any) -> Any:
-        """The default accessor tries obj[attr] first, which raises for every field of a Row."""
-        if isinstance(obj, Row) and "." not in attr:
-            return getattr(obj, attr, default)
-        return get_value(obj, attr, default)
 
 
 class ErrorSchema(ApiSchema):

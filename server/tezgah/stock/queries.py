@@ -35,20 +35,18 @@ _DOCUMENTS = get_table(StockDocument)
 _MEMBERS = get_table(Member)
 _WAREHOUSES = get_table(Warehouse)
 
-_WAREHOUSE_NAME = (
-    select(_WAREHOUSES.c.name).where(_WAREHOUSES.c.id == _BALANCES.c.warehouse_id).scalar_subquery()
-)
 _BALANCE_OBJECT = func.json_build_object(
     *(text("'warehouse_id'"), _BALANCES.c.warehouse_id),
-    *(text("'warehouse_name'"), _WAREHOUSE_NAME),
+    *(text("'warehouse_name'"), _WAREHOUSES.c.name),
     *(text("'qty'"), cast(_BALANCES.c.qty, Text)),
 )
 # A product's non-zero balances as a JSON array, by warehouse name.
 _WAREHOUSE_BALANCES = func.to_json(
     func.array(
         select(_BALANCE_OBJECT)
+        .join_from(_BALANCES, _WAREHOUSES, _WAREHOUSES.c.id == _BALANCES.c.warehouse_id)
         .where(_BALANCES.c.product_id == Product.id, _BALANCES.c.qty != 0)
-        .order_by(_WAREHOUSE_NAME)
+        .order_by(_WAREHOUSES.c.name)
         .scalar_subquery()
     )
 )
