@@ -14,7 +14,8 @@ export function FreshQueryContent({ query, children }) {
   const [minUpdatedAt, setMinUpdatedAt] = useState(isOnline ? Infinity : 0);
 
   const fetchFromServer = useEffectEvent(async () => {
-    let result = await refetch({ cancelRefetch: false });
+    // This replaces a running request, which may predate a change.
+    let result = await refetch();
     // The first fetch of a query resolves with its stored copy, if there is one.
     if (data === undefined && !result.isError) {
       result = await refetch({ cancelRefetch: false });
